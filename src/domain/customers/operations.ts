@@ -1,0 +1,79 @@
+import { type Customer, customerEndpoints } from '@contracts/customers';
+import type { InputOf } from '@contracts/endpoint';
+import { refusal } from '@contracts/refusal';
+import { type Context, operation } from '../records/operation';
+import { refuseConflict } from '../records/patch';
+import { exists, find, get, insert, need, remove, type Steps, update } from '../records/steps';
+import { phoneKeyOf } from './matching';
+
+/** A customer's `address` is their first place, which shares their id. */
+function* keepFirstPlace({ id, address }: Customer): Steps<void> {
+  const place = yield* get('places', id);
+  if (place) yield* update('places', place, { address: address ?? '' });
+  else if (address) yield* insert('places', id, { customerId: id, address });
+}
+
+export function* addCustomer(
+  {
+    id,
+    name,
+    email = null,
+    phone = null,
+    address = null,
+    notes = '',
+  }: InputOf<typeof customerEndpoints.create>,
+  { business, newId }: Context,
+): Steps<Customer> {
+  const phoneKey = phoneKeyOf(phone, business.country);
+  const customer = yield* insert('customers', id ?? newId(), {
+    name,
+    email,
+    phone,
+    phoneKey,
+    address,
+    notes,
+  });
+  if (address) yield* keepFirstPlace(customer);
+  return customer;
+}
+
+export const customerOperations = {
+  createCustomer: operation(customerEndpoints.create, {
+    kind: 'customers',
+    permission: 'customers:manage',
+    label: 'New customer',
+    run: addCustomer,
+  }),
+
+  updateCustomer: operation(customerEndpoints.update, {
+    kind: 'customers',
+    permission: 'customers:manage',
+    label: 'Customer changed',
+    *run({ id, was, ...fields }, context) {
+      const before = yield* need('customers', id);
+      refuseConflict('customers', before, { was, ...fields }, context);
+      const phoneKey =
+        fields.phone === undefined ? undefined : phoneKeyOf(fields.phone, context.business.country);
+      const customer = yield* update('customers', before, { ...fields, phoneKey });
+      if (customer.address !== before.address) yield* keepFirstPlace(customer);
+      return customer;
+    },
+  }),
+
+  deleteCustomer: operation(customerEndpoints.remove, {
+    kind: 'customers',
+    permission: 'customers:manage',
+    label: 'Customer deleted',
+    *run({ id }) {
+      const customer = yield* need('customers', id);
+      if (yield* exists('invoices', { customerId: id, status: { in: ['draft', 'sent', 'overdue'] } })) {
+        throw refusal(
+          'unpaid_invoices',
+          `${customer.name} has unpaid invoices. Mark them paid or void them first.`,
+        );
+      }
+      for (const place of yield* find('places', { customerId: id })) yield* remove('places', place);
+      return yield* remove('customers', customer);
+    },
+  }),
+};

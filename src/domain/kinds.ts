@@ -1,0 +1,47 @@
+import type { FiltersOf, Kind, RecordOf } from '@contracts/kinds';
+import { customerRules } from './customers/kind';
+import { invoiceRules } from './invoices/kind';
+import { jobRules } from './jobs/kind';
+import { paymentRules } from './payments/kind';
+import type { KindRules } from './records/kindRules';
+import type { Occasion } from './records/operation';
+import type { Order, Where } from './records/query';
+import { requestRules } from './requests/kind';
+import { timeClaimRules, timeEntryRules } from './time/kind';
+
+export const KIND_RULES: { [K in Kind]: KindRules<K> } = {
+  businesses: { files: { keys: ({ logoKey }) => (logoKey ? [logoKey] : []), photosOnly: true } },
+  members: { order: { by: 'name' } },
+  wageRates: {},
+  services: { order: { by: 'name' } },
+  customers: customerRules,
+  places: { workingSet: () => [] },
+  requests: requestRules,
+  jobs: jobRules,
+  timeEntries: timeEntryRules,
+  timeClaims: timeClaimRules,
+  invoices: invoiceRules,
+  payments: paymentRules,
+  documents: { files: { keys: ({ fileKey }) => [fileKey], photosOnly: false } },
+  assistantMessages: { workingSet: ({ since }) => [{ createdAt: { gte: since } }] },
+};
+
+export interface Listing<K extends Kind> {
+  where: Where<K>;
+  order: Order<K>;
+  search?: string;
+}
+
+/** What a list with these filters holds, on the server and on a device alike. */
+export function listing<K extends Kind>(kind: K, filters: FiltersOf<K>, occasion: Occasion): Listing<K> {
+  const rules: KindRules<K> = KIND_RULES[kind];
+  const { q, ...fields } = filters as { q?: string };
+  return {
+    where: rules.filter?.(filters, occasion) ?? (fields as Where<K>),
+    order: rules.order ?? { by: 'createdAt', descending: true },
+    search: q,
+  };
+}
+
+export const asOf = <K extends Kind>(kind: K, record: RecordOf<K>, occasion: Occasion): RecordOf<K> =>
+  KIND_RULES[kind].asOf?.(record, occasion) ?? record;

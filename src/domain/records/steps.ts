@@ -1,0 +1,88 @@
+/**
+ * What an operation can ask for. An operation is a generator that yields these steps and touches nothing
+ * itself, so the server can answer them from PostgreSQL and a device from memory.
+ */
+import { type Kind, KINDS, type RecordOf } from '@contracts/kinds';
+import { type Refusal, refusal } from '@contracts/refusal';
+import type { BaseRecord } from '@contracts/stored';
+import type { Query, Where } from './query';
+
+export type Fields<K extends Kind> = Omit<RecordOf<K>, keyof BaseRecord>;
+
+export type Step =
+  | { type: 'get'; kind: Kind; id: string }
+  | { type: 'find'; kind: Kind; query: Query<Kind> }
+  | { type: 'insert'; kind: Kind; id: string; fields: object }
+  | { type: 'update'; kind: Kind; record: BaseRecord; fields: object }
+  | { type: 'remove'; kind: Kind; record: BaseRecord }
+  | { type: 'count'; counter: string }
+  | { type: 'later'; task: string; payload: object };
+
+export type Steps<T> = Generator<Step, T, unknown>;
+
+export function notFound(kind: Kind, field?: string): Refusal {
+  const message = `That ${KINDS[kind].noun} does not exist, or has been deleted.`;
+  return refusal('not_found', message, field ? { fields: { [field]: message } } : {});
+}
+
+export const alreadyExists = (kind: Kind): Refusal =>
+  refusal('already_exists', `That ${KINDS[kind].noun} has been added already.`);
+
+/** Leaves out what is `undefined`, so that spreading the result overwrites nothing by accident. */
+export const given = <T extends object>(fields: T): T =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as T;
+
+export function* get<K extends Kind>(kind: K, id: string): Steps<RecordOf<K> | undefined> {
+  return (yield { type: 'get', kind, id }) as RecordOf<K> | undefined;
+}
+
+/** The record, or a 404 that names the input field which referred to it. */
+export function* need<K extends Kind>(kind: K, id: string, field?: string): Steps<RecordOf<K>> {
+  const record = yield* get(kind, id);
+  if (!record) throw notFound(kind, field);
+  return record;
+}
+
+export function* find<K extends Kind>(
+  kind: K,
+  where: Where<K>,
+  options?: Omit<Query<K>, 'where'>,
+): Steps<RecordOf<K>[]> {
+  return (yield { type: 'find', kind, query: { where, ...options } as Query<Kind> }) as RecordOf<K>[];
+}
+
+export function* exists<K extends Kind>(kind: K, where: Where<K>): Steps<boolean> {
+  return (yield* find(kind, where, { limit: 1 })).length > 0;
+}
+
+export function* insert<K extends Kind>(
+  kind: K,
+  id: string,
+  fields: Required<Fields<K>>,
+): Steps<RecordOf<K>> {
+  return (yield { type: 'insert', kind, id, fields }) as RecordOf<K>;
+}
+
+/** `record` must be the latest version that this operation has read or written. */
+export function* update<K extends Kind>(
+  kind: K,
+  record: RecordOf<K>,
+  fields: Partial<Fields<K>>,
+): Steps<RecordOf<K>> {
+  return (yield { type: 'update', kind, record, fields: given(fields) }) as RecordOf<K>;
+}
+
+export function* remove<K extends Kind>(kind: K, record: RecordOf<K>): Steps<null> {
+  yield { type: 'remove', kind, record };
+  return null;
+}
+
+/** The next number of one of the business's counters. Null on a device, which cannot know it. */
+export function* nextNumber(counter: string): Steps<number | null> {
+  return (yield { type: 'count', counter }) as number | null;
+}
+
+/** Has the server run a background task once this change is committed. The payload gains `businessId`. */
+export function* later(task: string, payload: object): Steps<void> {
+  yield { type: 'later', task, payload };
+}

@@ -1,0 +1,13 @@
+/** `plural(2, 'job')` is "2 jobs". */
+export const plural = (count: number, one: string, many = `${one}s`): string =>
+  `${count} ${count === 1 ? one : many}`;
+
+export const firstName = (name: string): string => name.trim().split(/\s+/)[0];
+
+/** The first letters of the first two words. */
+export const initials = (name: string): string =>
+  name
+    .trim()
+    .split(/\s+/, 2)
+    .map(([letter = '']) => letter.toUpperCase())
+    .join('');
