@@ -1,0 +1,23 @@
+/** Builds the server and the public pages into dist/. Packages stay in node_modules. */
+import { cp, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import { buildWeb } from './buildWeb';
+
+async function buildServer(): Promise<void> {
+  await rm('dist/server', { recursive: true, force: true });
+  await build({
+    // A `.thread.ts` file runs in a worker thread, and lands beside main.js.
+    entryPoints: ['server/main.ts', 'server/**/*.thread.ts'],
+    entryNames: '[name]',
+    outdir: 'dist/server',
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    target: 'node20',
+    sourcemap: true,
+    logLevel: 'error',
+  });
+  await cp('server/db/migrations', 'dist/server/migrations', { recursive: true });
+}
+
+void Promise.all([buildServer(), buildWeb('dist/web')]);

@@ -1,0 +1,21 @@
+/** Everything that reaches outside the process and its database. */
+import type { Instant } from '@contracts/stored';
+import type { Settings } from '../settings';
+import { type Mailer, smtpMailer } from './mail';
+import { folderStore, type MediaStore } from './media';
+
+export type Clock = () => Instant;
+
+export interface Adapters {
+  clock: Clock;
+  mail: Mailer;
+  media: MediaStore;
+}
+
+export function createAdapters(settings: Settings): Adapters {
+  return {
+    clock: () => new Date().toISOString(),
+    mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    media: folderStore(settings.MEDIA_DIR),
+  };
+}

@@ -1,0 +1,47 @@
+import { createTransport } from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
+import { isLoopback } from '../settings';
+
+/** Plain text only, so that nothing a user typed can become markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  /** The name to show as the sender. The address is always the server's own. */
+  onBehalfOf?: string;
+  replyTo?: string | null;
+  /** Makes the Message-ID, so that a repeated send is recognised as the same mail. */
+  id?: string;
+  attachments?: { filename: string; content: Buffer; contentType: string }[];
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const [sender] = addressparser(from, { flatten: true });
+  const transport = createTransport({
+    url,
+    // On loopback nothing crosses a network, and a local relay's certificate is rarely valid.
+    ...(isLoopback(url) ? { ignoreTLS: true } : { requireTLS: true }),
+    connectionTimeout: 10_000,
+    greetingTimeout: 10_000,
+    dnsTimeout: 10_000,
+    socketTimeout: 20_000,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+  return {
+    async send({ to, onBehalfOf, replyTo, id, ...content }) {
+      // As objects, addresses are never split at a comma into several recipients.
+      await transport.sendMail({
+        ...content,
+        from: { name: onBehalfOf ?? sender.name, address: sender.address },
+        to: { name: '', address: to },
+        replyTo: replyTo ? { name: '', address: replyTo } : undefined,
+        messageId: id && `<${id}@${sender.address.split('@')[1]}>`,
+      });
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import { LIMITS } from '@contracts/limits';
+import { FEATURES } from './features';
+import { guardRoutes } from './http/access';
+import { answerErrors, sendError } from './http/errors';
+import { describeRoutes } from './http/openapi';
+import { secureHeaders } from './http/secureHeaders';
+import { validateWithContracts } from './http/serve';
+import { openChangeFeed } from './records/changeFeed';
+import { createWriter } from './records/writer';
+import type { AppOptions, Services } from './services';
+import { startWorker } from './worker';
+
+/** The whole server, routes and background work, on a database that has been migrated. */
+export async function createApp(options: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: options.logLevel },
+    // Addresses hold invoice tokens, which must stay out of logs.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.jsonBytes,
+    trustProxy: (_address, hop) => hop < options.trustedProxies,
+    frameworkErrors: sendError,
+  });
+
+  const changes = await openChangeFeed(options.database, app.log);
+  const writer = createWriter(options.database, options.clock, changes);
+  const services: Services = { ...options, writer, changes, log: app.log };
+
+  answerErrors(app);
+  validateWithContracts(app);
+  await secureHeaders(app);
+  // Sessions are bearer tokens, never cookies, so another origin gains nothing by calling.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Retry-After', 'Content-Disposition'],
+    maxAge: 7_200,
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
+  await describeRoutes(app, services);
+  guardRoutes(app, services);
+  for (const feature of FEATURES) {
+    await app.register(async (scope) => feature.routes?.(scope, services));
+  }
+
+  const worker = await startWorker(FEATURES, services);
+  app.addHook('preClose', changes.close);
+  app.addHook('onClose', () => worker.stop());
+  return app;
+}

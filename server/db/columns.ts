@@ -1,0 +1,55 @@
+/** Column types that read as the API writes them, and the parts that every record's table shares. */
+import {
+  type AnyPgColumn,
+  customType,
+  type ExtraConfigColumn,
+  foreignKey,
+  type ForeignKeyBuilder,
+  index,
+  type PgTableExtraConfigValue,
+  primaryKey,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Instant } from '@contracts/stored';
+
+export const toInstant = (timestamp: string): Instant => new Date(timestamp).toISOString();
+
+export const instant = customType<{ data: Instant; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: toInstant,
+});
+
+export const minorUnits = customType<{ data: number; driverData: string }>({
+  dataType: () => 'bigint',
+  fromDriver: Number,
+});
+
+export const percentage = customType<{ data: number; driverData: string }>({
+  dataType: () => 'numeric(6, 3)',
+  fromDriver: Number,
+});
+
+/** Deletes are soft, so that devices can be told of them. */
+export const recordColumns = {
+  businessId: uuid().notNull(),
+  id: uuid().notNull(),
+  createdAt: instant().notNull(),
+  updatedAt: instant().notNull(),
+  deletedAt: instant(),
+};
+
+export const recordKeys = (
+  name: string,
+  table: Record<'businessId' | 'id' | 'updatedAt', ExtraConfigColumn>,
+): PgTableExtraConfigValue[] => [
+  primaryKey({ name: `${name}_pk`, columns: [table.businessId, table.id] }),
+  index(`${name}_changes`).on(table.businessId, table.updatedAt, table.id),
+];
+
+/** A foreign key that includes the business, so that it cannot point into another one. */
+export const link = (
+  name: string,
+  from: [businessId: AnyPgColumn, id: AnyPgColumn],
+  to: Record<'businessId' | 'id', AnyPgColumn>,
+): ForeignKeyBuilder =>
+  foreignKey({ name, columns: from, foreignColumns: [to.businessId, to.id] }).onDelete('cascade');

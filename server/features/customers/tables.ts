@@ -1,0 +1,34 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { link, recordColumns, recordKeys } from '../../db/columns';
+import { ownedByBusiness } from '../../db/tables';
+
+export const customers = pgTable(
+  'customers',
+  {
+    ...recordColumns,
+    name: text().notNull(),
+    email: text(),
+    phone: text(),
+    phoneKey: text(),
+    address: text(),
+    notes: text().notNull(),
+    searchText: text().notNull(),
+  },
+  (t) => [
+    ...recordKeys('customers', t),
+    ownedByBusiness('customers', t.businessId),
+    index('customers_by_name').on(t.businessId, t.name, t.id),
+    index('customers_by_email').on(t.businessId, t.email),
+    index('customers_by_phone').on(t.businessId, t.phoneKey),
+  ],
+);
+
+export const places = pgTable(
+  'places',
+  { ...recordColumns, customerId: uuid().notNull(), address: text().notNull() },
+  (t) => [
+    ...recordKeys('places', t),
+    link('places_customer', [t.businessId, t.customerId], customers),
+    index('places_by_customer').on(t.businessId, t.customerId),
+  ],
+);

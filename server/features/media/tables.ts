@@ -1,0 +1,37 @@
+import { integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { Kind } from '@contracts/kinds';
+import { instant, link } from '../../db/columns';
+import { ownedByBusiness } from '../../db/tables';
+
+/** An upload. Its id is the `key` of the API. */
+export const media = pgTable(
+  'media',
+  {
+    businessId: uuid().notNull(),
+    id: uuid().notNull(),
+    mimeType: text().notNull(),
+    sizeBytes: integer().notNull(),
+    /** Null for a customer, on the booking form. */
+    uploadedBy: uuid(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    primaryKey({ name: 'media_pk', columns: [t.businessId, t.id] }),
+    ownedByBusiness('media', t.businessId),
+  ],
+);
+
+/** Which records hold an upload. Whoever sees one of them may fetch it. */
+export const attachments = pgTable(
+  'attachments',
+  {
+    businessId: uuid().notNull(),
+    mediaId: uuid().notNull(),
+    kind: text().$type<Kind>().notNull(),
+    recordId: uuid().notNull(),
+  },
+  (t) => [
+    primaryKey({ name: 'attachments_pk', columns: [t.businessId, t.mediaId, t.kind, t.recordId] }),
+    link('attachments_media', [t.businessId, t.mediaId], media),
+  ],
+);

@@ -1,0 +1,58 @@
+/**
+ * A pass goes through the kinds in order, up to the stamp at which it began. A record that changes during a
+ * pass moves beyond that stamp, so the next pass brings it.
+ */
+import { sightOf } from '@/domain/access/roles';
+import { KIND_RULES } from '@/domain/kinds';
+import { workingDays } from '@/domain/records/kindRules';
+import type { Viewer } from '@/domain/records/operation';
+import type { Where } from '@/domain/records/query';
+import { type Kind, KIND_NAMES, type RowOf, type Rows } from '@contracts/kinds';
+import type { SyncPage } from '@contracts/sync';
+import type { Db } from '../../db/database';
+import { encodeCursor } from '../../http/cursor';
+import { allOf, anyOf, toConditions } from '../../records/select';
+import { readChanges, readVisible } from '../../records/visible';
+import { latestStamp, type Position } from './position';
+
+const PAGE_ROWS = 2_000;
+
+export async function readSyncPage(db: Db, viewer: Viewer, position: Position): Promise<SyncPage> {
+  const { view, since } = position;
+  const stamp = await latestStamp(db, viewer.business.id);
+  const pass = position.pass ?? { began: viewer.now, upTo: stamp, kind: KIND_NAMES[0] };
+  const days = workingDays({ business: viewer.business, now: pass.began });
+
+  function read(kind: Kind, limit: number): Promise<RowOf<Kind>[]> {
+    const conditions = toConditions(kind, { updatedAt: { gt: since, lte: pass.upTo } });
+    const selection = {
+      conditions,
+      order: { by: 'updatedAt' } as const,
+      after: kind === pass.kind ? pass.after : undefined,
+      limit,
+    };
+    if (since) return readChanges(db, viewer, kind, selection);
+    const workingSet: Where<Kind>[] = KIND_RULES[kind].workingSet?.(days) ?? [{}];
+    conditions.push(anyOf(workingSet.map((where) => allOf(toConditions(kind, where)))));
+    return readVisible(db, viewer, kind, selection);
+  }
+
+  const rows: Partial<Record<Kind, RowOf<Kind>[]>> = {};
+  let room = PAGE_ROWS;
+  for (const kind of KIND_NAMES.slice(KIND_NAMES.indexOf(pass.kind))) {
+    const found = sightOf(kind, viewer.actor.role) ? await read(kind, room) : [];
+    if (found.length > 0) rows[kind] = found;
+    room -= found.length;
+    if (room === 0) {
+      const { updatedAt, id } = found[found.length - 1];
+      const next: Position = { view, since, pass: { ...pass, kind, after: [updatedAt, id] } };
+      return { rows: rows as Rows, cursor: encodeCursor(next), more: true };
+    }
+  }
+  return {
+    rows: rows as Rows,
+    cursor: encodeCursor({ view, since: pass.upTo } satisfies Position),
+    more: stamp > pass.upTo,
+    days: since ? undefined : { from: days.from, to: days.to },
+  };
+}

@@ -1,0 +1,31 @@
+import { hash } from 'node:crypto';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { plural } from '@/domain/text/words';
+import { refusal } from '@contracts/refusal';
+import type { Db } from '../db/database';
+
+/** Spends one of a subject's uses, or refuses with 429. Spent inside a transaction, it is given back on a rollback. */
+export type HourlyLimit = (db: Db, subject: string) => Promise<void>;
+
+/** `what` completes "The limit is 5 … an hour". */
+export function hourlyLimit(points: number, what: string): HourlyLimit {
+  return async (db, subject) => {
+    const limiter = new RateLimiterPostgres({
+      storeClient: db.$client,
+      storeType: 'client',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      points,
+      duration: 3_600,
+    });
+    await limiter.consume(hash('sha256', `${what}:${subject}`, 'base64')).catch((outcome: unknown) => {
+      if (!(outcome instanceof RateLimiterRes)) throw outcome;
+      const retryAfter = Math.max(1, Math.ceil(outcome.msBeforeNext / 1_000));
+      const wait = plural(Math.ceil(retryAfter / 60), 'minute');
+      throw refusal('rate_limited', `The limit is ${points} ${what} an hour. Try again in ${wait}.`, {
+        retryAfter,
+      });
+    });
+  };
+}

@@ -1,0 +1,89 @@
+/** Reads as a member: only the records and fields that the role table gives them. */
+import { type SQL, sql } from 'drizzle-orm';
+import { present } from '@/domain/access/present';
+import { adminsOnly, type Sight, sightOf } from '@/domain/access/roles';
+import type { Viewer } from '@/domain/records/operation';
+import { notFound } from '@/domain/records/steps';
+import { type Kind, KIND_NAMES, type RecordOf, type RowOf } from '@contracts/kinds';
+import type { Member } from '@contracts/members';
+import { type Db, prepared } from '../db/database';
+import { jobAssignments } from '../features/jobs/tables';
+import { allOf, notDeleted, select, type Selection, toConditions } from './select';
+import { columnOf, type Reassigned, STORAGE, type WriteScope } from './storage';
+
+/** `now`: the member sees the record. `ever`: they see it, or did so once. */
+function seenBy(kind: Kind, member: Member, when: 'now' | 'ever'): SQL[] {
+  const sight: Sight<Kind> | undefined = sightOf(kind, member.role);
+  if (!sight) throw adminsOnly();
+  const { table } = STORAGE[kind];
+  const conditions = toConditions(kind, { ...sight.where, ...(sight.own && { [sight.own]: member.id }) });
+  if (when === 'now') conditions.push(notDeleted(kind));
+  if (sight.through) {
+    const { businessId, memberId, endedAt, [sight.through.assigned]: assigned } = jobAssignments;
+    conditions.push(sql`exists (select from ${jobAssignments}
+      where ${businessId} = ${table.businessId} and ${memberId} = ${member.id}
+        and ${assigned} = ${columnOf(kind, sight.through.field)}
+        and (${endedAt} is null ${when === 'ever' ? sql`or ${endedAt} > ${table.createdAt}` : undefined}))`);
+  }
+  return conditions;
+}
+
+export async function readVisible<K extends Kind>(
+  db: Db,
+  viewer: Viewer,
+  kind: K,
+  selection: Selection<K>,
+): Promise<RecordOf<K>[]> {
+  const conditions = [...seenBy(kind, viewer.actor, 'now'), ...selection.conditions];
+  const records = await select({ db, businessId: viewer.business.id }, kind, { ...selection, conditions });
+  return records.map((record) => present(kind, record, viewer));
+}
+
+/** The record, or a 404 if it is missing or not the viewer's to see. */
+export async function needVisible<K extends Kind>(
+  db: Db,
+  viewer: Viewer,
+  kind: K,
+  id: string,
+): Promise<RecordOf<K>> {
+  const [record] = await readVisible(db, viewer, kind, {
+    conditions: [sql`${columnOf(kind, 'id')} = ${id}`],
+  });
+  if (!record) throw notFound(kind);
+  return record;
+}
+
+/** Like `readVisible`, with a tombstone for each record that the viewer once saw and no longer does. */
+export async function readChanges<K extends Kind>(
+  db: Db,
+  viewer: Viewer,
+  kind: K,
+  selection: Selection<K>,
+): Promise<RowOf<K>[]> {
+  const rows = await select<K, { shown?: boolean }>({ db, businessId: viewer.business.id }, kind, {
+    ...selection,
+    conditions: [...seenBy(kind, viewer.actor, 'ever'), ...selection.conditions],
+    extra: sql`${allOf(seenBy(kind, viewer.actor, 'now'))} as shown`,
+  });
+  return rows.map((row) => {
+    if (!row.shown) return { id: row.id, deleted: true, updatedAt: row.updatedAt };
+    delete row.shown;
+    return present(kind, row, viewer);
+  });
+}
+
+/** Restamps all that is seen through these jobs and customers, so that new viewers get it and former ones lose it. */
+export async function restampSeenThrough(
+  { db, businessId, stamp }: WriteScope,
+  reassigned: Reassigned,
+): Promise<void> {
+  const updates = KIND_NAMES.flatMap((kind) => {
+    const through = sightOf(kind, 'staff')?.through;
+    if (!through) return [];
+    const { table } = STORAGE[kind];
+    return sql`${sql.identifier(`restamped_${kind}`)} as (update ${table} set updated_at = ${stamp}
+      where ${table.businessId} = ${businessId} and ${table.updatedAt} <> ${stamp} and ${notDeleted(kind)}
+        and ${columnOf(kind, through.field)} = any(${sql.param(reassigned[through.assigned])}))`;
+  });
+  await prepared(db, sql`with ${sql.join(updates, sql`, `)} select`);
+}

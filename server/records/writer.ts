@@ -1,0 +1,120 @@
+/** The one door for writes, from routes, webhooks and workers alike. No network call belongs inside one. */
+import { randomUUID } from 'node:crypto';
+import { Mutex } from 'async-mutex';
+import { sql } from 'drizzle-orm';
+import { type Permission, requirePermission } from '@/domain/access/roles';
+import type { Context, MemberContext } from '@/domain/records/operation';
+import { need, type Steps } from '@/domain/records/steps';
+import type { Member } from '@contracts/members';
+import { Refusal } from '@contracts/refusal';
+import type { Instant } from '@contracts/stored';
+import type { Clock } from '../adapters';
+import { type Database, prepared } from '../db/database';
+import { activity, type LoggedChange, stamps } from '../db/tables';
+import { signedOut } from '../features/accounts/sessions';
+import type { ChangeFeed } from './changeFeed';
+import { onlyOnce, type Receipt } from './receipts';
+import { runSteps } from './runSteps';
+import { getRecord } from './select';
+import type { WriteScope } from './storage';
+
+/** What brought a write about. A route's `call` is one. */
+export interface Cause {
+  /** For the activity log: a route, or a task's name. */
+  action: string;
+  receipt?: Receipt;
+}
+
+export interface MemberCause extends Cause {
+  actor: Pick<Member, 'id' | 'businessId'>;
+  permission: Permission;
+}
+
+export interface Transaction extends WriteScope {
+  run<T>(steps: Steps<T>): Promise<T>;
+}
+
+/** Work that returns a refusal is committed, and the refusal is then thrown. */
+type Work<T, C> = (tx: Transaction, context: C) => Promise<T | Refusal>;
+
+export interface Writer {
+  /** For a member, whose role is checked again once it is their turn. */
+  asMember<T>(cause: MemberCause, work: Work<T, MemberContext>): Promise<T>;
+  /** For a customer, a newcomer, a webhook or a background task. */
+  inBusiness<T>(businessId: string, cause: Cause, work: Work<T, Context>): Promise<T>;
+  /** For the write that creates a business. */
+  founding<T>(cause: Cause, work: (tx: Transaction) => Promise<T>): Promise<T>;
+}
+
+export function createWriter(
+  database: Database,
+  clock: Clock,
+  changes: Pick<ChangeFeed, 'announce'>,
+): Writer {
+  const turns = new Map<string, Mutex>();
+
+  /** A business's writes queue here, so that waiting ones hold no connection. */
+  async function inTurn<T>(businessId: string, work: () => Promise<T>): Promise<T> {
+    const turn = turns.get(businessId) ?? new Mutex();
+    turns.set(businessId, turn);
+    try {
+      return await turn.runExclusive(work);
+    } finally {
+      if (!turn.isLocked()) turns.delete(businessId);
+    }
+  }
+
+  async function write<T>(
+    businessId: string,
+    cause: Cause | MemberCause,
+    work: (tx: Transaction) => Promise<T | Refusal>,
+  ): Promise<T> {
+    const log: LoggedChange[] = [];
+    const result = await inTurn(businessId, () =>
+      database.transaction(async (db) => {
+        // The stamp is taken before anything is read: its row lock is what keeps checks true until the commit.
+        const [{ stamp }] = await prepared<{ stamp: Instant }>(
+          db,
+          sql`insert into ${stamps} (business_id, stamp) values (${businessId}, ${clock()})
+            on conflict (business_id) do update
+            set stamp = greatest(excluded.stamp, ${stamps.stamp} + interval '1 millisecond') returning stamp`,
+        );
+        const tx: Transaction = { db, businessId, stamp, run: (steps) => runSteps(tx, steps, log) };
+
+        if ('actor' in cause) {
+          tx.actor = await getRecord(tx, 'members', cause.actor.id);
+          if (!tx.actor?.active) throw signedOut();
+          requirePermission(tx.actor, cause.permission);
+        }
+        const answer = await (cause.receipt ? onlyOnce(tx, cause.receipt, () => work(tx)) : work(tx));
+        if (log.length > 0) {
+          await prepared(
+            db,
+            sql`insert into ${activity} (business_id, at, member_id, action, changes)
+              values (${businessId}, ${stamp}, ${tx.actor?.id ?? null}, ${cause.action}, ${JSON.stringify(log)})`,
+          );
+        }
+        return answer;
+      }),
+    );
+    if (log.length > 0) changes.announce(businessId);
+    if (result instanceof Refusal) throw result;
+    return result;
+  }
+
+  const contextOf = async (tx: Transaction): Promise<Context> => ({
+    business: await tx.run(need('businesses', tx.businessId)),
+    now: clock(),
+    newId: randomUUID,
+  });
+
+  return {
+    asMember: (cause, work) =>
+      write(cause.actor.businessId, cause, async (tx) =>
+        work(tx, { ...(await contextOf(tx)), actor: tx.actor! }),
+      ),
+    inBusiness: (businessId, cause, work) =>
+      write(businessId, cause, async (tx) => work(tx, await contextOf(tx))),
+    founding: (cause, work) => write(randomUUID(), cause, work),
+  };
+}
