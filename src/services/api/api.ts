@@ -1,0 +1,33 @@
+/** The app's view of the server. */
+import type { AnswerOf, ArgsOf, Endpoint } from '@contracts/endpoint';
+import { Refusal } from '@contracts/refusal';
+
+export interface CallOptions {
+  token?: string;
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+  timeoutMs?: number;
+}
+
+/** A file as FormData takes it: a Blob in a browser, its address on a phone. */
+export type FilePart = Blob | { uri: string; name: string; type: string };
+
+export interface UploadOptions extends CallOptions {
+  onProgress?(fraction: number): void;
+}
+
+/** Each call rejects with a `Refusal` if the server said no, and with `Unreachable` if it did not answer. */
+export interface Api {
+  call<E extends Endpoint>(endpoint: E, args: ArgsOf<E>, options?: CallOptions): Promise<AnswerOf<E>>;
+  upload(key: string, file: FilePart, options: UploadOptions): Promise<void>;
+}
+
+export class Unreachable extends Error {
+  constructor() {
+    super('Crewlark could not reach the server. Check your connection and try again.');
+  }
+}
+
+/** The server has understood and said no, so sending the same again would not help. */
+export const isFinal = (error: unknown): error is Refusal =>
+  error instanceof Refusal && error.status < 500 && ![401, 408, 429].includes(error.status);

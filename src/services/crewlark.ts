@@ -1,0 +1,18 @@
+/** The client that this device runs. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { httpApi } from './api/httpApi';
+import { createClient } from './client';
+import { newId } from './device/newId';
+import { serverUrl } from './device/serverUrl';
+import { cache, secrets } from './device/storage';
+import { vault } from './device/vault';
+
+export const crewlark = createClient({
+  api: httpApi(serverUrl),
+  storage: AsyncStorage,
+  cache,
+  secrets,
+  vault,
+  clock: () => new Date().toISOString(),
+  newId,
+});

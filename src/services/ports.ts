@@ -1,0 +1,24 @@
+/** All that the app's data path needs from the device it runs on. */
+import type { KeyValueStore, SecretStore } from '@/persistence/keyValue';
+import type { Instant } from '@contracts/stored';
+import type { Api, FilePart } from './api/api';
+
+/** Lasting copies of picked files, by media key, until they have been uploaded. */
+export interface FileVault {
+  keep(key: string, uri: string): Promise<void>;
+  has(key: string): Promise<boolean>;
+  open(key: string): Promise<FilePart | undefined>;
+  remove(key: string): Promise<void>;
+}
+
+export interface Ports {
+  api: Api;
+  /** The session and the outbox. */
+  storage: KeyValueStore;
+  /** Records, which can always be fetched again. */
+  cache: KeyValueStore;
+  secrets: SecretStore;
+  vault: FileVault;
+  clock(): Instant;
+  newId(): string;
+}
