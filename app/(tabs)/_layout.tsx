@@ -1,0 +1,24 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { TabRow } from '@/components/domain/frame/TabRow';
+import { useDesk } from '@/hooks/useDesk';
+import { useMay } from '@/hooks/useSession';
+
+export default function TabsLayout(): ReactNode {
+  const desk = useDesk();
+  const manages = useMay('business:manage');
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => !desk && <TabRow routeName={state.routes[state.index].name} />}
+    >
+      <Tabs.Protected guard={manages}>
+        <Tabs.Screen name="index" />
+        <Tabs.Screen name="jobs" />
+        <Tabs.Screen name="invoices" />
+      </Tabs.Protected>
+      <Tabs.Screen name="my-jobs" />
+    </Tabs>
+  );
+}

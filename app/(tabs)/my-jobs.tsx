@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/ui';
+
+export default function Route(): ReactNode {
+  return <Screen title="My Jobs">{null}</Screen>;
+}

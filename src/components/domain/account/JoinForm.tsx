@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Button, Notice, TextField } from '@/components/ui';
+import { useEditor } from '@/hooks/useEditor';
+import { crewlark } from '@/services/crewlark';
+import { accountEndpoints } from '@contracts/accounts';
+import { Doorway } from './Doorway';
+
+export function JoinForm({ inviteCode = '', onBack }: { inviteCode?: string; onBack(): void }): ReactNode {
+  const form = useEditor({
+    initial: { inviteCode, name: '' },
+    guarded: false,
+    save: (values) => crewlark.enter(accountEndpoints.join, values),
+  });
+  return (
+    <Doorway
+      title="Join a team"
+      back={onBack}
+      heading="Join your team"
+      detail="Your admin finds the invite code in Settings, under Team."
+    >
+      <TextField
+        form={form}
+        name="inviteCode"
+        label="Invite code"
+        figure
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField
+        form={form}
+        name="name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={form.submit}
+      />
+      <Notice tone="red" title={form.problem} />
+      <Button label="Join" busy={form.busy} onPress={form.submit} />
+    </Doorway>
+  );
+}

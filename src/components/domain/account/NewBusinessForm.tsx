@@ -1,0 +1,60 @@
+import moment from 'moment-timezone';
+import { type ReactNode, useMemo } from 'react';
+import { Button, Notice, NumberField, Screen, SelectField, TextField } from '@/components/ui';
+import { countryOfZone } from '@/domain/business/region';
+import { useEditor } from '@/hooks/useEditor';
+import { crewlark } from '@/services/crewlark';
+import { accountEndpoints } from '@contracts/accounts';
+import { CURRENCY_OPTIONS, likelyCurrency, zoneOptions } from './regionOptions';
+
+export function NewBusinessForm({ onBack }: { onBack(): void }): ReactNode {
+  const timeZone = moment.tz.guess();
+  const zones = useMemo(() => zoneOptions(timeZone), [timeZone]);
+  const form = useEditor({
+    initial: {
+      name: '',
+      ownerName: '',
+      currency: likelyCurrency(countryOfZone(timeZone)),
+      defaultTaxRate: null as number | null,
+      timeZone,
+    },
+    guarded: false,
+    save: (values) =>
+      crewlark.enter(accountEndpoints.createBusiness, {
+        ...values,
+        defaultTaxRate: values.defaultTaxRate ?? 0,
+      }),
+  });
+
+  return (
+    <Screen
+      title="Create a business"
+      subtitle="You can change these later, in Settings"
+      back={onBack}
+      footer={
+        <>
+          <Notice tone="red" title={form.problem} />
+          <Button label="Create business" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <TextField form={form} name="name" label="Business name" autoCapitalize="words" />
+      <TextField form={form} name="ownerName" label="Your name" autoComplete="name" autoCapitalize="words" />
+      <SelectField
+        form={form}
+        name="currency"
+        label="Currency"
+        options={CURRENCY_OPTIONS}
+        hint="It is fixed once a price or a wage is stored."
+      />
+      <NumberField
+        form={form}
+        name="defaultTaxRate"
+        label="Default tax rate (%)"
+        placeholder="0"
+        hint="Each invoice can have its own."
+      />
+      <SelectField form={form} name="timeZone" label="Time zone" options={zones} />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar';
+import { lazy, type ReactNode, Suspense } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmHost } from '@/components/ui/confirm';
+import { useDesk } from '@/hooks/useDesk';
+import { ConnectionStrip } from '../outbox/ConnectionStrip';
+import { Sidebar } from './Sidebar';
+
+// Its library brings ten icon sets, which the first screen need not wait for.
+const ToastHost = lazy(() => import('@/components/ui/ToastHost'));
+
+/** What surrounds every screen. */
+export function AppFrame({ signedIn, children }: { signedIn: boolean; children: ReactNode }): ReactNode {
+  const desk = useDesk();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      className="flex-1 flex-row bg-page"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <StatusBar style="dark" />
+      {signedIn && desk && <Sidebar />}
+      <View role="main" className="flex-1">
+        {signedIn && <ConnectionStrip />}
+        {children}
+      </View>
+      <ConfirmHost />
+      <Suspense>
+        <ToastHost />
+      </Suspense>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Avatar, CountDot, Row, RowCard, Screen } from '@/components/ui';
+import { useDesk } from '@/hooks/useDesk';
+import { useBusiness, useMe } from '@/hooks/useSession';
+import { SignOutButton } from '../account/SignOutButton';
+import { DESTINATIONS, REQUESTS } from './destinations';
+import { useNewRequestCount } from './useNewRequests';
+
+export function MoreScreen(): ReactNode {
+  const me = useMe();
+  const business = useBusiness();
+  const desk = useDesk();
+  const newRequests = useNewRequestCount();
+  // On a desk the sidebar already lists these.
+  const groups = desk ? [] : DESTINATIONS[me.role].groups;
+
+  return (
+    <Screen title={desk ? 'Account' : 'More'} subtitle={business.name}>
+      {groups.map((group) => (
+        <RowCard key={group[0].href}>
+          {group.map((place) => (
+            <Row
+              key={place.href}
+              icon={`${place.icon}-outline`}
+              title={place.label}
+              detail={place.detail}
+              end={place === REQUESTS && newRequests > 0 ? <CountDot count={newRequests} /> : undefined}
+              onPress={() => router.navigate(place.href)}
+            />
+          ))}
+        </RowCard>
+      ))}
+      <RowCard>
+        <Row lead={<Avatar name={me.name} />} title={me.name} detail={me.email} />
+        <Row
+          icon="cloud-upload-outline"
+          title="Waiting to send"
+          detail="Changes that the server does not have yet"
+          onPress={() => router.push('/unsent')}
+        />
+      </RowCard>
+      <SignOutButton />
+    </Screen>
+  );
+}

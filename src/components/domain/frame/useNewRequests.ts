@@ -1,0 +1,3 @@
+import { useRecords } from '@/hooks/useRecords';
+
+export const useNewRequestCount = (): number => useRecords('requests', { status: 'new' }).length;

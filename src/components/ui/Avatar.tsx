@@ -1,0 +1,28 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { initials } from '@/domain/text/words';
+import { Text } from './Text';
+
+const SIZES = {
+  small: { box: 'size-7', text: 'tag' },
+  medium: { box: 'size-9.5', text: 'label' },
+  target: { box: 'size-target', text: 'label' },
+  large: { box: 'size-13', text: 'title' },
+} as const;
+
+export function Avatar({ name, size = 'medium' }: { name: string; size?: keyof typeof SIZES }): ReactNode {
+  return (
+    <View
+      aria-hidden
+      className={clsx(
+        'items-center justify-center rounded-full border border-blue-edge bg-blue-fill',
+        SIZES[size].box,
+      )}
+    >
+      <Text variant={SIZES[size].text} ink="blue" allowFontScaling={false}>
+        {initials(name)}
+      </Text>
+    </View>
+  );
+}

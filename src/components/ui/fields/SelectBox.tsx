@@ -1,0 +1,157 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
+import { fold, searchFor } from '@/domain/text/search';
+import { useDesk } from '@/hooks/useDesk';
+import { corners, lengths, palette, typefaces, typeScale } from '@/theme/tokens';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+export interface Option {
+  value: string;
+  label: string;
+  /** A second line, which is searched too. */
+  detail?: string;
+}
+
+export interface SelectBoxProps {
+  label: string;
+  options: Option[];
+  /** An empty value with no option of its own shows the placeholder. */
+  value: string;
+  onChange(value: string): void;
+  placeholder?: string;
+  invalid?: boolean;
+  /** A first row that makes a new option from what has been typed. */
+  create?: { label(typed: string): string; onPress(typed: string): void };
+}
+
+const SEARCH_FROM = 9;
+const CREATE = '\0create';
+
+// The picker takes style objects, not class names.
+const styles = StyleSheet.create({
+  box: {
+    minHeight: lengths.control + 2,
+    borderRadius: corners.field,
+    borderColor: palette.outline,
+    paddingHorizontal: 14,
+  },
+  invalid: { borderColor: palette.red },
+  text: { fontFamily: typefaces.body, fontSize: typeScale.title[0], color: palette.ink },
+  placeholder: { color: palette.muted },
+  title: { fontFamily: typefaces.strong, fontSize: typeScale.heading[0] },
+  head: { padding: lengths.gutter, borderBottomColor: palette.line },
+  close: { width: lengths.target, height: lengths.target, alignItems: 'center', justifyContent: 'center' },
+  page: { flex: 1, backgroundColor: palette.white },
+  panel: {
+    width: lengths.sheet,
+    alignSelf: 'center',
+    marginVertical: 80,
+    borderRadius: corners.panel,
+    overflow: 'hidden',
+    boxShadow: `0 0 0 4000px ${palette.scrim}`,
+  },
+});
+
+/** One of many, from a list that can be searched. The picker brings no roles for screen readers, so they are added. */
+export function SelectBox({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  invalid,
+  create,
+}: SelectBoxProps): ReactNode {
+  const desk = useDesk();
+  const [open, setOpen] = useState(false);
+  const [typed, setTyped] = useState('');
+  const chosen = options.find((option) => option.value === value);
+
+  const folded = useMemo(
+    () => (open ? options.map((option) => fold(`${option.label} ${option.detail ?? ''}`)) : []),
+    [open, options],
+  );
+  const matches = searchFor(typed);
+  const items = open ? options.filter((_, index) => matches(folded[index])) : [];
+  if (create) items.unshift({ value: CREATE, label: create.label(typed.trim()) });
+
+  function drawOption({ item }: RenderListItemPropsInterface<string>): React.JSX.Element {
+    const option = item as Option;
+    const creates = option.value === CREATE;
+    function choose(): void {
+      setOpen(false);
+      if (creates) create?.onPress(typed.trim());
+      else onChange(option.value);
+    }
+    return (
+      <Pressable
+        role="radio"
+        aria-checked={option === chosen}
+        onPress={choose}
+        className="min-h-13 flex-row items-center gap-3 px-gutter py-2 hover:bg-soft active:bg-blue-fill"
+      >
+        {creates && <Icon name="add" />}
+        <View className="flex-1">
+          <Text variant={creates ? 'strong' : 'value'} ink={creates ? 'blue' : 'ink'}>
+            {option.label}
+          </Text>
+          {option.detail ? (
+            <Text variant="small" ink="muted" numberOfLines={1}>
+              {option.detail}
+            </Text>
+          ) : null}
+        </View>
+        {option === chosen && <Icon name="checkmark" />}
+      </Pressable>
+    );
+  }
+
+  return (
+    <DropDownPicker<string>
+      listMode="MODAL"
+      open={open}
+      setOpen={setOpen}
+      onOpen={() => setTyped('')}
+      items={items}
+      // The rows choose for themselves, and the chosen label stands where the placeholder would.
+      value={null}
+      setValue={() => {}}
+      placeholder={chosen?.label ?? placeholder}
+      placeholderStyle={!chosen && styles.placeholder}
+      labelProps={{ numberOfLines: 1 }}
+      props={{
+        role: 'button',
+        'aria-label': `${label}: ${chosen?.label ?? placeholder}`,
+        'aria-expanded': open,
+      }}
+      renderListItem={drawOption}
+      flatListProps={{ keyboardShouldPersistTaps: 'handled', initialNumToRender: 16, windowSize: 5 }}
+      searchable={Boolean(create) || options.length >= SEARCH_FROM}
+      disableLocalSearch
+      onChangeSearchText={setTyped}
+      searchPlaceholder="Search"
+      searchPlaceholderTextColor={palette.muted}
+      searchTextInputProps={{ 'aria-label': 'Search', value: typed, autoFocus: true, autoCorrect: false }}
+      translation={{ NOTHING_TO_SHOW: 'Nothing matches.' }}
+      modalTitle={label}
+      modalProps={{ transparent: true, presentationStyle: 'overFullScreen', 'aria-label': label }}
+      ArrowDownIconComponent={() => <Icon name="chevron-down" ink="muted" />}
+      ArrowUpIconComponent={() => <Icon name="chevron-up" ink="muted" />}
+      CloseIconComponent={() => (
+        <View role="img" aria-label="Close">
+          <Icon name="close" size="large" />
+        </View>
+      )}
+      style={[styles.box, invalid && styles.invalid]}
+      zIndex={0}
+      textStyle={styles.text}
+      modalTitleStyle={styles.title}
+      modalContentContainerStyle={[styles.page, desk && styles.panel]}
+      searchContainerStyle={styles.head}
+      searchTextInputStyle={[styles.box, styles.text]}
+      closeIconContainerStyle={styles.close}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import clsx from 'clsx';
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { palette } from '@/theme/tokens';
+
+export interface TextBoxProps extends TextInputProps {
+  /** What a screen reader says. */
+  label: string;
+  invalid?: boolean;
+  figure?: boolean;
+  start?: ReactNode;
+  end?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** The bare box that every typed field is made of. */
+export function TextBox({
+  label,
+  invalid,
+  figure,
+  start,
+  end,
+  onFocus,
+  onBlur,
+  className,
+  ...input
+}: TextBoxProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center rounded-field border bg-white',
+        invalid ? 'border-red' : focused ? 'border-brand' : 'border-outline',
+        focused && ['outline-1', invalid ? 'outline-red' : 'outline-brand'],
+        className,
+      )}
+    >
+      {start ? <View className="pl-3.5">{start}</View> : null}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        placeholderTextColor={palette.muted}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        className={clsx(
+          'min-w-0 flex-1 py-2.5 text-title text-ink outline-none',
+          start ? 'pl-2' : 'pl-3.5',
+          !end && 'pr-3.5',
+          figure ? 'font-figure' : 'font-body',
+          input.multiline ? 'min-h-22' : 'min-h-control',
+        )}
+      />
+      {end}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { type FieldProps, useField } from './FieldFrame';
+
+export function TickField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
+  const { value, error, set } = useField<boolean, Values>(props);
+  const note = error ?? props.hint;
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={value}
+      aria-label={props.label}
+      onPress={() => set(!value)}
+      className="min-h-target flex-row items-center gap-3 active:opacity-60"
+    >
+      <View
+        className={clsx(
+          'size-6.5 items-center justify-center rounded-lg border',
+          value ? 'border-green bg-green' : 'border-outline bg-white',
+        )}
+      >
+        {value && <Icon name="checkmark" ink="white" size="medium" />}
+      </View>
+      <View className="flex-1">
+        <Text variant="value">{props.label}</Text>
+        {note ? (
+          <Text variant="small" ink={error ? 'red' : 'grey'}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+    </Pressable>
+  );
+}
