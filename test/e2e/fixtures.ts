@@ -1,0 +1,76 @@
+/** Browser tests run against the production build: `npm run build` first. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { test as base, expect } from '@playwright/test';
+import { savedSession } from '@/persistence/savedSession';
+import { callersOf, eventually } from '../support/callers';
+import { newSurroundings } from '../support/surroundings';
+
+export { expect };
+export const PHONE = { width: 360, height: 780 };
+export const DESK = { width: 1440, height: 900 };
+
+/** What signing in leaves in a browser's storage. */
+async function storageOf({ email, token, member, business }) {
+  const items = new Map();
+  const store = { setItem: (key, value) => items.set(key, value), removeItem: (key) => items.delete(key) };
+  await savedSession(store, store).write({ email, token, member, business });
+  return [...items].map(([name, value]) => ({ name, value }));
+}
+
+export const test = base.extend({
+  /** The production server, with the same callers as in the server's tests. */
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const { environment, standIns, remove } = await newSurroundings();
+      const child = spawn(process.execPath, ['dist/server/main.js'], {
+        env: environment,
+        stdio: ['ignore', 'pipe', 'inherit'],
+      });
+      child.stdout.on('data', (lines) => /"level":50/.test(lines) && console.error(String(lines)));
+      await eventually(() => fetch(`${environment.PUBLIC_URL}/health`).catch(() => false), 'the server');
+      await provide({ ...callersOf(environment.PUBLIC_URL, standIns.mailbox), standIns });
+      child.kill();
+      await once(child, 'exit');
+      await remove();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** `open(path, {as: person})` is a page on a device of its own, a phone by default. An uncaught error fails the test. */
+  async open({ browser, server }, provide) {
+    const contexts = [];
+    const errors = [];
+    await provide(async (path, { as: person, ...options } = {}) => {
+      const origins = person ? [{ origin: server.url, localStorage: await storageOf(person) }] : [];
+      const context = await browser.newContext({
+        baseURL: server.url,
+        viewport: PHONE,
+        // Far from the business's zone, which is the one that must show.
+        timezoneId: 'Asia/Tokyo',
+        serviceWorkers: 'block',
+        storageState: { cookies: [], origins },
+        ...options,
+      });
+      contexts.push(context);
+      context.on('weberror', (error) => errors.push(error.error().stack));
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Screens underneath stay in the page, so these find only what a person can see. */
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const text = (page, content) =>
+  page.getByText(content).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+
+export async function choose(page, label, option) {
+  await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click();
+  await page.getByRole('radio', { name: option }).click();
+}
