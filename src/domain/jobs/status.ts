@@ -12,6 +12,11 @@ const FORWARD: Record<JobStatus, JobStatus[]> = {
 
 const UNDO: Partial<Record<JobStatus, JobStatus>> = { completed: 'in_progress', cancelled: 'scheduled' };
 
+/** Still to be done. */
+export const isOpen = ({ status }: Pick<Job, 'status'>): boolean => FORWARD[status].length > 0;
+
+export const needsCleaner = (job: Job): boolean => isOpen(job) && job.assigneeIds.length === 0;
+
 const inWords = (status: JobStatus): string => status.replace('_', ' ');
 
 /**

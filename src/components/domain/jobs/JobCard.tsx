@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, Icon, type IconName, Pill, Text } from '@/components/ui';
+import { dayOf } from '@/domain/calendar/days';
+import { customerName } from '@/domain/customers/names';
+import { useToday } from '@/hooks/useNow';
+import { useTable } from '@/hooks/useRecords';
+import { useBusiness, useFormat, useMay } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+import { UnsentPill } from '../outbox/Unsent';
+import { JOB_STATUS } from '../statuses';
+import { CrewLine } from './CrewLine';
+
+interface JobCardProps {
+  job: Job;
+  /** The heading that the card stands under, which it then does not repeat. */
+  under?: 'day' | 'status';
+  /** It is the next thing to do. */
+  next?: boolean;
+  /** A few words over a larger name: "Next · in 18 min". */
+  lead?: string;
+  actions?: ReactNode;
+}
+
+function Line({ icon, children }: { icon: IconName; children: string }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name={icon} ink="grey" size="small" />
+      <Text variant="small" ink="grey" numberOfLines={2} className="shrink">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+export function JobCard({ job, under, next, lead, actions }: JobCardProps): ReactNode {
+  const format = useFormat();
+  const today = useToday();
+  const day = dayOf(job.start, useBusiness().timeZone);
+  const showsCrew = useMay('jobs:manage') || job.assigneeIds.length > 1;
+  const customer = useTable('customers').get(job.customerId);
+  const inColumn = under === 'status';
+
+  const when = [
+    under !== 'day' && format.relativeDay(day, today),
+    format.timeRange(job.start, job.end),
+    !inColumn && job.title,
+  ];
+  const name = (
+    <Text variant={lead ? 'heading' : 'strong'} numberOfLines={2} className="shrink">
+      {customerName(customer)}
+    </Text>
+  );
+  const price = job.priceMinor ? <Text variant="labelFigure">{format.money(job.priceMinor)}</Text> : null;
+
+  return (
+    <Card look={next ? 'next' : 'plain'} onPress={() => router.push(`/jobs/${job.id}`)} actions={actions}>
+      <View className="gap-1">
+        <View className="flex-row items-start justify-between gap-2">
+          {lead ? (
+            <Text variant="overline" ink="blue" className="shrink self-center">
+              {lead}
+            </Text>
+          ) : (
+            name
+          )}
+          {inColumn ? price : <Pill {...JOB_STATUS[job.status]} />}
+        </View>
+        {lead ? name : null}
+        {inColumn && (
+          <Text variant="small" numberOfLines={2}>
+            {job.title}
+          </Text>
+        )}
+        <Line icon="time-outline">{when.filter(Boolean).join(' · ')}</Line>
+        {job.address ? <Line icon="home-outline">{job.address}</Line> : null}
+        <View className="flex-row items-center gap-2">
+          {showsCrew && <CrewLine job={job} />}
+          <UnsentPill id={job.id} />
+          {!inColumn && price}
+        </View>
+      </View>
+    </Card>
+  );
+}
