@@ -10,6 +10,9 @@ export async function buildWeb(outdir: string): Promise<void> {
     outdir,
     bundle: true,
     minify: true,
+    // Customers' phones are often years old.
+    target: ['es2020', 'safari15'],
+    loader: { '.woff2': 'file', '.woff': 'file' },
     logLevel: 'error',
   });
 }
