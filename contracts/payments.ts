@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import { baseRecord, stored } from './stored';
 
-export const paymentKindSchema = z.enum(['card', 'cash', 'cheque', 'transfer', 'other']);
+const paymentKindSchema = z.enum(['card', 'cash', 'cheque', 'transfer', 'other']);
 
 export const paymentSchema = baseRecord.extend({
   invoiceId: stored.id,
@@ -23,3 +24,27 @@ export const paymentSchema = baseRecord.extend({
 export type Payment = z.infer<typeof paymentSchema>;
 
 export const paymentFilters = z.object({ invoiceId: field.id, customerId: field.id }).partial();
+
+export const paymentEndpoints = {
+  record: {
+    route: 'POST /invoices/:id/payments',
+    summary: 'Mark paid: by default the whole balance, today',
+    input: z
+      .object({
+        paymentId: field.id,
+        amountMinor: field.amount,
+        receivedOn: field.day,
+        kind: paymentKindSchema,
+        note: field.notes,
+      })
+      .partial(),
+    answer: paymentSchema,
+    status: 201,
+  },
+  reverse: {
+    route: 'POST /payments/:id/reverse',
+    summary: 'Reverse a manual payment, which reopens its invoice',
+    input: z.object({ reason: field.requiredText }),
+    answer: paymentSchema,
+  },
+} as const satisfies Endpoints;

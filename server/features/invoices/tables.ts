@@ -23,6 +23,7 @@ export const invoices = pgTable(
     publicToken: text().notNull().unique('invoices_public_token_unique'),
     customerId: uuid().notNull(),
     jobId: uuid(),
+    visit: jsonb().$type<Invoice['visit']>(),
     lines: jsonb().$type<Invoice['lines']>().notNull(),
     taxRate: percentage().notNull(),
     subtotalMinor: minorUnits().notNull(),
@@ -38,6 +39,9 @@ export const invoices = pgTable(
     notes: text().notNull(),
     paymentLinkId: text(),
     paidAt: instant(),
+    voidedAt: instant(),
+    mail: jsonb().$type<Invoice['mail']>(),
+    searchText: text().notNull(),
   },
   (t) => [
     ...recordKeys('invoices', t),
@@ -45,7 +49,11 @@ export const invoices = pgTable(
     link('invoices_job', [t.businessId, t.jobId], jobs),
     uniqueIndex('invoices_number_once').on(t.businessId, t.number),
     index('invoices_by_age').on(t.businessId, t.createdAt, t.id),
-    index('invoices_by_status').on(t.businessId, t.status, t.createdAt),
+    // With the total in it, the paid and void invoices are summed from the index alone.
+    index('invoices_by_status').on(t.businessId, t.status, t.createdAt, t.id, t.totalMinor),
+    index('invoices_falling_due')
+      .on(t.dueDate, t.businessId)
+      .where(sql`status = 'sent'`),
     index('invoices_by_customer').on(t.businessId, t.customerId, t.createdAt),
   ],
 );

@@ -1,5 +1,8 @@
 import type { Invoice, InvoiceStatus } from '@contracts/invoices';
+import { type Refusal, refusal } from '@contracts/refusal';
 import type { Day } from '@contracts/stored';
+import { addDays, dayOf } from '../calendar/days';
+import type { Occasion } from '../records/operation';
 
 export const UNPAID: readonly InvoiceStatus[] = ['sent', 'overdue'];
 
@@ -7,3 +10,19 @@ export const isUnpaid = ({ status }: Pick<Invoice, 'status'>): boolean => UNPAID
 
 export const unpaidStatus = (dueDate: Day, today: Day): InvoiceStatus =>
   today > dueDate ? 'overdue' : 'sent';
+
+export const usualDueDate = ({ business, now }: Occasion): Day =>
+  addDays(dayOf(now, business.timeZone), business.paymentTermsDays!);
+
+/** Why an invoice cannot be changed or voided, if it cannot. Buttons give the same reason as the operation. */
+const refusalToBe =
+  (done: string) =>
+  ({ status, paidMinor }: Invoice): Refusal | undefined => {
+    if (status === 'paid' || status === 'void') {
+      return refusal('wrong_status', `A ${status} invoice cannot be ${done}.`);
+    }
+    if (paidMinor > 0) return refusal('holds_money', `An invoice that holds money cannot be ${done}.`);
+  };
+
+export const editRefusal = refusalToBe('changed');
+export const voidRefusal = refusalToBe('voided');

@@ -1,0 +1,55 @@
+import type { Business } from '@contracts/business';
+import type { Customer } from '@contracts/customers';
+import type { Invoice, Parties } from '@contracts/invoices';
+import { refusal } from '@contracts/refusal';
+import { dayOf } from '../calendar/days';
+import { customerName } from '../customers/names';
+import type { Context, Occasion } from '../records/operation';
+import { get, later, need, type Steps, update } from '../records/steps';
+import { amend } from './balance';
+import { visitOf } from './billedJob';
+
+export const partiesOf = (business: Business, customer: Customer | undefined): Parties => ({
+  from: {
+    name: business.name,
+    address: business.address,
+    email: business.replyToEmail,
+    phone: business.phone,
+    taxName: business.taxName!,
+    taxNumber: business.taxNumber!,
+  },
+  to: {
+    name: customerName(customer),
+    address: customer?.address ?? '',
+    email: customer?.email ?? null,
+    phone: customer?.phone ?? null,
+  },
+});
+
+export const payUrl = (publicUrl: string, { publicToken }: Pick<Invoice, 'publicToken'>): string =>
+  `${publicUrl}/pay/${publicToken}`;
+
+/** Fixes a draft's date and parties. An invoice that has been sent stays as it is. */
+export function* sendInvoice(id: string, occasion: Occasion): Steps<Invoice> {
+  const invoice = yield* need('invoices', id);
+  if (invoice.status === 'void') throw refusal('wrong_status', 'This invoice is void, so it cannot be sent.');
+  if (invoice.status !== 'draft') return invoice;
+  const { business, now } = occasion;
+  const job = invoice.jobId && (yield* get('jobs', invoice.jobId));
+  const fixed = {
+    issueDate: dayOf(now, business.timeZone),
+    parties: partiesOf(business, yield* need('customers', invoice.customerId)),
+    visit: job ? visitOf(job, business) : invoice.visit,
+  };
+  return yield* amend(invoice, { ...fixed, status: 'sent' }, occasion);
+}
+
+/** To the address that the customer has now, so that a mistyped one can be corrected after Send. */
+export function* emailInvoice(id: string, context: Context): Steps<Invoice> {
+  const invoice = yield* sendInvoice(id, context);
+  const to = (yield* get('customers', invoice.customerId))?.email;
+  if (!to) throw refusal('no_email', 'This customer has no email address. Add one, or share the link.');
+  const mail = { id: context.newId(), to, at: context.now, state: 'queued' } as const;
+  yield* later('mailInvoice', { invoiceId: id, mailId: mail.id });
+  return yield* update('invoices', invoice, { mail });
+}

@@ -1,0 +1,117 @@
+/** An invoice in words, as the PDF, the printed page, the public page and the app all show it. */
+import type { Business } from '@contracts/business';
+import type { Customer } from '@contracts/customers';
+import type { Invoice, InvoiceStatus } from '@contracts/invoices';
+import { dayOf } from '../calendar/days';
+import { formatFor } from '../text/format';
+import { partiesOf, payUrl } from './sending';
+import { isUnpaid } from './status';
+import { lineAmount } from './totals';
+
+export interface Labelled {
+  label: string;
+  value: string;
+}
+
+export interface PartyView {
+  name: string;
+  /** The lines under the name. */
+  details: string[];
+}
+
+export interface InvoiceView {
+  number: string;
+  /** Said beside the number when the invoice asks for nothing: Draft, Paid or Void. */
+  stamp: { label: string; tone: 'green' | 'grey' } | null;
+  from: PartyView;
+  to: PartyView;
+  /** Standard clean on Jan 11, 2027 */
+  visit: string | null;
+  dates: Labelled[];
+  lines: { description: string; qty: string; unitPrice: string; amount: string }[];
+  /** Subtotal and tax; then the total and what has come off it, if anything has. */
+  sums: Labelled[];
+  /** The large figure. */
+  due: Labelled;
+  currency: string;
+  notes: string;
+  paymentInstructions: string;
+  /** Its page, for as long as there is something to pay. */
+  link: { heading: string; url: string } | null;
+  paper: 'LETTER' | 'A4';
+  fileName: string;
+}
+
+interface Sources {
+  invoice: Invoice;
+  business: Business;
+  /** Needed only until Send has fixed the parties. */
+  customer?: Customer;
+  publicUrl: string;
+}
+
+const LETTER_COUNTRIES = new Set('BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' '));
+
+const STAMPS: Partial<Record<InvoiceStatus, InvoiceView['stamp']>> = {
+  draft: { label: 'Draft', tone: 'grey' },
+  paid: { label: 'Paid', tone: 'green' },
+  void: { label: 'Void', tone: 'grey' },
+};
+
+export const invoiceNumber = ({ number }: Pick<Invoice, 'number'>): string => number ?? 'Not numbered yet';
+
+const filled = <T>(items: (T | false | null | '')[]): T[] => items.filter(Boolean) as T[];
+
+export function invoiceView({ invoice, business, customer, publicUrl }: Sources): InvoiceView {
+  const { money, date, number } = formatFor(business);
+  const { from, to } = invoice.parties ?? partiesOf(business, customer);
+  const { visit, issueDate, dueDate, paidAt, totalMinor, paidMinor, writtenOffMinor, balanceMinor } = invoice;
+  const reduced = balanceMinor !== totalMinor;
+
+  return {
+    number: invoiceNumber(invoice),
+    stamp: STAMPS[invoice.status] ?? null,
+    from: {
+      name: from.name,
+      details: filled([
+        from.address,
+        from.phone,
+        from.email,
+        from.taxNumber && `${from.taxName} number: ${from.taxNumber}`,
+      ]),
+    },
+    to: { name: to.name, details: filled([to.address, to.email]) },
+    visit: visit && `${visit.title} on ${date(visit.day)}`,
+    dates: filled([
+      visit && { label: 'Job date', value: date(visit.day) },
+      issueDate && { label: 'Issued', value: date(issueDate) },
+      { label: 'Due', value: date(dueDate) },
+      paidAt && paidMinor > 0 && { label: 'Paid', value: date(dayOf(paidAt, business.timeZone)) },
+    ]),
+    lines: invoice.lines.map((line) => ({
+      description: line.description,
+      qty: number(line.qty),
+      unitPrice: money(line.unitPriceMinor),
+      amount: money(lineAmount(line)),
+    })),
+    sums: filled([
+      { label: 'Subtotal', value: money(invoice.subtotalMinor) },
+      { label: `${from.taxName} (${number(invoice.taxRate)}%)`, value: money(invoice.taxMinor) },
+      reduced && { label: 'Total', value: money(totalMinor) },
+      paidMinor > 0 && { label: 'Paid', value: money(-paidMinor) },
+      writtenOffMinor > 0 && { label: 'Written off', value: money(-writtenOffMinor) },
+    ]),
+    due: { label: reduced ? 'Balance due' : 'Total due', value: money(balanceMinor) },
+    currency: business.currency,
+    notes: invoice.notes,
+    paymentInstructions: business.paymentInstructions!,
+    link: isUnpaid(invoice)
+      ? {
+          heading: business.paymentMode ? `Pay online by ${date(dueDate)}` : 'See this invoice online',
+          url: payUrl(publicUrl, invoice),
+        }
+      : null,
+    paper: LETTER_COUNTRIES.has(business.country) ? 'LETTER' : 'A4',
+    fileName: `${invoice.number ?? 'Draft-invoice'}.pdf`,
+  };
+}
