@@ -1,10 +1,11 @@
 /** Answers an operation's steps from PostgreSQL, inside a write's transaction. */
 import { sql } from 'drizzle-orm';
 import equal from 'fast-deep-equal';
+import type { Occasion } from '@/domain/records/operation';
 import type { Step, Steps } from '@/domain/records/steps';
 import type { Kind, RecordOf } from '@contracts/kinds';
 import type { BaseRecord } from '@contracts/stored';
-import { prepared } from '../db/database';
+import { type Database, prepared } from '../db/database';
 import { counters, type LoggedChange } from '../db/tables';
 import { saveRecord } from './save';
 import { findRecords, getRecord } from './select';
@@ -67,3 +68,7 @@ export async function runSteps<T>(scope: WriteScope, steps: Steps<T>, log: Logge
   while (!next.done) next = steps.next(await answer(next.value));
   return next.value;
 }
+
+/** For steps that only read. They see one moment and take no lock, and PostgreSQL refuses any write. */
+export const readSteps = <T>(database: Database, { business, now }: Occasion, steps: Steps<T>): Promise<T> =>
+  database.snapshot((db) => runSteps({ db, businessId: business.id, stamp: now }, steps, []));

@@ -4,6 +4,20 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+const CHIP =
+  'min-h-target max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full border px-3 desk:px-4 active:opacity-70 desk:grow-0';
+
+/** A suggestion that acts when it is pressed. */
+export function ActionChip({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  return (
+    <Pressable role="button" onPress={() => onPress()} className={clsx(CHIP, 'border-blue-edge bg-white')}>
+      <Text variant="tag" ink="blue">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
 interface ChoiceChipProps {
   label: string;
   selected: boolean;
@@ -22,10 +36,7 @@ export function ChoiceChip({ label, selected, onPress, icon, count, multiple }: 
       aria-checked={selected}
       aria-label={count === undefined ? label : `${label} ${count}`}
       onPress={() => onPress()}
-      className={clsx(
-        'min-h-target max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:opacity-70 desk:grow-0',
-        selected ? 'border-blue bg-blue' : 'border-blue-edge bg-white',
-      )}
+      className={clsx(CHIP, selected ? 'border-blue bg-blue' : 'border-blue-edge bg-white')}
     >
       {icon && <Icon name={icon} ink={ink} size="small" />}
       <Text variant="label" ink={ink} numberOfLines={1} className="shrink">

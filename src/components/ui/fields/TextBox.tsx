@@ -7,6 +7,7 @@ export interface TextBoxProps extends TextInputProps {
   /** What a screen reader says. */
   label: string;
   invalid?: boolean;
+  disabled?: boolean;
   figure?: boolean;
   start?: ReactNode;
   end?: ReactNode;
@@ -17,6 +18,7 @@ export interface TextBoxProps extends TextInputProps {
 export function TextBox({
   label,
   invalid,
+  disabled,
   figure,
   start,
   end,
@@ -29,7 +31,8 @@ export function TextBox({
   return (
     <View
       className={clsx(
-        'flex-row items-center rounded-field border bg-white',
+        'flex-row items-center rounded-field border',
+        disabled ? 'bg-grey-fill' : 'bg-white',
         invalid ? 'border-red' : focused ? 'border-brand' : 'border-outline',
         focused && ['outline-1', invalid ? 'outline-red' : 'outline-brand'],
         className,
@@ -39,6 +42,8 @@ export function TextBox({
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
+        aria-disabled={disabled}
+        readOnly={disabled}
         placeholderTextColor={palette.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         {...input}
