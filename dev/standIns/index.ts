@@ -1,8 +1,10 @@
 /** Local look-alikes of the outside services. The real adapters talk to them. */
 import { type Mailbox, startMailbox } from './mailbox';
+import { startStripe, type Stripe } from './stripe';
 
 export interface StandIns {
   mailbox: Mailbox;
+  stripe: Stripe;
   /** The server's settings that lead to them. */
   settings: Record<string, string>;
   close(): Promise<void>;
@@ -15,11 +17,18 @@ interface Placement {
   host?: string;
 }
 
-export async function startStandIns({ mailboxPort }: Placement = {}): Promise<StandIns> {
-  const mailbox = await startMailbox(mailboxPort);
+export async function startStandIns({ mailboxPort, host }: Placement = {}): Promise<StandIns> {
+  const [mailbox, stripe] = await Promise.all([startMailbox(mailboxPort), startStripe(host)]);
   return {
     mailbox,
-    settings: { SMTP_URL: mailbox.smtpUrl, MAIL_FROM: 'Crewlark <mail@crewlark.example>' },
-    close: () => mailbox.close(),
+    stripe,
+    settings: {
+      SMTP_URL: mailbox.smtpUrl,
+      MAIL_FROM: 'Crewlark <mail@crewlark.example>',
+      STRIPE_API_URL: stripe.apiUrl,
+    },
+    async close() {
+      await Promise.all([mailbox.close(), stripe.close()]);
+    },
   };
 }

@@ -3,6 +3,7 @@ import type { Instant } from '@contracts/stored';
 import type { Settings } from '../settings';
 import { type Mailer, smtpMailer } from './mail';
 import { folderStore, type MediaStore } from './media';
+import { type Payments, stripeAccount } from './payments';
 
 export type Clock = () => Instant;
 
@@ -10,6 +11,7 @@ export interface Adapters {
   clock: Clock;
   mail: Mailer;
   media: MediaStore;
+  payments: Payments;
 }
 
 export function createAdapters(settings: Settings): Adapters {
@@ -17,5 +19,6 @@ export function createAdapters(settings: Settings): Adapters {
     clock: () => new Date().toISOString(),
     mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     media: folderStore(settings.MEDIA_DIR),
+    payments: (secretKey) => stripeAccount(settings.STRIPE_API_URL, secretKey),
   };
 }
