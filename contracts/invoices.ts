@@ -88,8 +88,17 @@ const invoiceFields = z.object({
 const tallySchema = z.object({ count: z.int(), amountMinor: z.number() });
 export type Tally = z.infer<typeof tallySchema>;
 
+const closedTotalsSchema = z.object({
+  paid: tallySchema,
+  void: tallySchema,
+  upTo: stored.instant
+    .nullable()
+    .describe('The greatest `updatedAt` of any invoice, when they were counted.'),
+});
+export type ClosedTotals = z.infer<typeof closedTotalsSchema>;
+
 /** What anyone with the link may know: no ids, and no way to reach the customer. */
-export const invoiceSummarySchema = invoiceSchema
+const invoiceSummarySchema = invoiceSchema
   .pick({
     number: true,
     status: true,
@@ -168,13 +177,7 @@ export const invoiceEndpoints = {
     route: 'GET /invoices/closed-totals',
     summary: 'The count and sum of all paid and all void invoices',
     input: noInput,
-    answer: z.object({
-      paid: tallySchema,
-      void: tallySchema,
-      upTo: stored.instant
-        .nullable()
-        .describe('The greatest `updatedAt` of any invoice, when they were counted.'),
-    }),
+    answer: closedTotalsSchema,
   },
   summary: {
     route: 'GET /public/invoices/:token',

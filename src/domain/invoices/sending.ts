@@ -50,6 +50,6 @@ export function* emailInvoice(id: string, context: Context): Steps<Invoice> {
   const to = (yield* get('customers', invoice.customerId))?.email;
   if (!to) throw refusal('no_email', 'This customer has no email address. Add one, or share the link.');
   const mail = { id: context.newId(), to, at: context.now, state: 'queued' } as const;
-  yield* later('mailInvoice', { invoiceId: id, mailId: mail.id });
+  yield* later('mailInvoice', { invoiceId: id, mail });
   return yield* update('invoices', invoice, { mail });
 }
