@@ -11,9 +11,15 @@ export const media = pgTable(
     id: uuid().notNull(),
     mimeType: text().notNull(),
     sizeBytes: integer().notNull(),
+    /** SHA-256 of the file as it was sent, by which a repeat is known. */
+    digest: text().notNull(),
+    /** Names its files in the media store. */
+    storedAs: uuid().notNull(),
     /** Null for a customer, on the booking form. */
     uploadedBy: uuid(),
     createdAt: instant().notNull(),
+    /** When a record last let go of it. */
+    releasedAt: instant(),
   },
   (t) => [
     primaryKey({ name: 'media_pk', columns: [t.businessId, t.id] }),

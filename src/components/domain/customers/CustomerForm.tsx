@@ -1,48 +1,42 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmailField, Notice, PhoneField, Screen, TextField, toast } from '@/components/ui';
-import { patchBetween } from '@/domain/records/patch';
-import { useEditor } from '@/hooks/useEditor';
-import { useWorkspace } from '@/hooks/useSession';
-import { newId } from '@/services/device/newId';
+import { Button, Notice, Screen, toast } from '@/components/ui';
 import { goBack } from '@/utils/goBack';
 import type { Customer } from '@contracts/customers';
+import { CustomerFields, DuplicateNotice } from './CustomerFields';
+import { useCustomerEditor } from './useCustomerEditor';
 
 export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
-  const { change } = useWorkspace();
-  const form = useEditor({
-    initial: {
-      name: customer?.name ?? '',
-      phone: customer?.phone ?? '',
-      email: customer?.email ?? '',
-      address: customer?.address ?? '',
-      notes: customer?.notes ?? '',
-    },
-    save: (values, initial) =>
-      customer
-        ? change('updateCustomer', { id: customer.id, ...patchBetween(initial, values) })
-        : change('createCustomer', { id: newId(), ...values }),
-    done() {
+  const back = customer ? (`/customers/${customer.id}` as const) : '/customers';
+  const form = useCustomerEditor({
+    customer,
+    done({ id }) {
       toast.done('Customer saved');
-      goBack('/customers');
+      if (customer) goBack(back);
+      else router.replace(`/customers/${id}`);
     },
   });
 
   return (
     <Screen
       title={customer ? 'Edit customer' : 'New customer'}
-      back="/customers"
+      back={back}
       footer={
         <>
+          {form.dirty && (
+            <DuplicateNotice
+              form={form}
+              ownId={customer?.id}
+              action="View"
+              onPress={({ id }) => router.push(`/customers/${id}`)}
+            />
+          )}
           <Notice tone="red" title={form.problem} />
           <Button label="Save customer" busy={form.busy} onPress={form.submit} />
         </>
       }
     >
-      <TextField form={form} name="name" label="Name" aside="Required" autoCapitalize="words" />
-      <PhoneField form={form} name="phone" label="Phone" />
-      <EmailField form={form} name="email" label="Email" />
-      <TextField form={form} name="address" label="Address" />
-      <TextField form={form} name="notes" label="Notes" hint="Only admins see these." multiline />
+      <CustomerFields form={form} />
     </Screen>
   );
 }

@@ -1,0 +1,56 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { FieldFrame, type FieldProps, SelectBox, useField } from '@/components/ui';
+import { byName, contactLine, customerName } from '@/domain/customers/names';
+import { useTable } from '@/hooks/useRecords';
+import type { Customer } from '@contracts/customers';
+import { NewCustomerSheet } from './NewCustomerSheet';
+
+interface CustomerFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
+  /** After the value has been set. */
+  onChosen?(customer: Customer): void;
+  /** Offers "No customer", whose value is empty. */
+  optional?: boolean;
+}
+
+/** Its value is a customer's id. One who is not in the list can be added on the spot. */
+export function CustomerField<Values extends FieldValues>(props: CustomerFieldProps<Values>): ReactNode {
+  const { optional, onChosen } = props;
+  const frame = { ...props, label: 'Customer' };
+  const { value, error, set } = useField<string, Values>(frame);
+  const customers = useTable('customers');
+  const [newName, setNewName] = useState<string>();
+  const options = useMemo(
+    () => [
+      ...(optional ? [{ value: '', label: 'No customer' }] : []),
+      ...byName(customers.values()).map((customer) => ({
+        value: customer.id,
+        label: customer.name,
+        detail: contactLine(customer),
+      })),
+    ],
+    [customers, optional],
+  );
+
+  function choose(customer: Customer | undefined): void {
+    set(customer?.id ?? '');
+    if (customer) onChosen?.(customer);
+  }
+
+  return (
+    <FieldFrame {...frame} error={error}>
+      <SelectBox
+        label={frame.label}
+        options={options}
+        value={value}
+        placeholder={value ? customerName(undefined) : 'Choose or add'}
+        invalid={Boolean(error)}
+        onChange={(id) => choose(customers.get(id))}
+        create={{ label: (typed) => (typed ? `Add “${typed}”` : 'New customer'), onPress: setNewName }}
+      />
+      {newName !== undefined && (
+        <NewCustomerSheet name={newName} onSaved={choose} onClose={() => setNewName(undefined)} />
+      )}
+    </FieldFrame>
+  );
+}
