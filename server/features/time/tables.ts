@@ -1,19 +1,24 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { TimeClaim, TimeEntry, TimeFlag } from '@contracts/time';
 import { instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
 import { jobs } from '../jobs/tables';
 import { members } from '../members/tables';
 
+const workedColumns = {
+  memberId: uuid().notNull(),
+  jobId: uuid(),
+  travel: boolean().notNull(),
+  clockIn: instant().notNull(),
+  clockOut: instant(),
+  day: date().notNull(),
+};
+
 export const timeEntries = pgTable(
   'time_entries',
   {
     ...recordColumns,
-    memberId: uuid().notNull(),
-    jobId: uuid(),
-    clockIn: instant().notNull(),
-    clockOut: instant(),
-    day: date().notNull(),
+    ...workedColumns,
     minutes: integer().notNull(),
     wageRateMinor: minorUnits().notNull(),
     wageMinor: minorUnits().notNull(),
@@ -41,19 +46,19 @@ export const timeClaims = pgTable(
   'time_claims',
   {
     ...recordColumns,
-    memberId: uuid().notNull(),
+    ...workedColumns,
     entryId: uuid(),
-    jobId: uuid(),
-    clockIn: instant(),
-    clockOut: instant(),
     source: text().$type<TimeClaim['source']>().notNull(),
     reason: text().notNull(),
     status: text().$type<TimeClaim['status']>().notNull(),
+    decidedBy: uuid(),
+    declineReason: text(),
   },
   (t) => [
     ...recordKeys('time_claims', t),
     link('time_claims_member', [t.businessId, t.memberId], members),
     link('time_claims_entry', [t.businessId, t.entryId], timeEntries),
     link('time_claims_job', [t.businessId, t.jobId], jobs),
+    index('time_claims_by_day').on(t.businessId, t.day),
   ],
 );

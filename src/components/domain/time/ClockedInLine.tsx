@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useSession';
+import { Timer } from './Timer';
+import { useOpenEntry } from './useOpenEntry';
+
+/** A footer's line with the running timer. Nothing while the member is clocked out. */
+export function ClockedInLine(): ReactNode {
+  const format = useFormat();
+  const running = useOpenEntry();
+  if (!running) return null;
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name="stopwatch-outline" ink="muted" size="medium" />
+      <Text ink="muted" className="flex-1">
+        {running.travel ? 'Travelling since' : 'Clocked in at'} {format.time(running.clockIn)}
+      </Text>
+      <Timer since={running.clockIn} variant="figure" />
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useWorkspace } from '@/hooks/useSession';
+import { newId } from '@/services/device/newId';
+import type { Job, JobStatus } from '@contracts/jobs';
+import type { Instant } from '@contracts/stored';
+import type { TimeEntry, Worked } from '@contracts/time';
+import { useOpenEntry } from './useOpenEntry';
+
+type Task = Partial<Pick<Worked, 'jobId' | 'travel'>>;
+
+/** Each action rejects with a refusal that is fit to show, so run it through `useAction`. */
+interface JobClock {
+  running: TimeEntry | undefined;
+  clockIn(task: Task): Promise<void>;
+  clockOut(): Promise<void>;
+  /** Ends the running entry, if there is one, and begins the next at the same instant. */
+  switchTo(task: Task): Promise<void>;
+  /** Puts the clock on the job, and marks the job started unless a partner has. */
+  start(job: Job): Promise<void>;
+  /** Completes the job. A clock that runs on it goes on as paid travel, or stops. */
+  complete(job: Job, then: 'travel' | 'clockOut'): Promise<void>;
+}
+
+const deviceTime = (): Instant => new Date().toISOString();
+
+/** The clock is always saved before the job's status, which can be refused without costing anyone a minute. */
+export function useJobClock(): JobClock {
+  const { change } = useWorkspace();
+  const running = useOpenEntry();
+
+  async function clockIn(task: Task, at = deviceTime()): Promise<void> {
+    await change('clockIn', { id: newId(), at, ...task });
+  }
+  async function clockOut(at = deviceTime()): Promise<void> {
+    if (running) await change('clockOut', { id: running.id, at });
+  }
+  async function switchTo(task: Task): Promise<void> {
+    const at = deviceTime();
+    await clockOut(at);
+    await clockIn(task, at);
+  }
+  const mark = (job: Job, status: JobStatus): Promise<Job> =>
+    change('updateJob', { id: job.id, status, was: { status: job.status } });
+
+  return {
+    running,
+    clockIn,
+    clockOut,
+    switchTo,
+    async start(job) {
+      if (running?.jobId !== job.id) await switchTo({ jobId: job.id });
+      if (job.status === 'scheduled') await mark(job, 'in_progress');
+    },
+    async complete(job, then) {
+      if (running?.jobId === job.id) await (then === 'travel' ? switchTo({ travel: true }) : clockOut());
+      if (job.status !== 'completed') await mark(job, 'completed');
+    },
+  };
+}
