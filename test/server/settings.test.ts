@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readSettings } from '@server/settings';
+
+const required = {
+  DATABASE_URL: 'postgres://crewlark@db/crewlark',
+  PUBLIC_URL: 'https://crewlark.example/',
+  APP_SECRET: 's'.repeat(32),
+  SMTP_URL: 'smtp://mail.example:587',
+  MAIL_FROM: 'Crewlark <mail@crewlark.example>',
+  MEDIA_DIR: 'media',
+};
+
+test('the optional settings have safe defaults', () => {
+  const { HOST, TRUST_PROXY, PUBLIC_URL, STRIPE_API_URL } = readSettings(required);
+  assert.deepEqual(
+    [HOST, TRUST_PROXY, PUBLIC_URL, STRIPE_API_URL],
+    ['127.0.0.1', 0, 'https://crewlark.example', 'https://api.stripe.com'],
+  );
+});
+
+test('a missing setting is named', () => {
+  for (const name of Object.keys(required)) {
+    assert.throws(() => readSettings({ ...required, [name]: '' }), {
+      message: new RegExp(`^${name} is missing`),
+    });
+  }
+  assert.throws(
+    () => readSettings({ ...required, ASSISTANT_URL: 'http://model.example/v1' }),
+    /ASSISTANT_MODEL is missing/,
+  );
+});
+
+test('a malformed setting is named, and its value is not repeated', () => {
+  const malformed = [
+    ['DATABASE_URL', 'mysql://root:hunter2@db'],
+    ['PORT', 'eighty'],
+    ['PUBLIC_URL', 'http://crewlark.example'],
+    ['PUBLIC_URL', 'crewlark.example'],
+    ['APP_SECRET', 'hunter2'],
+    ['SMTP_URL', 'mail.example'],
+    ['MAIL_FROM', 'Nobody'],
+    ['TRUST_PROXY', 'true'],
+    ['STRIPE_API_URL', 'http://stripe.example'],
+  ];
+  for (const [name, value] of malformed) {
+    assert.throws(
+      () => readSettings({ ...required, [name]: value }),
+      ({ message }) => message.startsWith(`${name} must`) && !message.includes(value),
+    );
+  }
+});
