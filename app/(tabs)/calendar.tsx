@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Route(): ReactNode {
-  return <Screen title="Calendar">{null}</Screen>;
-}
+export { Calendar as default } from '@/components/domain/calendar/Calendar';

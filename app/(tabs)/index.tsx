@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Route(): ReactNode {
-  return <Screen title="Home">{null}</Screen>;
-}
+export { Dashboard as default } from '@/components/domain/dashboard/Dashboard';

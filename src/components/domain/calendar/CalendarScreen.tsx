@@ -1,0 +1,101 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { AddButton, LoadNotice } from '@/components/ui';
+import { daysIn } from '@/domain/calendar/days';
+import { needsCleaner } from '@/domain/jobs/status';
+import { drawnDays, jobsIn, periodOf, spanOf, type Unit } from '@/domain/schedule/periods';
+import { plural } from '@/domain/text/words';
+import { useDesk } from '@/hooks/useDesk';
+import { useList } from '@/hooks/useFetched';
+import { useToday } from '@/hooks/useNow';
+import { useByContent } from '@/hooks/useRecords';
+import { useBusiness, useMay } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+import type { Day } from '@contracts/stored';
+import { Agenda } from './Agenda';
+import { CalendarFrame } from './CalendarFrame';
+import { CrewFilter, type Whose } from './CrewFilter';
+import { CrewWeek } from './CrewWeek';
+import { DayView } from './DayView';
+import { MonthView } from './MonthView';
+import { MoveNotice } from './MoveNotice';
+import { openNewJob } from './newJob';
+import { useMoves } from './useMoves';
+import { Weeks } from './Weeks';
+
+const jobsOf = ({ id }: Whose, jobs: Job[]): Job[] =>
+  jobs.filter(({ assigneeIds }) => (id ? assigneeIds.includes(id) : assigneeIds.length === 0));
+
+export default function CalendarScreen(): ReactNode {
+  const { timeZone, weekStartsOn } = useBusiness();
+  const desk = useDesk();
+  const today = useToday();
+  const manages = useMay('jobs:manage');
+  const moves = useMoves();
+  const [unit, setUnit] = useState<Unit>(manages ? (desk ? 'week' : 'day') : 'month');
+  // Until a day is chosen, the calendar turns over at midnight.
+  const [day = today, setDay] = useState<Day>();
+  const [filter, setFilter] = useState<Whose>();
+
+  const inRows = desk && unit === 'week';
+  const whose = inRows ? undefined : filter;
+  const drawn = useByContent(drawnDays(unit, day, weekStartsOn));
+  const list = useList('jobs', drawn);
+  const jobs = useMemo(() => (whose ? jobsOf(whose, list.records) : list.records), [whose, list.records]);
+
+  const counted = jobsIn(spanOf(periodOf(unit, day, weekStartsOn), timeZone), jobs);
+  const uncrewed = counted.filter(needsCleaner).length;
+  const summary = [
+    whose?.name,
+    (list.state === 'ready' || counted.length > 0) && plural(counted.length, 'job'),
+    desk && uncrewed > 0 && `${plural(uncrewed, 'needs', 'need')} a cleaner`,
+  ];
+  const add = manages ? (on: Day) => openNewJob({ day: on, assigneeId: whose?.id }) : undefined;
+
+  function openDay(chosen: Day): void {
+    setDay(chosen);
+    setUnit('day');
+  }
+
+  function drawView(): ReactNode {
+    if (unit === 'month') return <MonthView day={day} jobs={jobs} onChoose={setDay} onAdd={add} />;
+    if (inRows) return <CrewWeek week={drawn} jobs={jobs} onMove={moves.move} onOpenDay={openDay} />;
+    return (
+      <>
+        <Weeks weeks={[daysIn(drawn)]} selected={day} jobs={jobs} onChoose={setDay} />
+        {unit === 'week' ? (
+          <Agenda key={drawn.from} days={daysIn(drawn)} jobs={jobs} focus={day} tiled onAdd={add} />
+        ) : (
+          <DayView
+            day={day}
+            jobs={jobs}
+            whole={list.state === 'ready'}
+            assigneeId={whose?.id}
+            onMove={moves.move}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <CalendarFrame
+      unit={unit}
+      day={day}
+      subtitle={summary.filter(Boolean).join(' · ')}
+      onUnit={setUnit}
+      onDay={setDay}
+      actions={
+        add && (
+          <>
+            {!inRows && <CrewFilter value={filter} onChange={setFilter} />}
+            <AddButton label="New job" onPress={() => add(day)} />
+          </>
+        )
+      }
+    >
+      <LoadNotice of={list} />
+      {drawView()}
+      {moves.last && <MoveNotice move={moves.last} onUndo={moves.undo} onDismiss={moves.forget} />}
+    </CalendarFrame>
+  );
+}

@@ -1,0 +1,121 @@
+import { type ReactNode, useMemo, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { type DayRange, daysIn } from '@/domain/calendar/days';
+import { crewRows } from '@/domain/schedule/crewRows';
+import { carried, type Cell } from '@/domain/schedule/moves';
+import { spanOf, spanOfDay } from '@/domain/schedule/periods';
+import { useAction } from '@/hooks/useAction';
+import { useRecords } from '@/hooks/useRecords';
+import { useBusiness, useMay, useMe } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+import type { Member } from '@contracts/members';
+import type { Day } from '@contracts/stored';
+import { Hint } from './Hint';
+import { useDrag, type Pointer } from './useDrag';
+import type { MoveJob } from './useMoves';
+import { type Carried, CrewCells, LiftedTile } from './CrewCells';
+import { CleanerHead, DayHeads, HEAD_SHARE, UnassignedHead } from './CrewHeads';
+
+interface CrewWeekProps {
+  week: DayRange;
+  /** The week's. */
+  jobs: Job[];
+  onMove: MoveJob;
+  onOpenDay(day: Day): void;
+}
+
+/** The week on a desk: a row for each cleaner. Unassigned is pinned under them, so that it is always in reach. */
+export function CrewWeek({ week, jobs, onMove, onOpenDay }: CrewWeekProps): ReactNode {
+  const { timeZone } = useBusiness();
+  const me = useMe();
+  const manages = useMay('jobs:manage');
+  const members = useRecords('members', manages ? {} : { id: me.id }, { by: 'name' });
+  const days = useMemo(
+    () => daysIn(week).map((day) => ({ day, span: spanOfDay(day, timeZone) })),
+    [week, timeZone],
+  );
+  const rows = useMemo(
+    () => crewRows(spanOf(week, timeZone), jobs, members),
+    [week, timeZone, jobs, members],
+  );
+  const unassigned = useMemo(() => jobs.filter(({ assigneeIds }) => assigneeIds.length === 0), [jobs]);
+  const heights = useRef(new Map<Cell['memberId'], number>());
+
+  function cellUnder(from: Carried, { x, y, frame, scrolled }: Pointer): Cell | undefined {
+    const day = days[Math.floor((x / frame.width) * (HEAD_SHARE + 7) - HEAD_SHARE)]?.day;
+    if (!day || y < 0) return undefined;
+    if (y > frame.height)
+      return y < frame.height + heights.current.get(null)! ? { day, memberId: null } : undefined;
+    let below = y + scrolled;
+    const member = rows.find((row) => (below -= heights.current.get(row.member.id)!) < 0)?.member;
+    return member && (member.active || member.id === from.memberId)
+      ? { day, memberId: member.id }
+      : undefined;
+  }
+
+  const { hand, held, target, scrollRef, frameRef } = useDrag<Carried, Cell>({
+    targetOf: cellUnder,
+    drop: useAction((from: Carried, to: Cell) => onMove(from.job, carried(from.job, from, to, timeZone))).run,
+    targetsBelow: true,
+  });
+
+  function drawCells(rowJobs: Job[], member?: Member): ReactNode {
+    const memberId = member?.id ?? null;
+    return (
+      <CrewCells
+        member={member}
+        days={days}
+        jobs={rowJobs}
+        hand={manages ? hand : undefined}
+        heldId={held?.item.memberId === memberId ? held.item.job.id : undefined}
+        targetDay={target?.memberId === memberId ? target.day : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View
+        role="table"
+        aria-label="The week by cleaner"
+        className="shrink overflow-hidden rounded-card border border-line bg-white"
+      >
+        <DayHeads days={daysIn(week)} onOpenDay={onOpenDay} />
+        <View ref={frameRef} collapsable={false} className="z-10 shrink">
+          <Animated.ScrollView ref={scrollRef}>
+            {rows.map((row) => (
+              <View
+                key={row.member.id}
+                role="row"
+                onLayout={({ nativeEvent }) => heights.current.set(row.member.id, nativeEvent.layout.height)}
+                className="flex-row border-b border-line"
+              >
+                <CleanerHead {...row} />
+                {drawCells(row.jobs, row.member)}
+              </View>
+            ))}
+          </Animated.ScrollView>
+          {held && <LiftedTile hand={hand} {...held} />}
+        </View>
+        {manages && (
+          <ScrollView
+            onLayout={({ nativeEvent }) => heights.current.set(null, nativeEvent.layout.height)}
+            className="max-h-40 shrink-0 grow-0 bg-amber-fill/50"
+          >
+            <View role="row" className="flex-row">
+              <UnassignedHead count={unassigned.length} />
+              {drawCells(unassigned)}
+            </View>
+          </ScrollView>
+        )}
+      </View>
+      {manages && (
+        <Hint>
+          Drag a scheduled job to another day to move it, or to another row to change its cleaner. Open a job
+          to do the same without dragging.
+        </Hint>
+      )}
+    </>
+  );
+}

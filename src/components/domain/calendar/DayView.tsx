@@ -1,0 +1,69 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useSize } from '@/components/ui/useSize';
+import { layOutDay } from '@/domain/schedule/dayLayout';
+import { isMovable } from '@/domain/schedule/moves';
+import { spanOfDay } from '@/domain/schedule/periods';
+import { useBusiness, useMay } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+import type { Day } from '@contracts/stored';
+import { DayGrid } from './DayGrid';
+import { overflows } from './dayScale';
+import { Hint } from './Hint';
+import { MoveSheet } from './MoveSheet';
+import type { MoveJob } from './useMoves';
+
+interface DayViewProps {
+  day: Day;
+  jobs: Job[];
+  /** None of the day's jobs is still to be fetched. */
+  whole: boolean;
+  /** Whose day it is, if it is not everyone's. */
+  assigneeId?: string;
+  onMove: MoveJob;
+}
+
+export function DayView({ day, jobs, whole, assigneeId, onMove }: DayViewProps): ReactNode {
+  const { timeZone } = useBusiness();
+  const manages = useMay('jobs:manage');
+  const [{ width }, measureView] = useSize();
+  const [{ height: line }, measureLine] = useSize();
+  const [asked, setAsked] = useState<Job>();
+  const scale = useMemo(() => ({ line, width }), [line, width]);
+  const span = useMemo(() => spanOfDay(day, timeZone), [day, timeZone]);
+  const blocks = useMemo(() => layOutDay(span, jobs), [span, jobs]);
+
+  const measured = line > 0 && width > 0;
+  const movable = blocks.some(({ job }) => isMovable(job));
+  const hint = [
+    whole && blocks.length === 0 && 'No jobs on this day.',
+    measured && blocks.some(({ lanes }) => overflows(lanes, scale)) && 'Scroll sideways for more.',
+    manages && (movable ? 'Drag or tap a job’s handle to move it.' : 'Tap a free hour to add a job.'),
+  ].filter(Boolean);
+
+  return (
+    <>
+      <View className="flex-1 overflow-hidden rounded-card border border-line bg-white">
+        <Text aria-hidden variant="fine" onLayout={measureLine} className="absolute opacity-0">
+          0
+        </Text>
+        <View onLayout={measureView} className="flex-1">
+          {measured && (
+            <DayGrid
+              key={day}
+              day={span}
+              blocks={blocks}
+              scale={scale}
+              assigneeId={assigneeId}
+              onMove={onMove}
+              onAskMove={setAsked}
+            />
+          )}
+        </View>
+      </View>
+      {hint.length > 0 && <Hint>{hint.join(' ')}</Hint>}
+      {asked && <MoveSheet job={asked} onMove={onMove} onClose={() => setAsked(undefined)} />}
+    </>
+  );
+}

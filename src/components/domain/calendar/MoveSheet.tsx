@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { Button, DateField, FieldRow, Notice, Sheet, TimeField } from '@/components/ui';
+import { addMs, clockTimeOf, dayOf, MINUTE_MS } from '@/domain/calendar/days';
+import { instantFrom } from '@/domain/calendar/typed';
+import { customerName } from '@/domain/customers/names';
+import { startingAt, STEP_MINUTES } from '@/domain/schedule/moves';
+import { useAction } from '@/hooks/useAction';
+import { useEditor } from '@/hooks/useEditor';
+import { useTable } from '@/hooks/useRecords';
+import { useBusiness } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+import type { MoveJob } from './useMoves';
+
+/** Moves a job without dragging. */
+export function MoveSheet({
+  job,
+  onMove,
+  onClose,
+}: {
+  job: Job;
+  onMove: MoveJob;
+  onClose(): void;
+}): ReactNode {
+  const { timeZone } = useBusiness();
+  const customer = useTable('customers').get(job.customerId);
+  const form = useEditor({
+    initial: { day: dayOf(job.start, timeZone), time: clockTimeOf(job.start, timeZone) },
+    save: (values) => onMove(job, startingAt(job, instantFrom(values, 'day', 'time', timeZone))),
+    done: onClose,
+    guarded: false,
+  });
+
+  // It steps the time on the wall, so the zone plays no part.
+  const nudge = useAction(async (direction: number) => {
+    const wall = addMs(
+      instantFrom(form.getValues(), 'day', 'time', 'UTC'),
+      direction * STEP_MINUTES * MINUTE_MS,
+    );
+    form.reset({ day: dayOf(wall, 'UTC'), time: clockTimeOf(wall, 'UTC') }, { keepDefaultValues: true });
+  });
+
+  return (
+    <Sheet
+      title={`Move ${customerName(customer)}`}
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice tone="red" title={form.problem} />
+          <Button label="Move job" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <DateField form={form} name="day" label="Date" />
+      <TimeField form={form} name="time" label="Start" hint="The end moves with it." />
+      <FieldRow>
+        <Button
+          kind="secondary"
+          label={`${STEP_MINUTES} min earlier`}
+          onPress={() => nudge.run(-1)}
+          className="flex-1"
+        />
+        <Button
+          kind="secondary"
+          label={`${STEP_MINUTES} min later`}
+          onPress={() => nudge.run(1)}
+          className="flex-1"
+        />
+      </FieldRow>
+    </Sheet>
+  );
+}

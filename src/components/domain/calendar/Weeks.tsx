@@ -1,0 +1,52 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { monthOf } from '@/domain/calendar/days';
+import { jobsOn } from '@/domain/schedule/periods';
+import { useBusiness, useFormat } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+import type { Day } from '@contracts/stored';
+import { DayButton } from './DayButton';
+
+interface WeeksProps {
+  /** A month's page, or the one week of a strip. */
+  weeks: Day[][];
+  selected: Day;
+  jobs: Job[];
+  roomy?: boolean;
+  onChoose(day: Day): void;
+}
+
+/** Days to choose from, under the names of the weekdays. */
+export function Weeks({ weeks, selected, jobs, roomy, onChoose }: WeeksProps): ReactNode {
+  const format = useFormat();
+  const { timeZone } = useBusiness();
+  const month = monthOf(selected);
+  return (
+    <View role="radiogroup" aria-label="Days">
+      <View aria-hidden className="flex-row">
+        {weeks[0].map((day) => (
+          <Text key={day} variant="fine" ink="grey" numberOfLines={1} className="flex-1 text-center">
+            {format.weekday(day)}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} className={clsx('flex-row', roomy && 'mt-1 border-t border-line pt-1')}>
+          {week.map((day) => (
+            <DayButton
+              key={day}
+              day={day}
+              jobs={jobsOn(day, jobs, timeZone)}
+              selected={day === selected}
+              outside={weeks.length > 1 && (day < month.from || day > month.to)}
+              roomy={roomy}
+              onPress={onChoose}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Section } from '@/components/ui';
+import { splitOff } from '@/components/ui/splitOff';
+import { useSize } from '@/components/ui/useSize';
+import { type DayRange, daysIn } from '@/domain/calendar/days';
+import { totalsOf } from '@/domain/time/wages';
+import { useFormat } from '@/hooks/useSession';
+import type { Day } from '@contracts/stored';
+import type { TimeEntry } from '@contracts/time';
+
+export const HoursChart = splitOff(() => import('./HoursChart'));
+
+export function WeekHours({
+  week,
+  today,
+  entries,
+}: {
+  week: DayRange;
+  today: Day;
+  entries: TimeEntry[];
+}): ReactNode {
+  const format = useFormat();
+  const [{ width, height }, measure] = useSize();
+  const days = daysIn(week).map((day) => ({
+    label: day === today ? 'Today' : format.weekday(day),
+    minutes: totalsOf(entries.filter((entry) => entry.day === day)).minutes,
+    isToday: day === today,
+  }));
+  return (
+    <Section title="Hours this week" aside={`${format.shortDate(week.from)} – ${format.shortDate(week.to)}`}>
+      <View className="overflow-hidden rounded-card border border-line bg-white">
+        <View onLayout={measure} className="h-48 justify-center">
+          {width > 0 && <HoursChart days={days} width={width} height={height} />}
+        </View>
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import type { IconName } from '@/components/ui';
+import { plural } from '@/domain/text/words';
+import type { Tone } from '@/theme/tones';
+
+interface NeedLook {
+  one: string;
+  many: string;
+  icon: IconName;
+  tone: Tone;
+  /** A screen that already shows just these. Otherwise they get a list of their own. */
+  list?: string;
+}
+
+const LOOKS = {
+  late: { one: 'job has not started', many: 'jobs have not started', icon: 'alarm-outline', tone: 'red' },
+  refunds: { one: 'payment to refund', many: 'payments to refund', icon: 'card-outline', tone: 'red' },
+  overdue: {
+    one: 'overdue invoice',
+    many: 'overdue invoices',
+    icon: 'alert-circle-outline',
+    tone: 'red',
+    list: '/invoices?status=overdue',
+  },
+  flagged: {
+    one: 'time entry to review',
+    many: 'time entries to review',
+    icon: 'flag-outline',
+    tone: 'red',
+    list: '/timesheets',
+  },
+  claims: {
+    one: 'time claim to decide',
+    many: 'time claims to decide',
+    icon: 'hourglass-outline',
+    tone: 'amber',
+    list: '/timesheets',
+  },
+  unassigned: {
+    one: 'job has no cleaner',
+    many: 'jobs have no cleaner',
+    icon: 'person-add-outline',
+    tone: 'amber',
+  },
+  requests: {
+    one: 'new request',
+    many: 'new requests',
+    icon: 'mail-unread-outline',
+    tone: 'blue',
+    list: '/requests',
+  },
+  unbilled: {
+    one: 'completed job to invoice',
+    many: 'completed jobs to invoice',
+    icon: 'receipt-outline',
+    tone: 'green',
+  },
+} satisfies Record<string, NeedLook>;
+
+export type NeedKind = keyof typeof LOOKS;
+
+/** All that can need an admin, most urgent first. */
+export const NEEDS: Record<NeedKind, NeedLook> = LOOKS;
+
+export const NEED_KINDS = Object.keys(NEEDS) as NeedKind[];
+
+export const needTitle = (kind: NeedKind, count: number): string =>
+  plural(count, NEEDS[kind].one, NEEDS[kind].many);
