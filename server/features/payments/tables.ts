@@ -1,6 +1,20 @@
-import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { CheckoutStatus } from '@/domain/payments/checkouts';
+import type { Adjustment } from '@/domain/payments/events';
 import type { Payment } from '@contracts/payments';
-import { link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
+import { instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
+import { ownedByBusiness } from '../../db/tables';
 import { invoices } from '../invoices/tables';
 
 export const payments = pgTable(
@@ -29,5 +43,51 @@ export const payments = pgTable(
     index('payments_by_age').on(t.businessId, t.createdAt, t.id),
     index('payments_by_invoice').on(t.businessId, t.invoiceId),
     index('payments_by_customer').on(t.businessId, t.customerId),
+  ],
+);
+
+/** Both secrets are encrypted. Disconnecting keeps the webhook's, so that later refunds are still heard. */
+export const stripeKeys = pgTable(
+  'stripe_keys',
+  { businessId: uuid().primaryKey(), secretKey: text(), webhookSecret: text().notNull() },
+  (t) => [ownedByBusiness('stripe_keys', t.businessId)],
+);
+
+export const checkouts = pgTable(
+  'checkouts',
+  {
+    businessId: uuid().notNull(),
+    id: uuid().notNull(),
+    invoiceId: uuid().notNull(),
+    amountMinor: minorUnits().notNull(),
+    currency: text().notNull(),
+    status: text().$type<CheckoutStatus>().notNull(),
+    sessionId: text(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    primaryKey({ name: 'checkouts_pk', columns: [t.businessId, t.id] }),
+    link('checkouts_invoice', [t.businessId, t.invoiceId], invoices),
+    uniqueIndex('checkouts_one_unsettled')
+      .on(t.businessId, t.invoiceId)
+      .where(sql`status in ('open', 'submitted')`),
+    index('checkouts_by_invoice').on(t.businessId, t.invoiceId, t.createdAt),
+    index('checkouts_by_session').on(t.businessId, t.sessionId),
+  ],
+);
+
+/** Refunds and disputes as Stripe reported them. They can come before their payment, so they hold no link to it. */
+export const paymentAdjustments = pgTable(
+  'payment_adjustments',
+  {
+    businessId: uuid().notNull(),
+    providerRef: text().notNull(),
+    eventId: text().notNull(),
+    adjustment: jsonb().$type<Adjustment>().notNull(),
+    receivedAt: instant().notNull(),
+  },
+  (t) => [
+    primaryKey({ name: 'payment_adjustments_pk', columns: [t.businessId, t.providerRef, t.eventId] }),
+    ownedByBusiness('payment_adjustments', t.businessId),
   ],
 );

@@ -1,0 +1,96 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button, Card, confirm, Notice, Pill, type Status, Text, toast } from '@/components/ui';
+import { stripeTakes } from '@/domain/payments/stripeAmounts';
+import { useAction } from '@/hooks/useAction';
+import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';
+import { checkoutEndpoints } from '@contracts/checkout';
+import { PaymentsKeySheet } from './PaymentsKeySheet';
+
+const MODES: Record<'off' | 'test' | 'live', Status & { meaning: string }> = {
+  off: {
+    label: 'Not connected',
+    icon: 'unlink',
+    tone: 'grey',
+    meaning:
+      'Let customers pay by card from the link on their invoice. The money goes straight to your own Stripe account.',
+  },
+  test: {
+    label: 'Test mode',
+    icon: 'flask',
+    tone: 'amber',
+    meaning:
+      'No money moves, yet a test card marks an invoice paid. Change to a live key before you send real invoices.',
+  },
+  live: {
+    label: 'Live',
+    icon: 'checkmark-circle',
+    tone: 'green',
+    meaning:
+      'Customers can pay by card, and their invoices are marked paid for you. Refunds that you make in Stripe show on the invoice.',
+  },
+};
+
+export function PaymentsConnection(): ReactNode {
+  const { ask } = useWorkspace();
+  const { paymentMode, currency } = useBusiness();
+  const whyNot = !useOnline() && 'This needs a connection.';
+  const [pasting, setPasting] = useState(false);
+  const { meaning, ...status } = MODES[paymentMode ?? 'off'];
+
+  const disconnect = useAction(async () => {
+    const question = {
+      title: 'Disconnect Stripe?',
+      message:
+        'Crewlark forgets your key, and customers can no longer pay by card. Payments that were made stay as they are.',
+      action: 'Disconnect Stripe',
+    };
+    if (!(await confirm(question))) return;
+    await ask(checkoutEndpoints.disconnect, {});
+    toast.done('Stripe disconnected');
+  });
+
+  return (
+    <>
+      {!stripeTakes(currency) && (
+        <Notice tone="amber" title={`Crewlark cannot take card payments in ${currency}.`} />
+      )}
+      <Card
+        actions={
+          paymentMode ? (
+            <>
+              <Button
+                kind="secondary"
+                label="Change key"
+                icon="key-outline"
+                whyNot={whyNot}
+                onPress={() => setPasting(true)}
+              />
+              <Button
+                kind="destructive"
+                label="Disconnect"
+                whyNot={whyNot}
+                busy={disconnect.busy}
+                onPress={disconnect.run}
+              />
+            </>
+          ) : (
+            <Button
+              label="Connect Stripe"
+              icon="card-outline"
+              whyNot={whyNot}
+              onPress={() => setPasting(true)}
+            />
+          )
+        }
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text variant="title">Stripe</Text>
+          <Pill {...status} />
+        </View>
+        <Text ink="muted">{meaning}</Text>
+      </Card>
+      {pasting && <PaymentsKeySheet whyNot={whyNot} onClose={() => setPasting(false)} />}
+    </>
+  );
+}
