@@ -1,10 +1,12 @@
 /** Local look-alikes of the outside services. The real adapters talk to them. */
+import { type AssistantStandIn, startAssistant } from './assistant';
 import { type Mailbox, startMailbox } from './mailbox';
 import { startStripe, type Stripe } from './stripe';
 
 export interface StandIns {
   mailbox: Mailbox;
   stripe: Stripe;
+  assistant: AssistantStandIn;
   /** The server's settings that lead to them. */
   settings: Record<string, string>;
   close(): Promise<void>;
@@ -18,17 +20,24 @@ interface Placement {
 }
 
 export async function startStandIns({ mailboxPort, host }: Placement = {}): Promise<StandIns> {
-  const [mailbox, stripe] = await Promise.all([startMailbox(mailboxPort), startStripe(host)]);
+  const [mailbox, stripe, assistant] = await Promise.all([
+    startMailbox(mailboxPort),
+    startStripe(host),
+    startAssistant(),
+  ]);
   return {
     mailbox,
     stripe,
+    assistant,
     settings: {
       SMTP_URL: mailbox.smtpUrl,
       MAIL_FROM: 'Crewlark <mail@crewlark.example>',
       STRIPE_API_URL: stripe.apiUrl,
+      ASSISTANT_URL: assistant.url,
+      ASSISTANT_MODEL: 'stand-in',
     },
     async close() {
-      await Promise.all([mailbox.close(), stripe.close()]);
+      await Promise.all([mailbox.close(), stripe.close(), assistant.close()]);
     },
   };
 }

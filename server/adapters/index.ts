@@ -1,6 +1,7 @@
 /** Everything that reaches outside the process and its database. */
 import type { Instant } from '@contracts/stored';
 import type { Settings } from '../settings';
+import { type Assistant, chatAssistant } from './assistant';
 import { type Mailer, smtpMailer } from './mail';
 import { folderStore, type MediaStore } from './media';
 import { type Payments, stripeAccount } from './payments';
@@ -12,6 +13,7 @@ export interface Adapters {
   mail: Mailer;
   media: MediaStore;
   payments: Payments;
+  assistant: Assistant;
 }
 
 export function createAdapters(settings: Settings): Adapters {
@@ -20,5 +22,6 @@ export function createAdapters(settings: Settings): Adapters {
     mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     media: folderStore(settings.MEDIA_DIR),
     payments: (secretKey) => stripeAccount(settings.STRIPE_API_URL, secretKey),
+    assistant: chatAssistant(settings),
   };
 }
