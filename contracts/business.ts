@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { type Endpoints, noInput } from './endpoint';
+import { type Endpoints, noAnswer, noInput } from './endpoint';
 import * as field from './fields';
 import { LIMITS } from './limits';
 import { baseRecord, stored } from './stored';
@@ -58,6 +58,13 @@ export const businessEndpoints = {
     summary: 'Change the profile or settings',
     input: field.patchOf(businessFields),
     answer: businessSchema,
+  },
+  remove: {
+    route: 'DELETE /business',
+    summary: 'Delete a business that was created by mistake, and end its sessions',
+    input: noInput,
+    answer: noAnswer,
+    status: 204,
   },
   newSlug: {
     route: 'POST /business/slug',

@@ -1,0 +1,1 @@
+export { RegionForm as default } from '@/components/domain/settings/RegionForm';
