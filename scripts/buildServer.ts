@@ -6,8 +6,8 @@ import { buildWeb } from './buildWeb';
 async function buildServer(): Promise<void> {
   await rm('dist/server', { recursive: true, force: true });
   await build({
-    // A `.thread.ts` file runs in a worker thread, and lands beside main.js.
-    entryPoints: ['server/main.ts', 'server/**/*.thread.ts'],
+    // A `.thread.js` file runs in a worker thread, and lands beside main.js.
+    entryPoints: ['server/main.ts', 'server/**/*.thread.js'],
     entryNames: '[name]',
     outdir: 'dist/server',
     bundle: true,

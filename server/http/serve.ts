@@ -39,7 +39,7 @@ export type Serve = <E extends Endpoint, A extends Access>(
 
 const KEY_LENGTH = 255;
 
-function receiptOf(
+export function receiptOf(
   request: FastifyRequest,
   action: string,
   input: object,

@@ -7,6 +7,7 @@ import type { Kind, RecordOf } from '@contracts/kinds';
 import type { BaseRecord } from '@contracts/stored';
 import { type Database, prepared } from '../db/database';
 import { counters, type LoggedChange } from '../db/tables';
+import { needUpload } from '../features/media/read';
 import { saveRecord } from './save';
 import { findRecords, getRecord } from './select';
 import type { WriteScope } from './storage';
@@ -48,6 +49,8 @@ export async function runSteps<T>(scope: WriteScope, steps: Steps<T>, log: Logge
       }
       case 'remove':
         return save({ type: step.type, kind: step.kind, id: step.record.id }, step.record);
+      case 'file':
+        return needUpload(scope, step.key);
       case 'count': {
         const [{ value }] = await prepared<{ value: number }>(
           db,

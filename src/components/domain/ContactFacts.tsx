@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Fact, RoundButton, toast } from '@/components/ui';
+import { dialled } from '@/domain/text/words';
 import { copyText } from '@/services/device/shareText';
 
 const open = (url: string): Promise<void> =>
   Linking.openURL(url).catch(() => toast.failed('No app on this device can do that.'));
-
-/** The number without its punctuation, and without words or an extension after it. */
-const dialled = (phone: string): string => /\+?\d[\d\s().\/-]*/.exec(phone)?.[0].replace(/[^\d+]/g, '') ?? '';
 
 export function PhoneFact({ phone, label = 'Phone' }: { phone: string; label?: string }): ReactNode {
   return (

@@ -58,8 +58,9 @@ export function runInMemory<T>(
         return write(step.type, step.kind, step.record);
       case 'count':
         return count(step.counter);
+      case 'file':
       case 'later':
-        return undefined;
+        return null;
     }
   }
 

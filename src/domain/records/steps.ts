@@ -15,6 +15,7 @@ export type Step =
   | { type: 'insert'; kind: Kind; id: string; fields: object }
   | { type: 'update'; kind: Kind; record: BaseRecord; fields: object }
   | { type: 'remove'; kind: Kind; record: BaseRecord }
+  | { type: 'file'; key: string }
   | { type: 'count'; counter: string }
   | { type: 'later'; task: string; payload: object };
 
@@ -85,4 +86,14 @@ export function* nextNumber(counter: string): Steps<number | null> {
 /** Has the server run a background task once this change is committed. The payload gains `businessId`. */
 export function* later(task: string, payload: object): Steps<void> {
   yield { type: 'later', task, payload };
+}
+
+interface FileFacts {
+  mimeType: string;
+  sizeBytes: number;
+}
+
+/** What an upload turned out to be. Null on a device, where it may not have been sent yet. */
+export function* fileFacts(key: string): Steps<FileFacts | null> {
+  return (yield { type: 'file', key }) as FileFacts | null;
 }

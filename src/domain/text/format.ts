@@ -41,7 +41,7 @@ export interface Format {
 const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** Intl falls back to American habits for a country without an English locale; most of those put the day first. */
-function localeOf(country: string): string {
+export function localeOf(country: string): string {
   const { locale } = new Intl.DateTimeFormat(`en-${country}`).resolvedOptions();
   return locale === 'en' && country !== 'US' ? 'en-GB' : locale;
 }

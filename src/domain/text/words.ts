@@ -11,3 +11,7 @@ export const initials = (name: string): string =>
     .split(/\s+/, 2)
     .map(([letter = '']) => letter.toUpperCase())
     .join('');
+
+/** The number without its punctuation, and without words or an extension after it. */
+export const dialled = (phone: string): string =>
+  /\+?\d[\d\s().\/-]*/.exec(phone)?.[0].replace(/[^\d+]/g, '') ?? '';

@@ -22,6 +22,8 @@ export interface SelectBoxProps {
   onChange(value: string): void;
   placeholder?: string;
   invalid?: boolean;
+  /** Closed, it is a plain button with this word, like "Change". */
+  compact?: string;
   /** A first row that makes a new option from what has been typed. */
   create?: { label(typed: string): string; onPress(typed: string): void };
 }
@@ -37,6 +39,8 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
     paddingHorizontal: 14,
   },
+  compactBox: { width: 'auto', borderWidth: 0, paddingHorizontal: 8 },
+  compactText: { flex: 0, flexBasis: 'auto', fontFamily: typefaces.strong, color: palette.blue },
   invalid: { borderColor: palette.red },
   text: { fontFamily: typefaces.body, fontSize: typeScale.title[0], color: palette.ink },
   placeholder: { color: palette.muted },
@@ -62,6 +66,7 @@ export function SelectBox({
   onChange,
   placeholder = 'Choose',
   invalid,
+  compact,
   create,
 }: SelectBoxProps): ReactNode {
   const desk = useDesk();
@@ -118,8 +123,10 @@ export function SelectBox({
       // The rows choose for themselves, and the chosen label stands where the placeholder would.
       value={null}
       setValue={() => {}}
-      placeholder={chosen?.label ?? placeholder}
-      placeholderStyle={!chosen && styles.placeholder}
+      placeholder={compact ?? chosen?.label ?? placeholder}
+      showArrowIcon={!compact}
+      containerStyle={compact ? { width: 'auto' } : undefined}
+      placeholderStyle={compact ? styles.compactText : !chosen && styles.placeholder}
       labelProps={{ numberOfLines: 1 }}
       props={{
         role: 'button',
@@ -144,7 +151,7 @@ export function SelectBox({
           <Icon name="close" size="large" />
         </View>
       )}
-      style={[styles.box, invalid && styles.invalid]}
+      style={[styles.box, invalid && styles.invalid, Boolean(compact) && styles.compactBox]}
       zIndex={0}
       textStyle={styles.text}
       modalTitleStyle={styles.title}
