@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { newId } from '@dev/standIns/stripe/objects';
 import { deliver, eventOf } from '@dev/standIns/stripe/webhooks';
+import { sentInvoice } from './invoices';
 
 export async function connectStripe(server, owner) {
   const { stripe } = server.standIns;
@@ -34,11 +35,20 @@ export async function connectStripe(server, owner) {
       assert.equal((await fetch(session.url, { method: 'POST', body, redirect: 'manual' })).status, 303);
     },
 
+    /** From now on the stand-in sends no event by itself. */
+    holdEvents: () => (endpoint.enabled_events = []),
+
     /** Delivers one signed event. */
     async tell(event) {
       assert.equal((await deliver(endpoint, event)).status, 200);
     },
   };
+}
+
+/** A sent invoice of a new business that has connected Stripe. */
+export async function payableInvoice(server, business = {}, fields = {}) {
+  const owner = await server.newOwner(business);
+  return { owner, stripe: await connectStripe(server, owner), invoice: await sentInvoice(owner, fields) };
 }
 
 /** What Stripe could say about one checkout and its money. Refunds take a time, in seconds. */
