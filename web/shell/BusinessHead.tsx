@@ -1,12 +1,14 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
-import { initials } from '@/domain/text/words';
+import { dialled, initials } from '@/domain/text/words';
 import type { Business } from '@contracts/business';
 import { Icon } from './Icon';
 
 export type PublicBusiness = Pick<Business, 'id' | 'name' | 'phone' | 'logoKey'>;
 
-export const callLink = (phone: string): string => `tel:${phone.replace(/[^\d+]/g, '')}`;
+export function CallLink({ phone }: { phone: string }): VNode {
+  return <a href={`tel:${dialled(phone)}`}>{phone}</a>;
+}
 
 export function BusinessHead({
   business: { id, name, phone, logoKey },
@@ -27,7 +29,7 @@ export function BusinessHead({
         {phone && <small>{phone}</small>}
       </div>
       {phone && (
-        <a className="round" href={callLink(phone)} aria-label={`Call ${name}`}>
+        <a className="round" href={`tel:${dialled(phone)}`} aria-label={`Call ${name}`}>
           <Icon name="call" />
         </a>
       )}

@@ -1,3 +1,57 @@
+/** What a customer reaches through the booking link, and the mail that tells the admins. */
+import { dayOf } from '@/domain/calendar/days';
+import { addRequest } from '@/domain/requests/operations';
+import { isRefusal } from '@contracts/refusal';
+import { bookingEndpoints } from '@contracts/requests';
+import { bookingPage, inactivePage } from '@web/booking/BookingPage';
+import { hourlyLimit } from '../../http/hourlyLimit';
+import { sendPage } from '../../http/page';
+import { routeOptions, router } from '../../http/serve';
 import type { Feature } from '../../services';
+import { needBusinessAt } from '../business/slugs';
+import { serveLogos } from './logos';
+import { mailRequest } from './mailRequest';
 
-export const requestsFeature: Feature = {};
+const limitRequests = hourlyLimit(5, 'booking requests');
+
+export const requestsFeature: Feature = {
+  routes(app, services) {
+    const serve = router(app, services);
+    const {
+      database: { db },
+      writer,
+      clock,
+    } = services;
+
+    serve(bookingEndpoints.read, 'anyone', async ({ slug }) => {
+      const { name, serviceTypes } = await needBusinessAt(db, slug);
+      return { name, serviceTypes };
+    });
+
+    serve(bookingEndpoints.submit, 'anyone', async ({ slug, ...input }, call) => {
+      const business = await needBusinessAt(db, slug);
+      return writer.inBusiness(business.id, call, async (tx, context) => {
+        await limitRequests(tx.db, `${business.slug} ${call.request.ip}`);
+        const { id } = await tx.run(addRequest(input, context));
+        return { id };
+      });
+    });
+
+    app.route<{ Params: { slug: string } }>({
+      ...routeOptions({ route: 'GET /book/:slug', summary: 'The booking form' }, 'anyone'),
+      async handler({ params }, reply) {
+        try {
+          const business = await needBusinessAt(db, params.slug);
+          return sendPage(reply, bookingPage(business, dayOf(clock(), business.timeZone)));
+        } catch (error) {
+          if (!isRefusal(error, 'not_found')) throw error;
+          return sendPage(reply, inactivePage(), 404);
+        }
+      },
+    });
+
+    serveLogos(app, services);
+  },
+
+  tasks: (services) => ({ mailRequest: (payload) => mailRequest(services, payload) }),
+};
