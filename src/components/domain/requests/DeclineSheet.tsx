@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Button, Notice, Sheet, Text, TextField, toast } from '@/components/ui';
+import { useEditor } from '@/hooks/useEditor';
+import { useWorkspace } from '@/hooks/useSession';
+import type { BookingRequest } from '@contracts/requests';
+
+export function DeclineSheet({ request, onClose }: { request: BookingRequest; onClose(): void }): ReactNode {
+  const { change } = useWorkspace();
+  const form = useEditor({
+    initial: { reason: '' },
+    guarded: false,
+    save: ({ reason }) => change('declineRequest', { id: request.id, reason }),
+    done() {
+      toast.done('Request declined');
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title="Decline this request?"
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice tone="red" title={form.problem} />
+          <Button kind="confirmDestructive" label="Decline request" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <Text ink="muted">No message goes to {request.name}, so let them know yourself.</Text>
+      <TextField
+        form={form}
+        name="reason"
+        label="Reason"
+        aside="Optional"
+        hint="Only admins see it."
+        multiline
+      />
+    </Sheet>
+  );
+}
