@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Route(): ReactNode {
-  return <Screen title="Clock">{null}</Screen>;
-}
+export { TimeClock as default } from '@/components/domain/time/TimeClock';

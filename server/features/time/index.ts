@@ -1,3 +1,28 @@
+import { timeEndpoints } from '@contracts/time';
+import { router } from '../../http/serve';
+import { readSteps } from '../../records/runSteps';
 import type { Feature } from '../../services';
+import { flagLongEntries } from './longEntries';
+import { readCsv, readTotals } from './timesheets';
 
-export const timeFeature: Feature = {};
+export const timeFeature: Feature = {
+  routes(app, services) {
+    const serve = router(app, services);
+    const { database } = services;
+
+    serve(timeEndpoints.timesheets, 'time:manage', async (period, { business }) => ({
+      members: await readTotals({ db: database.db, businessId: business.id }, period),
+    }));
+
+    serve(timeEndpoints.csv, 'time:manage', async (period, call) => {
+      const { name, mimeType, content } = await readSteps(database, call, readCsv(period, call.business));
+      call.reply
+        .type(`${mimeType}; charset=utf-8`)
+        .header('Content-Disposition', `attachment; filename="${name}"`);
+      return content;
+    });
+  },
+
+  tasks: (services) => ({ flagLongEntries: () => flagLongEntries(services) }),
+  cron: ['0 * * * * flagLongEntries'],
+};

@@ -17,19 +17,20 @@ function minutesCovered({ clockIn, clockOut }: Span): { start: number; end: numb
   return { start, end };
 }
 
+export function shareAMinute(one: Span, other: Span): boolean {
+  const [a, b] = [minutesCovered(one), minutesCovered(other)];
+  return Math.max(a.start, b.start) < Math.min(a.end, b.end);
+}
+
 function* overlapping(entry: Span): Steps<TimeEntry[]> {
-  const own = minutesCovered(entry);
   const others = {
     memberId: entry.memberId,
     id: { not: entry.id },
-    clockIn: { lt: new Date(own.end * MINUTE_MS).toISOString() },
+    clockIn: { lt: new Date(minutesCovered(entry).end * MINUTE_MS).toISOString() },
   };
   const finished = yield* find('timeEntries', { ...others, clockOut: { gt: entry.clockIn } });
   const running = entry.clockOut ? yield* find('timeEntries', { ...others, clockOut: null }) : [];
-  return [...finished, ...running].filter((other) => {
-    const { start, end } = minutesCovered(other);
-    return Math.max(start, own.start) < Math.min(end, own.end);
-  });
+  return [...finished, ...running].filter((other) => shareAMinute(entry, other));
 }
 
 /**

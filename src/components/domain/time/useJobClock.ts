@@ -2,18 +2,17 @@ import { useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';
 import type { Job, JobStatus } from '@contracts/jobs';
 import type { Instant } from '@contracts/stored';
-import type { TimeEntry, Worked } from '@contracts/time';
+import type { TimeEntry } from '@contracts/time';
+import type { Task } from './tasks';
 import { useOpenEntry } from './useOpenEntry';
-
-type Task = Partial<Pick<Worked, 'jobId' | 'travel'>>;
 
 /** Each action rejects with a refusal that is fit to show, so run it through `useAction`. */
 interface JobClock {
   running: TimeEntry | undefined;
-  clockIn(task: Task): Promise<void>;
+  clockIn(task: Partial<Task>): Promise<void>;
   clockOut(): Promise<void>;
   /** Ends the running entry, if there is one, and begins the next at the same instant. */
-  switchTo(task: Task): Promise<void>;
+  switchTo(task: Partial<Task>): Promise<void>;
   /** Puts the clock on the job, and marks the job started unless a partner has. */
   start(job: Job): Promise<void>;
   /** Completes the job. A clock that runs on it goes on as paid travel, or stops. */
@@ -27,13 +26,13 @@ export function useJobClock(): JobClock {
   const { change } = useWorkspace();
   const running = useOpenEntry();
 
-  async function clockIn(task: Task, at = deviceTime()): Promise<void> {
+  async function clockIn(task: Partial<Task>, at: Instant): Promise<void> {
     await change('clockIn', { id: newId(), at, ...task });
   }
-  async function clockOut(at = deviceTime()): Promise<void> {
+  async function clockOut(at: Instant): Promise<void> {
     if (running) await change('clockOut', { id: running.id, at });
   }
-  async function switchTo(task: Task): Promise<void> {
+  async function switchTo(task: Partial<Task>): Promise<void> {
     const at = deviceTime();
     await clockOut(at);
     await clockIn(task, at);
@@ -43,8 +42,8 @@ export function useJobClock(): JobClock {
 
   return {
     running,
-    clockIn,
-    clockOut,
+    clockIn: (task) => clockIn(task, deviceTime()),
+    clockOut: () => clockOut(deviceTime()),
     switchTo,
     async start(job) {
       if (running?.jobId !== job.id) await switchTo({ jobId: job.id });

@@ -1,8 +1,31 @@
+/** How worked time is named on screen. */
 import type { Status } from '@/components/ui';
 import type { Format } from '@/domain/text/format';
-import type { Worked } from '@contracts/time';
+import { FLAG_WORDS } from '@/domain/time/flags';
+import type { Day } from '@contracts/stored';
+import type { TimeClaim, TimeFlag, Worked } from '@contracts/time';
 
 export const RUNNING: Status = { label: 'Running', icon: 'stopwatch', tone: 'amber' };
 
+export const flagStatus = (flag: TimeFlag): Status => ({
+  label: FLAG_WORDS[flag].label,
+  icon: 'flag',
+  tone: 'red',
+});
+
+const CLAIM_STATUS: Record<TimeClaim['status'] | 'removed', Status> = {
+  waiting: { label: 'To approve', icon: 'hourglass', tone: 'amber' },
+  approved: { label: 'Approved', icon: 'checkmark-circle', tone: 'green' },
+  declined: { label: 'Declined', icon: 'close-circle', tone: 'grey' },
+  removed: { label: 'Removed', icon: 'trash', tone: 'grey' },
+};
+
+export const claimStatus = ({ source, status }: TimeClaim): Status =>
+  CLAIM_STATUS[source === 'removed' ? source : status];
+
 export const timesOf = ({ clockIn, clockOut }: Worked, format: Format): string =>
   clockOut ? format.timeRange(clockIn, clockOut) : `From ${format.time(clockIn)}`;
+
+/** Thu 14 */
+export const shortDay = (day: Day, format: Format): string =>
+  `${format.weekday(day)} ${Number(day.slice(8))}`;

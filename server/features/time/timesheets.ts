@@ -1,0 +1,40 @@
+import { sql } from 'drizzle-orm';
+import type { Where } from '@/domain/records/query';
+import { find, type Steps } from '@/domain/records/steps';
+import { type CsvFile, timesheetCsv } from '@/domain/time/csv';
+import { begunDuring } from '@/domain/time/kind';
+import type { Business } from '@contracts/business';
+import type { InputOf } from '@contracts/endpoint';
+import type { Kind, RecordOf } from '@contracts/kinds';
+import type { timeEndpoints, TimeTotals } from '@contracts/time';
+import { prepared } from '../../db/database';
+import { allOf, notDeleted, toConditions } from '../../records/select';
+import type { Scope } from '../../records/storage';
+import { timeEntries } from './tables';
+
+type Period = InputOf<typeof timeEndpoints.timesheets>;
+
+export function readTotals(
+  { db, businessId }: Scope,
+  period: Period,
+): Promise<(TimeTotals & { memberId: string })[]> {
+  const conditions = toConditions('timeEntries', { businessId, ...begunDuring(period) });
+  return prepared(
+    db,
+    sql`select member_id as "memberId", sum(minutes) as minutes, sum(wage_minor) as "wageMinor"
+      from ${timeEntries} where ${notDeleted('timeEntries')} and ${allOf(conditions)} group by 1 order by 1`,
+  );
+}
+
+function* byId<K extends Kind>(kind: K, where: Where<K>): Steps<Map<string, RecordOf<K>>> {
+  return new Map((yield* find(kind, where)).map((record) => [record.id, record]));
+}
+
+export function* readCsv(period: Period, business: Business): Steps<CsvFile> {
+  const entries = yield* find('timeEntries', begunDuring(period));
+  const members = yield* byId('members', {});
+  const jobs = yield* byId('jobs', { id: { in: entries.flatMap(({ jobId }) => jobId ?? []) } });
+  const customerIds = [...jobs.values()].map(({ customerId }) => customerId);
+  const customers = yield* byId('customers', { id: { in: customerIds } });
+  return timesheetCsv(entries, period, { members, jobs, customers }, business);
+}

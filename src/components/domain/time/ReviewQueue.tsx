@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { Button, Row, RowCard, Section } from '@/components/ui';
+import { FLAG_WORDS } from '@/domain/time/flags';
+import { useToday } from '@/hooks/useNow';
+import { useTable } from '@/hooks/useRecords';
+import { useFormat } from '@/hooks/useSession';
+import type { TimeClaim, TimeEntry } from '@contracts/time';
+import { timesOf } from './wording';
+
+const AT_FIRST = 4;
+const MORE = 20;
+
+function ReviewRow({ item }: { item: TimeClaim | TimeEntry }): ReactNode {
+  const format = useFormat();
+  const name = useTable('members').get(item.memberId)?.name;
+  const detail = `${format.relativeDay(item.day, useToday())} · ${timesOf(item, format)}`;
+  return 'flags' in item ? (
+    <Row
+      icon="flag"
+      tone="red"
+      title={`${item.flags.map((flag) => FLAG_WORDS[flag].label).join(', ')} · ${name}`}
+      detail={detail}
+      onPress={() => router.push(`/timesheets/${item.id}`)}
+    />
+  ) : (
+    <Row
+      icon="hourglass"
+      tone="amber"
+      title={`To approve · ${name}`}
+      detail={detail}
+      onPress={() => router.push(`/timesheets/claims/${item.id}`)}
+    />
+  );
+}
+
+/** Claims and flagged entries of any date, so that none hides in a period that nobody opens. */
+export function ReviewQueue({ items }: { items: (TimeClaim | TimeEntry)[] }): ReactNode {
+  const [shown, setShown] = useState(AT_FIRST);
+  return (
+    <Section title="To review" aside={`${items.length} in all periods`}>
+      <RowCard>
+        {items.slice(0, shown).map((item) => (
+          <ReviewRow key={item.id} item={item} />
+        ))}
+        {items.length > shown && (
+          <Button kind="plain" label="Show more" onPress={() => setShown(shown + MORE)} />
+        )}
+      </RowCard>
+    </Section>
+  );
+}

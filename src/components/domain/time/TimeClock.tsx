@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { Button, Notice, Row, RowCard, Screen, Section, Text } from '@/components/ui';
+import { addDays } from '@/domain/calendar/days';
+import { sum } from '@/domain/money/amounts';
+import { minutesSoFar } from '@/domain/time/wages';
+import { useList, useRecord } from '@/hooks/useFetched';
+import { useNow, useToday } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
+import { useFormat, useWorkspace } from '@/hooks/useSession';
+import { UnsentPill } from '../outbox/Unsent';
+import { ClockControls } from './ClockControls';
+import { ClockFace } from './ClockFace';
+import { useTaskName } from './tasks';
+import { useOpenEntry } from './useOpenEntry';
+import { timesOf } from './wording';
+
+function TodaysEntries(): ReactNode {
+  const format = useFormat();
+  const now = useNow();
+  const nameOf = useTaskName();
+  const mine = { memberId: useWorkspace().memberId, day: useToday() };
+  const entries = useRecords('timeEntries', mine, { by: 'clockIn', descending: true });
+  if (entries.length === 0) return null;
+
+  const minutes = entries.map((entry) => minutesSoFar(entry, now));
+  return (
+    <Section title="Today" aside={`${format.number(sum(minutes))} min worked`}>
+      <RowCard>
+        {entries.map((entry, index) => (
+          <Row
+            key={entry.id}
+            icon={!entry.clockOut ? 'stopwatch-outline' : entry.travel ? 'car-outline' : 'briefcase-outline'}
+            tone={entry.clockOut ? 'blue' : 'amber'}
+            title={nameOf(entry)}
+            detail={timesOf(entry, format)}
+            end={
+              <View className="items-end gap-1">
+                <Text variant="figure">{format.number(minutes[index])} min</Text>
+                <UnsentPill id={entry.id} />
+              </View>
+            }
+          />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}
+
+export function TimeClock(): ReactNode {
+  const format = useFormat();
+  const today = useToday();
+  const running = useOpenEntry();
+  const current = useRecord('jobs', running?.jobId).record;
+
+  const assigneeId = useWorkspace().memberId;
+  const todays = useList('jobs', { assigneeId, from: today, to: today }).records;
+  const nearby = useList('jobs', { assigneeId, from: addDays(today, -1), to: addDays(today, 6) }).records;
+  const jobs = useMemo(
+    () => [...new Set([...todays, ...nearby])].filter(({ status }) => status !== 'cancelled'),
+    [todays, nearby],
+  );
+  const next = todays.find(
+    ({ id, status }) => id !== running?.jobId && (status === 'scheduled' || status === 'in_progress'),
+  );
+
+  return (
+    <Screen title="Clock" subtitle={format.day(today)}>
+      <ClockFace running={running} job={current} />
+      {running?.flags.includes('long') && (
+        <Notice tone="amber" title="Forgot to clock out?" detail="This has been running for over 16 hours.">
+          <Button
+            kind="secondary"
+            label="Propose the right times"
+            onPress={() => router.push(`/propose-times?entryId=${running.id}`)}
+          />
+        </Notice>
+      )}
+      <ClockControls jobs={jobs} current={current} next={next} />
+      <TodaysEntries />
+    </Screen>
+  );
+}

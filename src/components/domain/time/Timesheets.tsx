@@ -1,0 +1,132 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AddButton, Button, confirm, EmptyPanel, LoadNotice, Screen, TotalLine } from '@/components/ui';
+import { weekOf } from '@/domain/calendar/days';
+import { plural } from '@/domain/text/words';
+import { timesheetCsv } from '@/domain/time/csv';
+import { needsReview } from '@/domain/time/flags';
+import { type Timesheet, timesheetsOf } from '@/domain/time/timesheets';
+import { totalsOf } from '@/domain/time/wages';
+import { useAction } from '@/hooks/useAction';
+import { useDesk } from '@/hooks/useDesk';
+import { useList } from '@/hooks/useFetched';
+import { useToday } from '@/hooks/useNow';
+import { useTable } from '@/hooks/useRecords';
+import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
+import { saveFile } from '@/services/device/saveFile';
+import * as field from '@contracts/fields';
+import { PeriodPicker } from './PeriodPicker';
+import { includesDay, type PeriodUnit } from './periods';
+import { ReviewQueue } from './ReviewQueue';
+import { TimesheetList } from './TimesheetList';
+import { useToReview } from './useToReview';
+
+const INCOMPLETE = {
+  title: 'Export what is on this device?',
+  message: 'This period could not be loaded in full, so the file may be missing hours.',
+  action: 'Export anyway',
+  cancel: 'Cancel',
+  harmless: true,
+};
+
+/** Opens on the week of `day`, with the entries of `memberId` in sight. */
+export function Timesheets({ day, memberId }: { day?: string; memberId?: string }): ReactNode {
+  const { shown } = useWorkspace();
+  const business = useBusiness();
+  const format = useFormat();
+  const today = useToday();
+  const desk = useDesk();
+  const [{ unit, range }, setPeriod] = useState({
+    unit: 'week' as PeriodUnit,
+    range: weekOf(field.day.safeParse(day).data ?? today, business.weekStartsOn),
+  });
+
+  const entries = useList('timeEntries', range);
+  const unpaid = useList('timeClaims', { status: 'declined', ...range });
+  const loading = [entries, unpaid, useList('jobs', range)].find(({ state }) => state !== 'ready');
+  const members = useTable('members');
+  const sheets = useMemo(() => {
+    const rank = (sheet: Timesheet): number =>
+      sheet.member.id === memberId ? 0 : sheet.entries.some(needsReview) ? 1 : 2;
+    return timesheetsOf(entries.records, members)
+      .filter(
+        (sheet) =>
+          sheet.entries.length > 0 || unpaid.records.some((claim) => claim.memberId === sheet.member.id),
+      )
+      .sort((a, b) => rank(a) - rank(b));
+  }, [entries.records, unpaid.records, members, memberId]);
+
+  const { claims, flagged } = useToReview();
+  const review = claims.length + flagged.length > 0 && <ReviewQueue items={[...claims, ...flagged]} />;
+  const { minutes, wageMinor } = totalsOf(sheets);
+  const doubtful = entries.records.filter((entry) => entry.clockOut && needsReview(entry)).length;
+  const caveat = doubtful > 0 ? ` · includes ${plural(doubtful, 'flagged entry', 'flagged entries')}` : '';
+
+  const exportCsv = useAction(async () => {
+    if (loading && !(await confirm(INCOMPLETE))) return;
+    await saveFile(timesheetCsv(entries.records, range, shown.getState().tables, business));
+  });
+  const addEntry = (forMember = ''): void =>
+    router.push(
+      `/timesheets/new?day=${includesDay(range, today) ? today : range.from}&memberId=${forMember}`,
+    );
+
+  const header = (
+    <View className="gap-2.5 pb-2.5">
+      {!desk && review}
+      <PeriodPicker unit={unit} range={range} onChange={setPeriod} />
+      {loading && <LoadNotice of={loading} />}
+      {!loading && sheets.length === 0 && (
+        <EmptyPanel
+          icon="time-outline"
+          title="No hours in this period"
+          detail="They show here as your crew clocks in and out."
+        >
+          <Button kind="secondary" icon="add" label="Add an entry" onPress={addEntry} />
+        </EmptyPanel>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Timesheets"
+      back="/more"
+      wide
+      fixed
+      actions={
+        <>
+          <Button
+            kind="secondary"
+            icon="download-outline"
+            label="CSV"
+            busy={exportCsv.busy || loading?.state === 'loading'}
+            onPress={exportCsv.run}
+          />
+          <AddButton label="New entry" onPress={addEntry} />
+        </>
+      }
+      footer={
+        <TotalLine
+          label="Total wages"
+          detail={`${format.hours(minutes)} h${caveat}`}
+          value={format.money(wageMinor)}
+        />
+      }
+    >
+      <View className="flex-1 flex-row gap-5">
+        {desk && review && <ScrollView className="w-[32%] grow-0">{review}</ScrollView>}
+        <View className="flex-1">
+          <TimesheetList
+            sheets={sheets}
+            unpaid={unpaid.records}
+            openAtFirst={memberId}
+            onAdd={addEntry}
+            header={header}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
