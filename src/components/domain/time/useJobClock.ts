@@ -50,7 +50,8 @@ export function useJobClock(): JobClock {
       if (job.status === 'scheduled') await mark(job, 'in_progress');
     },
     async complete(job, then) {
-      if (running?.jobId === job.id) await (then === 'travel' ? switchTo({ travel: true }) : clockOut());
+      if (running?.jobId === job.id)
+        await (then === 'travel' ? switchTo({ travel: true }) : clockOut(deviceTime()));
       if (job.status !== 'completed') await mark(job, 'completed');
     },
   };
