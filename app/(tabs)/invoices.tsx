@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
+import { InvoiceList } from '@/components/domain/invoices/InvoiceList';
+import { invoiceStatusSchema } from '@contracts/invoices';
 
-export default function Route(): ReactNode {
-  return <Screen title="Invoices">{null}</Screen>;
+export default function InvoicesRoute(): ReactNode {
+  return <InvoiceList status={invoiceStatusSchema.safeParse(useLocalSearchParams().status).data} />;
 }

@@ -8,6 +8,8 @@ export const UNPAID: readonly InvoiceStatus[] = ['sent', 'overdue'];
 
 export const isUnpaid = ({ status }: Pick<Invoice, 'status'>): boolean => UNPAID.includes(status);
 
+export const isClosed = (status: InvoiceStatus): boolean => status === 'paid' || status === 'void';
+
 export const unpaidStatus = (dueDate: Day, today: Day): InvoiceStatus =>
   today > dueDate ? 'overdue' : 'sent';
 
@@ -18,9 +20,7 @@ export const usualDueDate = ({ business, now }: Occasion): Day =>
 const refusalToBe =
   (done: string) =>
   ({ status, paidMinor }: Invoice): Refusal | undefined => {
-    if (status === 'paid' || status === 'void') {
-      return refusal('wrong_status', `A ${status} invoice cannot be ${done}.`);
-    }
+    if (isClosed(status)) return refusal('wrong_status', `A ${status} invoice cannot be ${done}.`);
     if (paidMinor > 0) return refusal('holds_money', `An invoice that holds money cannot be ${done}.`);
   };
 

@@ -3,6 +3,7 @@ import type { Business } from '@contracts/business';
 import type { Customer } from '@contracts/customers';
 import type { Invoice, InvoiceStatus } from '@contracts/invoices';
 import { dayOf } from '../calendar/days';
+import { customerName } from '../customers/names';
 import { formatFor } from '../text/format';
 import { partiesOf, payUrl } from './sending';
 import { isUnpaid } from './status';
@@ -37,7 +38,7 @@ export interface InvoiceView {
   notes: string;
   paymentInstructions: string;
   /** Its page, for as long as there is something to pay. */
-  link: { heading: string; url: string } | null;
+  link: { heading: string; hint: string; url: string } | null;
   paper: 'LETTER' | 'A4';
   fileName: string;
 }
@@ -59,6 +60,9 @@ const STAMPS: Partial<Record<InvoiceStatus, InvoiceView['stamp']>> = {
 };
 
 export const invoiceNumber = ({ number }: Pick<Invoice, 'number'>): string => number ?? 'Not numbered yet';
+
+export const billedName = ({ parties }: Invoice, customer: Customer | undefined): string =>
+  parties?.to.name ?? customerName(customer);
 
 const filled = <T>(items: (T | false | null | '')[]): T[] => items.filter(Boolean) as T[];
 
@@ -108,6 +112,7 @@ export function invoiceView({ invoice, business, customer, publicUrl }: Sources)
     link: isUnpaid(invoice)
       ? {
           heading: business.paymentMode ? `Pay online by ${date(dueDate)}` : 'See this invoice online',
+          hint: 'Open the link, or scan the code with a phone.',
           url: payUrl(publicUrl, invoice),
         }
       : null,

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Icon, Screen, Text, toast } from '@/components/ui';
+import { invoiceNumber } from '@/domain/invoices/view';
+import { useAction } from '@/hooks/useAction';
+import { useToday } from '@/hooks/useNow';
+import { useUnsentChange } from '@/hooks/useRecords';
+import { useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
+import type { Invoice } from '@contracts/invoices';
+import { RefusedNotice } from '../outbox/Unsent';
+import { InvoiceFields, LiveTotals } from './InvoiceFields';
+import { InvoiceMenu } from './InvoiceMenu';
+import { PdfButton } from './PdfButton';
+import { sendNow } from './sendNow';
+import { type InvoiceValues, useInvoiceForm } from './useInvoiceForm';
+
+function SavedLine({ id, updatedAt }: Invoice): ReactNode {
+  const { moment } = useFormat();
+  const today = useToday();
+  const unsent = useUnsentChange(id);
+  if (unsent?.refused) return null;
+  return (
+    <View className="flex-row items-center gap-1.5 px-0.5">
+      <Icon name={unsent ? 'time-outline' : 'cloud-done-outline'} ink="grey" size="medium" />
+      <Text variant="small" ink="grey" className="shrink">
+        {unsent ? 'Draft saved on this device' : `Draft saved · ${moment(updatedAt, today)}`}
+      </Text>
+    </View>
+  );
+}
+
+/** A draft, or without `invoice` one that is not saved yet. Whatever is done with it saves it first. */
+export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invoice?: Invoice }): ReactNode {
+  const workspace = useWorkspace();
+  const online = useOnline();
+  const form = useInvoiceForm(initial, invoice);
+
+  const save = useAction(async () => {
+    const draft = await form.saved();
+    if (!draft) return;
+    toast.done('Draft saved');
+    if (!invoice) router.replace(`/invoices/${draft.id}`);
+  });
+
+  const send = useAction(async () => {
+    const draft = await form.saved();
+    if (!draft) return;
+    let sheet;
+    try {
+      await sendNow(workspace, draft.id, 'send');
+      sheet = 'send';
+    } finally {
+      if (invoice) router.setParams({ sheet });
+      else router.replace({ pathname: `/invoices/${draft.id}`, params: { sheet } });
+    }
+  });
+
+  return (
+    <Screen
+      title={invoice ? invoiceNumber(invoice) : 'New invoice'}
+      back="/invoices"
+      actions={invoice && <InvoiceMenu invoice={invoice} saved={form.saved} />}
+      footer={
+        <>
+          <LiveTotals form={form} />
+          <View className="flex-row items-start gap-2.5">
+            {invoice && !form.dirty ? (
+              <PdfButton invoice={invoice} />
+            ) : (
+              <Button
+                kind="secondary"
+                label="Save draft"
+                busy={save.busy || send.busy}
+                onPress={save.run}
+                className="grow"
+              />
+            )}
+            <Button
+              icon="paper-plane-outline"
+              label="Send invoice"
+              busy={send.busy}
+              whyNot={!online && 'Needs a connection.'}
+              onPress={send.run}
+              className="shrink grow-2"
+            />
+          </View>
+        </>
+      }
+    >
+      {invoice && <RefusedNotice id={invoice.id} />}
+      <InvoiceFields form={form} invoice={invoice} />
+      {invoice && !form.dirty && <SavedLine {...invoice} />}
+    </Screen>
+  );
+}

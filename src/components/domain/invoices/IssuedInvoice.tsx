@@ -1,0 +1,145 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  Card,
+  Fact,
+  Notice,
+  Row,
+  RowCard,
+  Screen,
+  Section,
+  SumLine,
+  Text,
+  TotalLine,
+} from '@/components/ui';
+import { daysBetween } from '@/domain/calendar/days';
+import { invoiceProgress } from '@/domain/invoices/progress';
+import { isUnpaid } from '@/domain/invoices/status';
+import type { InvoiceView } from '@/domain/invoices/view';
+import { plural } from '@/domain/text/words';
+import { useToday } from '@/hooks/useNow';
+import { useTable } from '@/hooks/useRecords';
+import { useBusiness } from '@/hooks/useSession';
+import type { Invoice } from '@contracts/invoices';
+import { RefusedNotice } from '../outbox/Unsent';
+import { InvoicePayments } from '../payments/InvoicePayments';
+import { RefundNotices } from '../payments/RefundNotices';
+import { INVOICE_STATUS } from '../statuses';
+import { InvoiceMenu } from './InvoiceMenu';
+import { PdfButton } from './PdfButton';
+import { MailNotice } from './SendSheet';
+import { useInvoiceView } from './useInvoiceView';
+
+function StandingNotice({ invoice }: { invoice: Invoice }): ReactNode {
+  const business = useBusiness();
+  const today = useToday();
+  const { status, dueDate } = invoice;
+  if (status === 'sent') return null;
+  const title =
+    status === 'overdue'
+      ? `${plural(daysBetween(dueDate, today), 'day')} late`
+      : invoiceProgress(invoice, business, today);
+  return <Notice {...INVOICE_STATUS[status]} title={title} />;
+}
+
+function Items({ lines, sums }: InvoiceView): ReactNode {
+  return (
+    <Section title="Items">
+      <RowCard>
+        {lines.map(({ description, qty, unitPrice, amount }, index) => (
+          <View key={index} className="flex-row items-center gap-3 py-2.5">
+            <View className="flex-1">
+              <Text variant="strong">{description}</Text>
+              <Text variant="smallFigure" ink="muted">
+                {qty} × {unitPrice}
+              </Text>
+            </View>
+            <Text variant="figure">{amount}</Text>
+          </View>
+        ))}
+        <View className="gap-1 py-3">
+          {sums.map((line) => (
+            <SumLine key={line.label} {...line} />
+          ))}
+        </View>
+      </RowCard>
+    </Section>
+  );
+}
+
+/** An invoice that is no longer a draft, with its payments. */
+export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
+  const { id, status, customerId, jobId } = invoice;
+  const view = useInvoiceView(invoice);
+  const customerExists = useTable('customers').has(customerId);
+
+  return (
+    <Screen
+      title={view.number}
+      back="/invoices"
+      actions={<InvoiceMenu invoice={invoice} />}
+      footer={
+        <>
+          <TotalLine {...view.due} />
+          <View className="flex-row items-center gap-2.5">
+            <PdfButton invoice={invoice} />
+            {isUnpaid(invoice) && (
+              <Button
+                icon="cash-outline"
+                label="Mark paid"
+                onPress={() => router.setParams({ sheet: 'pay' })}
+                className="shrink grow-2"
+              />
+            )}
+          </View>
+        </>
+      }
+    >
+      <RefusedNotice id={id} />
+      <RefundNotices invoiceId={id} />
+      <StandingNotice invoice={invoice} />
+      <RowCard>
+        <Row
+          icon="person-outline"
+          title={view.to.name}
+          detail={view.to.details.join('\n')}
+          onPress={customerExists ? () => router.push(`/customers/${customerId}`) : undefined}
+        />
+        {view.visit && (
+          <Row icon="briefcase-outline" title={view.visit} onPress={() => router.push(`/jobs/${jobId}`)} />
+        )}
+        <View className="flex-row flex-wrap">
+          {view.dates
+            .filter(({ label }) => label === 'Issued' || label === 'Due')
+            .map((date) => (
+              <View key={date.label} className="min-w-28 flex-1">
+                <Fact {...date} />
+              </View>
+            ))}
+        </View>
+      </RowCard>
+      {status !== 'void' && (
+        <>
+          <MailNotice mail={invoice.mail} />
+          <Button
+            kind="secondary"
+            icon="paper-plane-outline"
+            label="Share or email"
+            onPress={() => router.setParams({ sheet: 'send' })}
+          />
+        </>
+      )}
+      <InvoicePayments invoice={invoice} />
+      <Items {...view} />
+      {view.notes ? (
+        <Section title="Notes">
+          <Card>
+            <Text selectable>{view.notes}</Text>
+          </Card>
+        </Section>
+      ) : null}
+    </Screen>
+  );
+}

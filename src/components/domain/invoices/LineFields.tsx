@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import {
+  Button,
+  Card,
+  MoneyField,
+  NumberField,
+  RoundButton,
+  Section,
+  Text,
+  TextField,
+} from '@/components/ui';
+import { lineAmount } from '@/domain/invoices/totals';
+import { useFormat } from '@/hooks/useSession';
+import type { InvoiceLine } from '@contracts/invoices';
+import { LIMITS } from '@contracts/limits';
+import { BLANK_LINE, type InvoiceForm } from './useInvoiceForm';
+
+/** A line that is still being typed has no amount yet. */
+export const isPriced = ({ qty, unitPriceMinor }: InvoiceLine): boolean =>
+  [qty, unitPriceMinor].every((value) => Number.isFinite(value) && Math.abs(value) <= LIMITS.amountMinor);
+
+interface LineCardProps {
+  form: InvoiceForm;
+  index: number;
+  onRemove?(): void;
+}
+
+function LineCard({ form, index, onRemove }: LineCardProps): ReactNode {
+  const { money } = useFormat();
+  const line = useWatch({ control: form.control, name: `lines.${index}` });
+  return (
+    <Card>
+      <View role="group" aria-label={`Line ${index + 1}`} className="gap-2.5">
+        <View className="flex-row items-start gap-2.5">
+          <TextField form={form} name={`lines.${index}.description`} label="Description" className="flex-1" />
+          {onRemove && (
+            <View className="pt-6.5">
+              <RoundButton icon="trash-outline" label={`Remove line ${index + 1}`} onPress={onRemove} />
+            </View>
+          )}
+        </View>
+        <View className="flex-row flex-wrap items-start gap-2.5">
+          <NumberField
+            form={form}
+            name={`lines.${index}.qty`}
+            label="Qty"
+            selectTextOnFocus
+            className="w-18 desk:w-28"
+          />
+          <MoneyField
+            form={form}
+            name={`lines.${index}.unitPriceMinor`}
+            label="Unit price"
+            signed
+            className="w-30 desk:w-44"
+          />
+          <View className="grow items-end gap-1.5">
+            <Text variant="label">Amount</Text>
+            <Text variant="figure" className="py-3">
+              {isPriced(line) ? money(lineAmount(line)) : '–'}
+            </Text>
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+export function LineFields({ form }: { form: InvoiceForm }): ReactNode {
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  return (
+    <Section title="Line items" aside="A minus makes a discount">
+      {fields.map(({ id }, index) => (
+        <LineCard
+          key={id}
+          form={form}
+          index={index}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
+      <Button
+        kind="secondary"
+        icon="add"
+        label="Add line"
+        whyNot={
+          fields.length >= LIMITS.invoiceLines && `An invoice has at most ${LIMITS.invoiceLines} lines.`
+        }
+        onPress={() => append(BLANK_LINE)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { invoiceRules } from '@/domain/invoices/kind';
+import { isClosed } from '@/domain/invoices/status';
+import { fold, searchFor } from '@/domain/text/search';
+import { useList } from '@/hooks/useFetched';
+import { useTable } from '@/hooks/useRecords';
+import type { InvoiceStatus } from '@contracts/invoices';
+import { LIMITS } from '@contracts/limits';
+
+const TYPING_PAUSE_MS = 350;
+
+/** What the device holds is searched at each key, and the server's older invoices once the typing pauses. */
+export function useFoundInvoices(
+  status: InvoiceStatus | undefined,
+  typed: string,
+): ReturnType<typeof useList<'invoices'>> {
+  const [q, setQ] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(setQ, TYPING_PAUSE_MS, typed.trim().slice(0, LIMITS.nameLength) || undefined);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const list = useList('invoices', { status, q }, { paged: true });
+  const customers = useTable('customers');
+  const search = useDeferredValue(typed);
+  const records = useMemo(() => {
+    if (!search) return list.records;
+    const matches = searchFor(search);
+    return list.records.filter((invoice) =>
+      matches(`${invoiceRules.searchText!(invoice)} ${fold(customers.get(invoice.customerId)?.name ?? '')}`),
+    );
+  }, [list.records, customers, search]);
+
+  // Every open invoice is on the device, so no connection leaves none of them out.
+  const complete = list.state === 'offline' && status && !isClosed(status);
+  return { ...list, records, state: complete ? 'ready' : list.state };
+}

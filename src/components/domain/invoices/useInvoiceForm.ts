@@ -1,0 +1,59 @@
+import { useRef } from 'react';
+import { patchBetween } from '@/domain/records/patch';
+import { type Editor, useEditor } from '@/hooks/useEditor';
+import { useWorkspace } from '@/hooks/useSession';
+import { newId } from '@/services/device/newId';
+import type { Invoice, InvoiceLine } from '@contracts/invoices';
+import type { Job } from '@contracts/jobs';
+
+export interface InvoiceValues extends Pick<
+  Invoice,
+  'customerId' | 'lines' | 'taxRate' | 'dueDate' | 'notes'
+> {
+  jobId: string;
+}
+
+export interface InvoiceForm extends Editor<InvoiceValues> {
+  /** Saves what has been typed, and answers with the invoice; with nothing if the form was refused. */
+  saved(): Promise<Invoice | undefined>;
+}
+
+/** A price that is not a number leaves its field empty, and is refused until one is typed. */
+export const BLANK_LINE: InvoiceLine = { description: '', qty: 1, unitPriceMinor: NaN };
+
+export const lineFor = ({ title, priceMinor }: Job): InvoiceLine => ({
+  description: title,
+  qty: 1,
+  unitPriceMinor: priceMinor || NaN,
+});
+
+export const valuesOf = ({ customerId, jobId, lines, taxRate, dueDate, notes }: Invoice): InvoiceValues => ({
+  customerId,
+  jobId: jobId ?? '',
+  lines,
+  taxRate,
+  dueDate,
+  notes,
+});
+
+export function useInvoiceForm(initial: InvoiceValues, invoice?: Invoice): InvoiceForm {
+  const { change } = useWorkspace();
+  const outcome = useRef<Invoice>(undefined);
+  const form = useEditor({
+    initial,
+    save: (values, before) =>
+      invoice
+        ? change('updateInvoice', { id: invoice.id, ...patchBetween(before, values) })
+        : change('createInvoice', { id: newId(), ...values }),
+    done: (saved) => (outcome.current = saved),
+  });
+  return {
+    ...form,
+    async saved() {
+      if (invoice && !form.dirty) return invoice;
+      outcome.current = undefined;
+      await form.submit();
+      return outcome.current;
+    },
+  };
+}
