@@ -58,8 +58,13 @@ export const invoiceSchema = baseRecord.extend({
 export type Invoice = z.infer<typeof invoiceSchema>;
 export type InvoiceLine = Invoice['lines'][number];
 
+export const statusFilterSchema = z
+  .enum([...invoiceStatusSchema.options, 'unpaid'])
+  .describe('`unpaid` is sent or overdue.');
+export type StatusFilter = z.infer<typeof statusFilterSchema>;
+
 export const invoiceFilters = z
-  .object({ status: invoiceStatusSchema, customerId: field.id, q: field.shortText })
+  .object({ status: statusFilterSchema, customerId: field.id, q: field.shortText })
   .partial();
 
 const lineFields = z.object(

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { InvoiceList } from '@/components/domain/invoices/InvoiceList';
-import { invoiceStatusSchema } from '@contracts/invoices';
+import { statusFilterSchema } from '@contracts/invoices';
 
 export default function InvoicesRoute(): ReactNode {
-  return <InvoiceList status={invoiceStatusSchema.safeParse(useLocalSearchParams().status).data} />;
+  return <InvoiceList status={statusFilterSchema.safeParse(useLocalSearchParams().status).data} />;
 }

@@ -5,6 +5,7 @@ import { isUnpaid, UNPAID, unpaidStatus } from './status';
 
 export const invoiceRules: KindRules<'invoices'> = {
   filter({ status, q: _q, ...fields }, { business, now }) {
+    if (status === 'unpaid') return { ...fields, status: { in: UNPAID } };
     if (!status || !isUnpaid({ status })) return { ...fields, status };
     const today = dayOf(now, business.timeZone);
     return {

@@ -1,4 +1,4 @@
-import type { Invoice, InvoiceStatus } from '@contracts/invoices';
+import type { Invoice, InvoiceStatus, StatusFilter } from '@contracts/invoices';
 import { type Refusal, refusal } from '@contracts/refusal';
 import type { Day } from '@contracts/stored';
 import { addDays, dayOf } from '../calendar/days';
@@ -8,7 +8,7 @@ export const UNPAID: readonly InvoiceStatus[] = ['sent', 'overdue'];
 
 export const isUnpaid = ({ status }: Pick<Invoice, 'status'>): boolean => UNPAID.includes(status);
 
-export const isClosed = (status: InvoiceStatus): boolean => status === 'paid' || status === 'void';
+export const isClosed = (status: StatusFilter): boolean => status === 'paid' || status === 'void';
 
 export const unpaidStatus = (dueDate: Day, today: Day): InvoiceStatus =>
   today > dueDate ? 'overdue' : 'sent';

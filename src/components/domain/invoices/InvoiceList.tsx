@@ -21,19 +21,19 @@ import { useDesk } from '@/hooks/useDesk';
 import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
-import type { Invoice, InvoiceStatus } from '@contracts/invoices';
+import type { Invoice, StatusFilter } from '@contracts/invoices';
 import { UnsentPill } from '../outbox/Unsent';
 import { RefundNotices } from '../payments/RefundNotices';
 import { INVOICE_STATUS } from '../statuses';
 import { AmountEnd } from './AmountEnd';
-import { StatusFilter } from './StatusFilter';
+import { StatusChips } from './StatusChips';
 import { UnpaidHero } from './UnpaidHero';
 import { useFoundInvoices } from './useFoundInvoices';
 import { useTallies } from './useTallies';
 
 const newInvoice = (): void => router.push('/invoices/new');
 
-function NoInvoices({ status, searched }: { status?: InvoiceStatus; searched: boolean }): ReactNode {
+function NoInvoices({ status, searched }: { status?: StatusFilter; searched: boolean }): ReactNode {
   if (searched) {
     return (
       <EmptyPanel
@@ -63,7 +63,7 @@ function NoInvoices({ status, searched }: { status?: InvoiceStatus; searched: bo
   );
 }
 
-export function InvoiceList({ status }: { status?: InvoiceStatus }): ReactNode {
+export function InvoiceList({ status }: { status?: StatusFilter }): ReactNode {
   const desk = useDesk();
   const business = useBusiness();
   const today = useToday();
@@ -137,7 +137,7 @@ export function InvoiceList({ status }: { status?: InvoiceStatus }): ReactNode {
             <>
               <RefundNotices />
               {(desk || !searching) && <UnpaidHero {...tallies} />}
-              <StatusFilter chosen={status} tallies={tallies} whole={whole} />
+              <StatusChips chosen={status} tallies={tallies} whole={whole} />
             </>
           )
         }

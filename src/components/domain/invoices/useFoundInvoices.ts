@@ -4,14 +4,14 @@ import { isClosed } from '@/domain/invoices/status';
 import { fold, searchFor } from '@/domain/text/search';
 import { useList } from '@/hooks/useFetched';
 import { useTable } from '@/hooks/useRecords';
-import type { InvoiceStatus } from '@contracts/invoices';
+import type { StatusFilter } from '@contracts/invoices';
 import { LIMITS } from '@contracts/limits';
 
 const TYPING_PAUSE_MS = 350;
 
 /** What the device holds is searched at each key, and the server's older invoices once the typing pauses. */
 export function useFoundInvoices(
-  status: InvoiceStatus | undefined,
+  status: StatusFilter | undefined,
   typed: string,
 ): ReturnType<typeof useList<'invoices'>> {
   const [q, setQ] = useState<string>();

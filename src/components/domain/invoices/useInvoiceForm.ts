@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import equal from 'fast-deep-equal';
+import { useEffect, useRef } from 'react';
 import { patchBetween } from '@/domain/records/patch';
 import { type Editor, useEditor } from '@/hooks/useEditor';
 import { useWorkspace } from '@/hooks/useSession';
@@ -39,18 +40,28 @@ export const valuesOf = ({ customerId, jobId, lines, taxRate, dueDate, notes }: 
 export function useInvoiceForm(initial: InvoiceValues, invoice?: Invoice): InvoiceForm {
   const { change } = useWorkspace();
   const outcome = useRef<Invoice>(undefined);
+  const lastSeen = useRef(initial);
   const form = useEditor({
     initial,
-    save: (values, before) =>
+    save: (values) =>
       invoice
-        ? change('updateInvoice', { id: invoice.id, ...patchBetween(before, values) })
+        ? change('updateInvoice', { id: invoice.id, ...patchBetween(lastSeen.current, values) })
         : change('createInvoice', { id: newId(), ...values }),
     done: (saved) => (outcome.current = saved),
   });
+
+  // A draft stays open in its form, which follows the record for as long as nothing has been typed.
+  const { dirty, getValues, reset } = form;
+  useEffect(() => {
+    if (!invoice || dirty) return;
+    lastSeen.current = valuesOf(invoice);
+    if (!equal(lastSeen.current, getValues())) reset(lastSeen.current);
+  }, [invoice, dirty, getValues, reset]);
+
   return {
     ...form,
     async saved() {
-      if (invoice && !form.dirty) return invoice;
+      if (invoice && !dirty) return invoice;
       outcome.current = undefined;
       await form.submit();
       return outcome.current;

@@ -1,29 +1,28 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ChoiceChip, ChoiceRow, Section } from '@/components/ui';
-import { isClosed, isUnpaid } from '@/domain/invoices/status';
+import { isClosed, UNPAID } from '@/domain/invoices/status';
 import type { Tallies } from '@/domain/invoices/tallies';
 import { sum } from '@/domain/money/amounts';
 import { useFormat } from '@/hooks/useSession';
-import { type InvoiceStatus, invoiceStatusSchema } from '@contracts/invoices';
+import { invoiceStatusSchema, type StatusFilter } from '@contracts/invoices';
 import { INVOICE_STATUS } from '../statuses';
 
-interface StatusFilterProps {
-  chosen: InvoiceStatus | undefined;
+interface StatusChipsProps {
+  chosen: StatusFilter | undefined;
   tallies: Tallies;
   /** Otherwise there may be more paid and void invoices than are counted. */
   whole: boolean;
 }
 
-export function StatusFilter({ chosen, tallies, whole }: StatusFilterProps): ReactNode {
+/** The filters with their counts, over the sum of the chosen one. */
+export function StatusChips({ chosen, tallies, whole }: StatusChipsProps): ReactNode {
   const { number, money } = useFormat();
-  const exact = (status?: InvoiceStatus): boolean => whole || (status !== undefined && !isClosed(status));
+  const exact = (status?: StatusFilter): boolean => whole || (status !== undefined && !isClosed(status));
   const all = sum(Object.values(tallies).map(({ count }) => count));
-
-  function totalOf(status: InvoiceStatus): string {
-    const words = isUnpaid({ status }) ? 'owed' : exact(status) ? 'in all' : 'on this device';
-    return `${money(tallies[status].amountMinor)} ${words}`;
-  }
+  const selected = chosen === 'unpaid' ? [...UNPAID] : [chosen];
+  const amountMinor = sum(selected.map((status) => (status ? tallies[status].amountMinor : 0)));
+  const owed = UNPAID.some((status) => selected.includes(status));
 
   return (
     <>
@@ -33,12 +32,17 @@ export function StatusFilter({ chosen, tallies, whole }: StatusFilterProps): Rea
             key={status ?? 'all'}
             {...(status ? INVOICE_STATUS[status] : { label: 'All' })}
             count={number(status ? tallies[status].count : all) + (exact(status) ? '' : '+')}
-            selected={status === chosen}
+            selected={selected.includes(status)}
             onPress={() => router.setParams({ status })}
           />
         ))}
       </ChoiceRow>
-      <Section title="Newest first" aside={chosen && totalOf(chosen)} />
+      <Section
+        title="Newest first"
+        aside={
+          chosen && `${money(amountMinor)} ${owed ? 'owed' : exact(chosen) ? 'in all' : 'on this device'}`
+        }
+      />
     </>
   );
 }
