@@ -43,6 +43,7 @@ export function startPhotos(slug: string, restored: SavedPhoto[], onChange: () =
     const [retryButton, removeButton] = tile.querySelectorAll('button');
     tile.setAttribute('aria-label', saved.name);
     tile.querySelector('small')!.textContent = saved.name;
+    retryButton.setAttribute('aria-label', `Retry ${saved.name}`);
     retryButton.onclick = () => upload(photo);
     removeButton.setAttribute('aria-label', `Remove ${saved.name}`);
     removeButton.onclick = () => {

@@ -13,8 +13,20 @@ export async function previewOf(file: File): Promise<string | undefined> {
 
   const side = Math.min(image.width, image.height);
   const canvas = Object.assign(document.createElement('canvas'), { width: PIXELS, height: PIXELS });
-  canvas
-    .getContext('2d')!
-    .drawImage(image, (image.width - side) / 2, (image.height - side) / 2, side, side, 0, 0, PIXELS, PIXELS);
+  const drawing = canvas.getContext('2d')!;
+  // JPEG would turn what is transparent black.
+  drawing.fillStyle = 'white';
+  drawing.fillRect(0, 0, PIXELS, PIXELS);
+  drawing.drawImage(
+    image,
+    (image.width - side) / 2,
+    (image.height - side) / 2,
+    side,
+    side,
+    0,
+    0,
+    PIXELS,
+    PIXELS,
+  );
   return canvas.toDataURL('image/jpeg', 0.75);
 }

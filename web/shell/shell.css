@@ -243,7 +243,7 @@ img.logo {
   padding: 20px 8px 8px;
   text-align: center;
 }
-.outcome span {
+.outcome > span {
   display: grid;
   place-items: center;
   width: 80px;
@@ -257,6 +257,7 @@ img.logo {
   stroke-width: 2.2;
 }
 .outcome h1 {
+  text-wrap: balance;
   outline: 0;
 }
 .outcome p {
