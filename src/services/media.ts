@@ -1,9 +1,10 @@
 /** Uploads as this device sees them: its own unsent files first, then its copies, then the server. */
 import { Semaphore } from 'async-mutex';
 import { DAY_MS } from '@/domain/calendar/days';
-import { fileTypeOf } from '@/domain/media/files';
+import { type FileType, fileTypeOf } from '@/domain/media/files';
 import type { MediaSize } from '@contracts/media';
 import { crewlark } from './crewlark';
+import { saveFile } from './device/saveFile';
 import { serverUrl } from './device/serverUrl';
 import { openShelf, readBytes } from './device/shelf';
 import { vault } from './device/vault';
@@ -21,7 +22,7 @@ crewlark.session.subscribe(({ status }, before) => {
 });
 
 /** The address of this device's copy, which is fetched if there is none. */
-export async function fetchCopy(key: string, size: MediaSize): Promise<string | undefined> {
+async function fetchCopy(key: string, size: MediaSize): Promise<string | undefined> {
   const { token, member } = crewlark.session.getState().session ?? {};
   if (!token || !member) return undefined;
   const name = `${member.id}-${key}-${size}`;
@@ -33,7 +34,7 @@ export async function fetchCopy(key: string, size: MediaSize): Promise<string | 
     if (crewlark.session.getState().session?.token !== token) await copies.remove(name);
   }
 
-  if (!(await copies.has(name)) && !fetching.has(name)) {
+  if (crewlark.connection.getState().online && !(await copies.has(name)) && !fetching.has(name)) {
     fetching.set(
       name,
       connections.runExclusive(download).finally(() => fetching.delete(name)),
@@ -52,17 +53,35 @@ export async function mediaUri(key: string, size: MediaSize): Promise<string | u
   }
 }
 
-/** A photo's thumbnail as JPEG or PNG, for a page or a PDF that must hold its own images. */
-export async function photoDataUrl(key: string): Promise<string | undefined> {
-  const uri = await mediaUri(key, 'thumb');
+async function readMedia(
+  key: string,
+  size: MediaSize,
+): Promise<{ content: Uint8Array; mimeType: FileType } | undefined> {
+  const uri = await mediaUri(key, size);
   if (!uri) return undefined;
-  const bytes = await readBytes(uri);
-  const type = fileTypeOf(bytes);
-  // Only the server can convert a HEIC, and this one has not reached it yet.
-  if (type === 'image/heic') return undefined;
-  return `data:${type};base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;
+  const content = await readBytes(uri);
+  return { content, mimeType: fileTypeOf(content)! };
 }
 
-export async function dropOldCopies(): Promise<void> {
-  for (const name of await copies.keptBefore(Date.now() - COPY_LIFE_MS)) await copies.remove(name);
+/** A photo's thumbnail as JPEG or PNG, for a page or a PDF that must hold its own images. */
+export async function photoDataUrl(key: string): Promise<string | undefined> {
+  const file = await readMedia(key, 'thumb');
+  // Only the server can convert a HEIC, and this one has not reached it yet.
+  if (!file || file.mimeType === 'image/heic') return undefined;
+  const binary = Array.from(file.content, (byte) => String.fromCharCode(byte)).join('');
+  return `data:${file.mimeType};base64,${btoa(binary)}`;
+}
+
+/** Hands an upload to the person: the share sheet on a phone, a download in a browser. */
+export async function saveMedia(key: string, title: string): Promise<void> {
+  const file = await readMedia(key, 'full');
+  if (!file) throw new Error('This file is not on your device yet. Check your connection and try again.');
+  await saveFile({ name: `${title}.${file.mimeType.split('/')[1]}`, ...file });
+}
+
+/** Frees the room of old copies that are no longer `wanted`, and of files picked for a form that was never saved. */
+export async function tidyFiles(wanted: string[]): Promise<void> {
+  for (const name of await copies.keptBefore(Date.now() - COPY_LIFE_MS)) {
+    if (!wanted.some((key) => name.includes(key))) await copies.remove(name);
+  }
 }

@@ -1,4 +1,6 @@
 /** Files to upload, all drawn here. */
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import sharp from 'sharp';
 
 /** A room with a window at its top left, so that a test can tell which way up it is. Takes sharp's formats. */
@@ -35,3 +37,6 @@ export async function upload(caller, bytes, query = {}) {
   const { key } = await caller.post(`/media?${new URLSearchParams(query)}`, fileForm(await bytes));
   return key;
 }
+
+/** The room at 128 × 96, encoded with libheif's `heif-enc`, since sharp writes no HEIC. */
+export const sampleHeic = () => readFile(path.join(__dirname, 'room.heic'));

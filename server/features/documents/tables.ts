@@ -15,6 +15,7 @@ export const documents = pgTable(
     jobId: uuid(),
     customerId: uuid(),
     showToCrew: boolean().notNull(),
+    shownOnJobIds: uuid().array().notNull(),
     uploadedBy: uuid().notNull(),
   },
   (t) => [

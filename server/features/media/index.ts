@@ -10,7 +10,7 @@ import { takeUpload } from './upload';
 export const mediaFeature: Feature = {
   async routes(app, services) {
     const serve = router(app, services);
-    await app.register(multipart);
+    await app.register(multipart, { throwFileSizeLimit: false });
 
     const upload = routeOptions(mediaEndpoints.upload, 'anyone');
     app.route({

@@ -22,9 +22,8 @@ export interface Renditions {
 
 /** sharp reads no HEIC. The decoder that does is slow and never gives memory back, so it gets a thread that ends. */
 async function openHeic(file: string): Promise<Sharp> {
-  const script = path.join(__dirname, `heic.thread${path.extname(__filename)}`);
   // The decoder prints its complaints, which do not belong in the log.
-  const thread = new Worker(script, { workerData: file, stdout: true });
+  const thread = new Worker(path.join(__dirname, 'heic.thread.js'), { workerData: file, stdout: true });
   const signal = AbortSignal.timeout(DECODE_TIMEOUT_MS);
   try {
     const [size] = await once(thread, 'message', { signal });

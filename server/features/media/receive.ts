@@ -22,14 +22,15 @@ const malformed = (): Refusal =>
   fieldRefusal('file', 'Send one file as multipart/form-data, in the field "file".');
 
 async function spool(request: FastifyRequest, use: FileUse): Promise<string> {
+  if (!request.isMultipart()) throw malformed();
   if (Number(request.headers['content-length']) > mostBytes(use) + ENVELOPE_BYTES) throw tooLarge(use);
   const limits = { fileSize: mostBytes(use), files: 1, fields: 10, fieldSize: ENVELOPE_BYTES };
   const { files } = await request.saveRequestFiles({ limits }).catch((error: NodeJS.ErrnoException) => {
     // A full disk is our fault, and the device must try again.
-    if (error.syscall && error.code !== 'ENAMETOOLONG') throw error;
-    throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge(use) : malformed();
+    throw error.syscall ? error : malformed();
   });
   if (files[0]?.fieldname !== 'file') throw malformed();
+  if (files[0].file.truncated) throw tooLarge(use);
   return files[0].filepath;
 }
 

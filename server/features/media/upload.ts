@@ -7,6 +7,7 @@ import type { Member } from '@contracts/members';
 import { refusal } from '@contracts/refusal';
 import type { Db } from '../../db/database';
 import { hourlyLimit } from '../../http/hourlyLimit';
+import { receiptOf } from '../../http/serve';
 import type { Transaction } from '../../records/writer';
 import type { Services } from '../../services';
 import { signedOut } from '../accounts/sessions';
@@ -64,7 +65,7 @@ export async function takeUpload(
 
   try {
     const action = mediaEndpoints.upload.route;
-    const cause = { action, userId };
+    const cause = { action, receipt: receiptOf(request, action, { ...query, file: upload.digest }, userId) };
     return await (actor
       ? writer.asMember({ ...cause, actor, permission: 'business:use' }, record)
       : writer.inBusiness(businessId, cause, record));

@@ -1,10 +1,18 @@
 import { type Customer, customerEndpoints } from '@contracts/customers';
 import type { InputOf } from '@contracts/endpoint';
 import { refusal } from '@contracts/refusal';
+import { UNPAID } from '../invoices/status';
 import { type Context, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
+import type { Where } from '../records/query';
 import { exists, find, get, insert, need, remove, type Steps, update } from '../records/steps';
 import { phoneKeyOf } from './matching';
+
+/** The invoices that keep a customer from being deleted. */
+export const openInvoicesOf = (customerId: string): Where<'invoices'> => ({
+  customerId,
+  status: { in: ['draft', ...UNPAID] },
+});
 
 /** A customer's `address` is their first place, which shares their id. */
 function* keepFirstPlace({ id, address }: Customer): Steps<void> {
@@ -66,7 +74,7 @@ export const customerOperations = {
     label: 'Customer deleted',
     *run({ id }) {
       const customer = yield* need('customers', id);
-      if (yield* exists('invoices', { customerId: id, status: { in: ['draft', 'sent', 'overdue'] } })) {
+      if (yield* exists('invoices', openInvoicesOf(id))) {
         throw refusal(
           'unpaid_invoices',
           `${customer.name} has unpaid invoices. Mark them paid or void them first.`,

@@ -30,7 +30,7 @@ export function fileTypeOf(head: Uint8Array): FileType | undefined {
   return FILE_TYPES.find((type) => SIGNATURES[type].test(start));
 }
 
-export const isPhoto = (mimeType: string): boolean => mimeType.startsWith('image/');
+export const isPhoto = (mimeType: string | null): boolean => mimeType?.startsWith('image/') ?? false;
 
 export const mostBytes = (use: FileUse): number => LIMITS[`${use}Bytes`];
 

@@ -4,9 +4,6 @@ import { type FileStart, fileTypeOf, SIGNATURE_BYTES } from '@/domain/media/file
 import { Unreachable } from '../api/api';
 import type { Shelf, ShelfName } from './files';
 
-/** iOS looks for `name.png` when it is asked to show a file that has no extension. */
-const EXTENSION = '.bin';
-
 export function folderOf(shelf: ShelfName): Directory {
   const folder = new Directory(Paths.document, shelf);
   folder.create({ idempotent: true });
@@ -26,7 +23,7 @@ export async function readStart(uri: string): Promise<FileStart> {
 }
 
 export function openShelf(shelf: ShelfName): Shelf {
-  const fileOf = (name: string): File => new File(folderOf(shelf), name + EXTENSION);
+  const fileOf = (name: string): File => new File(folderOf(shelf), name);
   async function uriOf(name: string): Promise<string | undefined> {
     const file = fileOf(name);
     return file.exists ? file.uri : undefined;
@@ -52,7 +49,7 @@ export function openShelf(shelf: ShelfName): Shelf {
       folderOf(shelf)
         .list()
         .filter((entry) => entry instanceof File && (entry.lastModified ?? timeMs) < timeMs)
-        .map(({ name }) => name.replace(EXTENSION, '')),
+        .map(({ name }) => name),
     async remove(name) {
       const file = fileOf(name);
       if (file.exists) file.delete();

@@ -9,27 +9,28 @@ import { NewCustomerSheet } from './NewCustomerSheet';
 interface CustomerFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
   /** After the value has been set. */
   onChosen?(customer: Customer): void;
-  /** Offers "No customer", whose value is empty. */
+  /** Offers an empty value too, under `emptyLabel`. */
   optional?: boolean;
+  emptyLabel?: string;
 }
 
 /** Its value is a customer's id. One who is not in the list can be added on the spot. */
 export function CustomerField<Values extends FieldValues>(props: CustomerFieldProps<Values>): ReactNode {
-  const { optional, onChosen } = props;
+  const { optional, emptyLabel = 'No customer', onChosen } = props;
   const frame = { ...props, label: 'Customer' };
   const { value, error, set } = useField<string, Values>(frame);
   const customers = useTable('customers');
   const [newName, setNewName] = useState<string>();
   const options = useMemo(
     () => [
-      ...(optional ? [{ value: '', label: 'No customer' }] : []),
+      ...(optional ? [{ value: '', label: emptyLabel }] : []),
       ...byName(customers.values()).map((customer) => ({
         value: customer.id,
         label: customer.name,
         detail: contactLine(customer),
       })),
     ],
-    [customers, optional],
+    [customers, optional, emptyLabel],
   );
 
   function choose(customer: Customer | undefined): void {

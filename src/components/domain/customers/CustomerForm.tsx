@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Notice, Screen, toast } from '@/components/ui';
+import { SaveFooter, Screen, toast } from '@/components/ui';
 import { goBack } from '@/utils/goBack';
 import type { Customer } from '@contracts/customers';
 import { CustomerFields, DuplicateNotice } from './CustomerFields';
@@ -31,8 +31,7 @@ export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
               onPress={({ id }) => router.push(`/customers/${id}`)}
             />
           )}
-          <Notice tone="red" title={form.problem} />
-          <Button label="Save customer" busy={form.busy} onPress={form.submit} />
+          <SaveFooter form={form} label="Save customer" />
         </>
       }
     >

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import {
   AddButton,
   Avatar,
@@ -10,11 +11,17 @@ import {
   Row,
   Screen,
   SearchBox,
+  Text,
 } from '@/components/ui';
+import { owedByCustomer } from '@/domain/customers/balances';
 import { customerRules } from '@/domain/customers/kind';
-import { searchFor } from '@/domain/text/search';
+import { byName } from '@/domain/customers/names';
+import { UNPAID } from '@/domain/invoices/status';
 import { plural } from '@/domain/text/words';
 import { useList } from '@/hooks/useFetched';
+import { useRecords } from '@/hooks/useRecords';
+import { useSearch } from '@/hooks/useSearch';
+import { useFormat } from '@/hooks/useSession';
 import type { Customer } from '@contracts/customers';
 import { UnsentPill } from '../outbox/Unsent';
 
@@ -23,31 +30,35 @@ const COLUMNS: Column<Customer>[] = [
   { title: 'Phone', share: 2, cell: ({ phone }) => phone },
   { title: 'Email', share: 3, cell: ({ email }) => email },
   { title: 'Address', share: 4, cell: ({ address }) => address },
-  { title: '', alignEnd: true, cell: ({ id }) => <UnsentPill id={id} /> },
 ];
 
 const addCustomer = (): void => router.push('/customers/new');
 
 export function CustomerList(): ReactNode {
+  const { money } = useFormat();
   const customers = useList('customers', {});
+  const sorted = useMemo(() => byName(customers.records), [customers.records]);
   const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed);
-  const indexed = useMemo(
-    () =>
-      customers.records
-        .map((customer) => ({ customer, text: customerRules.searchText!(customer) }))
-        .sort((a, b) => (a.text < b.text ? -1 : 1)),
-    [customers.records],
+  const found = useSearch(sorted, customerRules.searchText!, typed);
+  const unpaid = useRecords('invoices', { status: { in: UNPAID } });
+  const owed = useMemo(() => owedByCustomer(unpaid), [unpaid]);
+
+  const standing = ({ id }: Customer, words = ''): ReactNode => (
+    <View className="items-end gap-0.5">
+      {owed.has(id) && <Text variant="labelFigure">{money(owed.get(id)!)}</Text>}
+      {owed.has(id) && words ? (
+        <Text variant="small" ink="muted">
+          {words}
+        </Text>
+      ) : null}
+      <UnsentPill id={id} />
+    </View>
   );
-  const found = useMemo(() => {
-    const matches = searchFor(search);
-    return indexed.filter(({ text }) => matches(text)).map(({ customer }) => customer);
-  }, [indexed, search]);
 
   return (
     <Screen
       title="Customers"
-      subtitle={plural(indexed.length, 'customer')}
+      subtitle={plural(sorted.length, 'customer')}
       back="/more"
       wide
       fixed
@@ -57,18 +68,18 @@ export function CustomerList(): ReactNode {
       <DataList
         items={found}
         loading={customers}
-        columns={COLUMNS}
-        row={({ id, name, address, phone, email }) => (
+        columns={[...COLUMNS, { title: 'Unpaid', share: 2, alignEnd: true, cell: standing }]}
+        row={(customer) => (
           <Row
-            lead={<Avatar name={name} />}
-            title={name}
-            detail={address ?? phone ?? email}
-            end={<UnsentPill id={id} />}
+            lead={<Avatar name={customer.name} />}
+            title={customer.name}
+            detail={customer.address ?? customer.phone ?? customer.email}
+            end={standing(customer, 'unpaid')}
           />
         )}
         onOpen={({ id }) => router.push(`/customers/${id}`)}
         empty={
-          search ? (
+          typed ? (
             <EmptyPanel
               icon="search-outline"
               title="Nobody matches"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, Notice, Sheet } from '@/components/ui';
+import { SaveFooter, Sheet } from '@/components/ui';
 import type { Customer } from '@contracts/customers';
 import { CustomerFields, DuplicateNotice } from './CustomerFields';
 import { useCustomerEditor } from './useCustomerEditor';
@@ -27,8 +27,7 @@ export function NewCustomerSheet({ name, onSaved, onClose }: NewCustomerSheetPro
       footer={
         <>
           <DuplicateNotice form={form} action="Choose" onPress={done} />
-          <Notice tone="red" title={form.problem} />
-          <Button label="Save customer" busy={form.busy} onPress={form.submit} />
+          <SaveFooter form={form} label="Save customer" />
         </>
       }
     >

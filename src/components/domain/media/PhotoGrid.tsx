@@ -1,9 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Linking, Platform, Pressable, View } from 'react-native';
 import { Button, Icon, type IconName, Notice } from '@/components/ui';
 import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
-import { type PhotoSource, type PickedPhotos, pickPhotos } from '@/services/device/pickFiles';
+import {
+  hasInterruptedPhotos,
+  type PhotoSource,
+  type PickedPhotos,
+  pickPhotos,
+} from '@/services/device/pickFiles';
 import { LIMITS } from '@contracts/limits';
 import { PhotoViewer } from './PhotoViewer';
 import { Thumbnail } from './Thumbnail';
@@ -34,9 +39,16 @@ interface PhotoGridProps {
 export function PhotoGrid({ keys, onAdd, onRemove, most = LIMITS.jobPhotos }: PhotoGridProps): ReactNode {
   const [viewed, setViewed] = useState<string>();
   const [picked, setPicked] = useState<PickedPhotos>();
+  const [interrupted, setInterrupted] = useState(false);
+  const adds = onAdd && keys.length < most;
+
+  useEffect(() => {
+    hasInterruptedPhotos().then(setInterrupted, () => {});
+  }, []);
 
   const add = useAction(async (source: PhotoSource) => {
     setPicked(undefined);
+    setInterrupted(false);
     const result = await pickPhotos(source, most - keys.length);
     setPicked(result);
     if (result.keys.length > 0) await onAdd?.(result.keys);
@@ -75,8 +87,7 @@ export function PhotoGrid({ keys, onAdd, onRemove, most = LIMITS.jobPhotos }: Ph
             )}
           </View>
         ))}
-        {onAdd &&
-          keys.length < most &&
+        {adds &&
           WELLS.map(({ source, ...well }) => (
             <View key={source} className={CELL}>
               <Well {...well} busy={add.busy} onPress={() => add.run(source)} className={TILE} />
@@ -85,6 +96,11 @@ export function PhotoGrid({ keys, onAdd, onRemove, most = LIMITS.jobPhotos }: Ph
       </View>
       <Notice tone="red" title={picked?.problem} />
       {picked?.tooMany && <Notice tone="amber" title={`You can add up to ${plural(most, 'photo')}.`} />}
+      {adds && interrupted && (
+        <Notice tone="blue" title="Crewlark was closed while you were taking a photo">
+          <Button kind="secondary" label="Add it here" onPress={() => add.run('interrupted')} />
+        </Notice>
+      )}
       {picked?.denied && (
         <Notice
           tone="amber"

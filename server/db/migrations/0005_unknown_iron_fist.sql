@@ -1,0 +1,1 @@
+ALTER TABLE "documents" ADD COLUMN "shown_on_job_ids" uuid[] NOT NULL;

@@ -1,0 +1,216 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { test } from 'node:test';
+import sharp from 'sharp';
+import { LIMITS } from '@contracts/limits';
+import { addJob, assertRefused } from '../support/callers';
+import { drawRoom, fileForm, sampleHeic, samplePdf, samplePhoto, upload } from '../support/files';
+import { serverForTests } from '../support/server';
+
+const server = serverForTests();
+
+const send = (caller, bytes, query = '', headers = {}) =>
+  caller.send('POST', `/media${query}`, fileForm(bytes), headers);
+const padded = (bytes, length) => Buffer.concat([bytes], length);
+const filesOf = ({ business }) => readdir(path.join(server.surroundings.environment.MEDIA_DIR, business.id));
+
+/** Whether the room's blue window is at this fraction of the width and height. */
+async function hasWindowAt(bytes, x, y) {
+  const { data, info } = await sharp(bytes).raw().toBuffer({ resolveWithObject: true });
+  const [red, , blue] = data.subarray(
+    (Math.round(y * info.height) * info.width + Math.round(x * info.width)) * info.channels,
+  );
+  return blue - red > 150;
+}
+
+test('a photo is stored upright and without its location, with a thumbnail', async () => {
+  const owner = await server.newOwner();
+  const sideways = await drawRoom({ width: 1200, height: 900 })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
+    .jpeg()
+    .toBuffer();
+  const created = await send(owner, sideways);
+  assert.equal(created.status, 201);
+
+  const photo = await owner.get(`/media/${created.body.key}`);
+  const { width, height, exif, xmp, orientation } = await sharp(photo).metadata();
+  assert.deepEqual([width, height, exif, xmp, orientation], [900, 1200, undefined, undefined, undefined]);
+  assert.ok(await hasWindowAt(photo, 0.75, 0.2));
+  const thumb = await sharp(await owner.get(`/media/${created.body.key}?size=thumb`)).metadata();
+  assert.deepEqual([thumb.width, thumb.height], [360, 480]);
+});
+
+test('a HEIC becomes a JPEG of the same picture', async () => {
+  const owner = await server.newOwner();
+  const { headers, body } = await owner.send('GET', `/media/${await upload(owner, sampleHeic())}`);
+  const { format, width, height } = await sharp(body).metadata();
+  assert.deepEqual([headers.get('content-type'), format, width, height], ['image/jpeg', 'jpeg', 128, 96]);
+  assert.ok(await hasWindowAt(body, 0.2, 0.25));
+});
+
+test('a PNG that calls itself a JPEG stays a PNG, with its transparency', async () => {
+  const owner = await server.newOwner();
+  const logo = sharp({ create: { width: 20, height: 20, channels: 4, background: '#00000000' } }).png();
+  const { headers, body } = await owner.send(
+    'GET',
+    `/media/${await upload(owner, logo.toBuffer())}?size=thumb`,
+  );
+  assert.equal(headers.get('content-type'), 'image/png');
+  assert.equal((await sharp(body).stats()).isOpaque, false);
+});
+
+test('a PDF comes back as it was sent, as a download that cannot run', async () => {
+  const owner = await server.newOwner();
+  const key = await upload(owner, samplePdf());
+  const { headers, body } = await owner.send('GET', `/media/${key}`);
+  assert.deepEqual(body, samplePdf());
+  assert.equal(headers.get('content-type'), 'application/pdf');
+  assert.equal(headers.get('x-content-type-options'), 'nosniff');
+  assert.match(headers.get('content-disposition'), /^attachment/);
+  assert.match(headers.get('content-security-policy'), /sandbox/);
+  assertRefused(await owner.send('GET', `/media/${key}?size=thumb`), 404);
+});
+
+test('other kinds of file, and damaged photos, are refused', async () => {
+  const owner = await server.newOwner();
+  const [photo, heic] = [await samplePhoto(), await sampleHeic()];
+  const files = [
+    '',
+    '<html>Hello</html>',
+    '<svg xmlns="http://www.w3.org/2000/svg"/>',
+    await drawRoom().webp().toBuffer(),
+    photo.subarray(0, 20),
+    photo.subarray(0, photo.length / 2),
+    heic.subarray(0, 40),
+    heic.subarray(0, -150),
+  ];
+  for (const file of files) assertRefused(await send(owner, file), 415, 'wrong_file_kind');
+});
+
+test('a request without one file in the field "file" is refused', async () => {
+  const owner = await server.newOwner();
+  for (const body of [undefined, { file: 'x' }, new FormData(), fileForm(await samplePhoto(), 'photo')]) {
+    assertRefused(await owner.send('POST', '/media', body), 400, 'invalid');
+  }
+});
+
+test('a file at the limit is taken, and one byte more is refused with the limit', async () => {
+  const owner = await server.newOwner();
+  const booking = `?slug=${owner.business.slug}`;
+  const photo = await samplePhoto();
+  for (const [caller, query, file, most, words] of [
+    [owner, '', photo, LIMITS.photoBytes, /10 MB/],
+    [server.stranger(), booking, photo, LIMITS.photoBytes, /10 MB/],
+    [owner, '', samplePdf(), LIMITS.documentBytes, /25 MB/],
+  ]) {
+    assert.equal((await send(caller, padded(file, most), query)).status, 201);
+    for (const size of [most + 1, most + 100_000]) {
+      const refused = await send(caller, padded(file, size), query);
+      assertRefused(refused, 413, 'too_large');
+      assert.match(refused.body.message, words);
+    }
+  }
+});
+
+test('a photo of more than 120 megapixels is refused from its header alone', async () => {
+  const owner = await server.newOwner();
+  const jpeg = await samplePhoto();
+  const frame = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+  for (const offset of [5, 7]) jpeg.writeUInt16BE(11_000, frame + offset);
+  const heic = await sampleHeic();
+  for (const offset of [8, 12]) heic.writeUInt32BE(11_000, heic.indexOf('ispe') + offset);
+
+  for (const file of [jpeg, heic]) {
+    const refused = await send(owner, file);
+    assertRefused(refused, 413, 'too_large');
+    assert.match(refused.body.message, /120 megapixels/);
+  }
+});
+
+test('only an admin uploads a PDF, and only a member or a booking link a photo', async () => {
+  const owner = await server.newOwner();
+  const [cleaner, customer, photo] = [await server.newMember(owner), server.stranger(), await samplePhoto()];
+  assertRefused(await send(cleaner, samplePdf()), 415);
+  assertRefused(await send(customer, samplePdf(), `?slug=${owner.business.slug}`), 415);
+  assertRefused(await send(customer, photo), 401);
+  assertRefused(await send(customer, photo, '?slug=no-such-link'), 404);
+  assertRefused(await send(await server.signIn(), photo), 403);
+});
+
+test('the 61st public upload in an hour is refused, for that network alone', async () => {
+  const booking = `?slug=${(await server.newOwner()).business.slug}`;
+  const [customer, photo] = [server.stranger(), await samplePhoto({ width: 8, height: 8 })];
+  await Promise.all(Array.from({ length: 60 }, () => upload(customer, photo, booking)));
+  const refused = await send(customer, photo, booking);
+  assertRefused(refused, 429, 'rate_limited');
+  assert.ok(Number(refused.headers.get('retry-after')) > 0);
+  await upload(server.stranger(), photo, booking);
+});
+
+test('an upload that is repeated under its key is stored once, and never replaced', async () => {
+  const owner = await server.newOwner();
+  const key = randomUUID();
+  const keys = await Promise.all([1, 2, 3].map(() => upload(owner, samplePdf('first'), { key })));
+  assert.deepEqual(keys, [key, key, key]);
+  assertRefused(await send(owner, samplePdf('second'), `?key=${key}`), 409, 'already_exists');
+  assert.deepEqual(await owner.get(`/media/${key}`), samplePdf('first'));
+  assert.equal((await filesOf(owner)).length, 1);
+});
+
+test('an Idempotency-Key gives the same key again, and refuses another file', async () => {
+  const owner = await server.newOwner();
+  const once = { 'Idempotency-Key': 'upload-1' };
+  const [first, second] = await Promise.all([1, 2].map(() => send(owner, samplePdf(), '', once)));
+  assert.deepEqual([second.status, second.body], [201, first.body]);
+  assertRefused(await send(owner, samplePdf('another'), '', once), 409, 'key_reused');
+  assert.equal((await filesOf(owner)).length, 1);
+});
+
+test('a photo is for those who see its record, for as long as they do', async () => {
+  const [owner, rival] = [await server.newOwner(), await server.newOwner()];
+  const [ana, ben] = [await server.newMember(owner), await server.newMember(owner)];
+  const key = await upload(owner, samplePhoto());
+  const statuses = (callers) =>
+    Promise.all(callers.map(async (caller) => (await caller.send('GET', `/media/${key}`)).status));
+  assert.deepEqual(await statuses([owner, ana]), [200, 404]);
+
+  const job = await addJob(owner, { attachmentKeys: [key], assigneeIds: [ana.member.id] });
+  assert.deepEqual(await statuses([owner, ana, ben, rival, server.stranger()]), [200, 200, 404, 404, 401]);
+  await owner.patch(`/jobs/${job.id}`, { assigneeIds: [ben.member.id] });
+  assert.deepEqual(await statuses([ana, ben]), [404, 200]);
+  await owner.patch(`/jobs/${job.id}`, { attachmentKeys: [] });
+  assert.deepEqual(await statuses([owner, ben]), [404, 404]);
+});
+
+test('a job takes neither a PDF nor another business’s photo', async () => {
+  const [owner, rival] = [await server.newOwner(), await server.newOwner()];
+  const job = await addJob(owner);
+  const attach = (key) => owner.send('PATCH', `/jobs/${job.id}`, { attachmentKeys: [key] });
+  assertRefused(await attach(await upload(owner, samplePdf())), 415);
+  assertRefused(await attach(await upload(rival, samplePhoto())), 404);
+});
+
+test('files that no record has held for 30 days are deleted', async () => {
+  server.setTime('2027-01-01T12:00Z');
+  const owner = await server.newOwner();
+  const addDocument = async () =>
+    owner.post('/documents', { title: 'Terms', fileKey: await upload(owner, samplePdf()) });
+  const [kept, deleted] = [await addDocument(), await addDocument()];
+  await upload(owner, samplePhoto());
+  server.setTime('2027-01-20T12:00Z');
+  await owner.delete(`/documents/${deleted.id}`);
+
+  for (const [day, files] of [
+    ['2027-01-30', 4],
+    ['2027-02-05', 2],
+    ['2027-02-25', 1],
+  ]) {
+    server.setTime(day);
+    await server.runTask('sweepUploads');
+    assert.equal((await filesOf(owner)).length, files, day);
+    await owner.get(`/media/${kept.fileKey}`);
+  }
+});
