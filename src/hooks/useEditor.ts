@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -6,8 +6,9 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import { Refusal } from '@contracts/refusal';
+import { type Problem, Refusal } from '@contracts/refusal';
 import { useAction } from './useAction';
+import { useFixable } from './useFixable';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface EditorOptions<Values, Result> {
@@ -17,7 +18,7 @@ interface EditorOptions<Values, Result> {
   done?(result: Result): void;
   /** The form's field for one that a refusal names differently, like `{ start: 'startTime' }`. */
   fieldFor?: Record<string, Path<Values>>;
-  /** Whether leaving the screen with unsaved changes asks first. By default it does. */
+  /** Whether it is its screen's own form, as by default: leaving asks first, and Fix can open it again. */
   guarded?: boolean;
 }
 
@@ -37,28 +38,37 @@ export function useEditor<Values extends FieldValues, Result>({
   guarded = true,
   ...options
 }: EditorOptions<Values, Result>): Editor<Values> {
-  const [initial, setInitial] = useState(options.initial);
+  const fixable = useFixable(options.initial, guarded);
+  const [initial, setInitial] = useState(fixable.initial);
   const [problem, setProblem] = useState<string>();
-  const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
+  const form = useForm<Values>({ defaultValues: fixable.values as DefaultValues<Values> });
   const dirty = form.formState.isDirty;
   const leaveFreely = useLeaveGuard(guarded && dirty);
+
+  /** Puts messages under the fields that it names, and returns whether the form has any of them. */
+  function showOnFields({ fields = {} }: Pick<Problem, 'fields'>): boolean {
+    const faults = Object.entries(fields)
+      .map(([name, message]) => ({ name: fieldFor?.[name] ?? (name as Path<Values>), message }))
+      .filter(({ name }) => form.getValues(name) !== undefined);
+    for (const { name, message } of faults) form.setError(name, { message }, { shouldFocus: true });
+    return faults.length > 0;
+  }
+
+  const showWhyRefused = useEffectEvent(() => showOnFields(fixable.refused ?? {}));
+  useEffect(() => void showWhyRefused(), []);
 
   const { run, busy } = useAction(async () => {
     const values = form.getValues();
     form.clearErrors();
     setProblem(undefined);
     try {
-      const result = await save(values, initial);
+      const result = await fixable.remembering({ values, initial }, () => save(values, initial));
       setInitial(values);
       form.reset(values);
       leaveFreely();
       done?.(result);
     } catch (error) {
-      const fields = Object.entries((error instanceof Refusal && error.problem.fields) || {})
-        .map(([name, message]) => ({ name: fieldFor?.[name] ?? (name as Path<Values>), message }))
-        .filter(({ name }) => form.getValues(name) !== undefined);
-      for (const { name, message } of fields) form.setError(name, { message }, { shouldFocus: true });
-      if (fields.length === 0) setProblem((error as Error).message);
+      if (!(error instanceof Refusal && showOnFields(error.problem))) setProblem((error as Error).message);
     }
   });
 

@@ -20,8 +20,9 @@ function useFetching<K extends Kind>(
   literalFilters: FiltersOf<K>,
   extent: 'none' | 'paged' | 'whole',
 ): Fetching {
-  const { records, fetchPage } = useWorkspace();
+  const { records, connection, fetchPage, sync } = useWorkspace();
   const online = useOnline();
+  const ailing = useStore(connection, (now) => now.ailing);
   const filters = useByContent(literalFilters);
   const key = listKey(kind, filters);
   const synced = useStore(records, ({ progress }) => progress.days !== undefined);
@@ -34,8 +35,9 @@ function useFetching<K extends Kind>(
     extent !== 'none' &&
     held !== 'whole' &&
     (extent === 'whole' || held === 'unknown' || askedPage === nextPage);
-  if (!online && failedPage) setFailedPage(undefined);
-  const state = !wanted ? 'ready' : !online ? 'offline' : failedPage === nextPage ? 'failed' : 'loading';
+  if ((!online || ailing) && failedPage) setFailedPage(undefined);
+  const failed = ailing || failedPage === nextPage;
+  const state = !wanted ? 'ready' : !online ? 'offline' : failed ? 'failed' : 'loading';
 
   useEffect(() => {
     if (state !== 'loading' || !synced) return;
@@ -46,7 +48,7 @@ function useFetching<K extends Kind>(
 
   return {
     state,
-    retry: () => setFailedPage(undefined),
+    retry: () => (ailing ? void sync() : setFailedPage(undefined)),
     hasMore: held === 'some',
     loadMore: () => setAskedPage(nextPage),
   };

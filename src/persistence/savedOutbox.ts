@@ -1,24 +1,31 @@
 /** One key a change, so that saving one never rewrites another. */
-import type { Change } from '@/stores/outbox';
+import { OPERATIONS } from '@/domain/operations';
+import { type Change, inOrder } from '@/stores/outbox';
 import type { Member } from '@contracts/members';
-import { type KeyValueStore, shelf } from './keyValue';
+import { type KeyValueStore, type Shelf, shelf } from './keyValue';
 
-export interface SavedOutbox {
-  readAll(): Promise<Change[]>;
-  write(change: Change): Promise<void>;
-  remove(id: string): Promise<void>;
+export const savedOutbox = (
+  storage: KeyValueStore,
+  { businessId, id }: Pick<Member, 'businessId' | 'id'>,
+): Shelf<Change> => shelf(storage, 'outbox', businessId, id);
+
+/** The changes in order. One that cannot be read is left where it is, and costs no other. */
+export async function readOutbox(saved: Shelf<Change>): Promise<{ changes: Change[]; unreadable: string[] }> {
+  const changes: Change[] = [];
+  const unreadable: string[] = [];
+  await Promise.all(
+    (await saved.names()).map(async (name) => {
+      const change = await saved.read(name).catch(() => null);
+      if (change && change.operation in OPERATIONS) changes.push(change);
+      else if (change !== undefined) unreadable.push(name);
+    }),
+  );
+  return { changes: inOrder(changes), unreadable };
 }
 
-export function savedOutbox(storage: KeyValueStore, { businessId, id }: Member): SavedOutbox {
-  const changes = shelf<Change>(storage, 'outbox', businessId, id);
-  return {
-    async readAll() {
-      const found = await Promise.all(
-        (await changes.names()).map((name) => changes.read(name).catch(() => undefined)),
-      );
-      return found.filter((change) => change !== undefined).sort((a, b) => a.order - b.order);
-    },
-    write: (change) => changes.write(change.id, change),
-    remove: changes.remove,
-  };
+/** The files that anyone's changes on this device hold. Rejects if that cannot be known. */
+export async function queuedFiles(storage: KeyValueStore): Promise<string[]> {
+  const { changes, unreadable } = await readOutbox(shelf(storage, 'outbox'));
+  if (unreadable.length > 0) throw new Error('A saved change cannot be read.');
+  return changes.flatMap(({ files }) => files);
 }

@@ -1,14 +1,18 @@
 /** The app without its screens: who is signed in, and their workspace. */
+import { Mutex } from 'async-mutex';
+import equal from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand';
+import { type LeftBehind, noteAuthor, readLeftBehind } from '@/persistence/leftBehind';
+import { clearRecords } from '@/persistence/savedRecords';
 import { savedSession, type Session } from '@/persistence/savedSession';
 import type { ConnectionState } from '@/stores/connection';
 import type { SessionState } from '@/stores/session';
-import { accountEndpoints } from '@contracts/accounts';
+import { accountEndpoints, type Identity } from '@contracts/accounts';
 import type { ArgsOf } from '@contracts/endpoint';
 import { isRefusal, parseInput } from '@contracts/refusal';
 import type { Api } from './api/api';
+import { watchedApi } from './api/watchedApi';
 import type { Ports } from './ports';
-import { signedInApi } from './sync/link';
 import { openWorkspace } from './workspace';
 
 type Entrance = typeof accountEndpoints.createBusiness | typeof accountEndpoints.join;
@@ -24,47 +28,89 @@ export interface Client {
   enter<E extends Entrance>(endpoint: E, args: ArgsOf<E>): Promise<void>;
   /** Clears the cached records. Unsent changes stay for the person's next sign-in. */
   signOut(): Promise<void>;
+  leftBehind(): Promise<LeftBehind[]>;
 }
 
 export function createClient(ports: Ports): Client {
   const saved = savedSession(ports.storage, ports.secrets);
   const state = createStore<SessionState>(() => ({ status: 'starting' }));
-  const connection = createStore<ConnectionState>(() => ({ online: true, inFront: true }));
+  const connection = createStore<ConnectionState>(() => ({ online: true, ailing: false, inFront: true }));
+  const turn = new Mutex();
+
+  /** For news about a session, which is stale if this tab or another has moved on from it. */
+  function whileSaved({ token }: Session, work: () => Promise<void>): void {
+    turn
+      .runExclusive(async () => {
+        if (state.getState().session?.token !== token) return;
+        await ((await saved.read())?.token === token ? work() : followSaved());
+      })
+      .catch(() => {});
+  }
 
   const apiFor = (session: Session): Api =>
-    signedInApi(ports.api, session.token!, connection, () => {
-      if (state.getState().session?.token === session.token) void leave({ ...session, token: null });
+    watchedApi(ports.api, { token: session.token! }, (error) => {
+      const ended = { email: session.email, token: null, member: null, business: null };
+      if (isRefusal(error) && error.status === 401) whileSaved(session, () => replace(ended));
     });
 
+  /** Keeps the saved session fresh, since the app starts from it when the cache is gone. */
+  function identityKeeper(first: Session): (identity: Identity) => void {
+    let known = first;
+    return (identity) => {
+      const session = { ...known, ...identity };
+      if (equal(session, known)) return;
+      known = session;
+      whileSaved(session, () => (session.member?.id === first.member?.id ? saved.update : replace)(session));
+    };
+  }
+
   async function open(session: Session | undefined): Promise<void> {
-    if (!session?.token) return state.setState({ status: 'signedOut', session });
-    const { member, business } = session;
-    if (!member || !business) return state.setState({ status: 'newcomer', session });
-    const workspace = await openWorkspace(
-      { ...ports, api: apiFor(session) },
-      { member, business },
+    const { workspace: previous, status } = state.getState();
+    const { token, member, business } = session ?? {};
+    if (!session || !token || !member || !business) {
+      state.setState({ status: token ? 'newcomer' : 'signedOut', session });
+      await previous?.close();
+      return clearRecords(ports.cache).catch(() => {});
+    }
+    // Nothing of one member's screens may stay for the next.
+    if (status === 'member') state.setState({ status: 'signedOut', session: undefined });
+    await previous?.close();
+    const workspace = await openWorkspace({
+      ...ports,
+      api: apiFor(session),
+      member,
+      business,
       connection,
-    );
+      onIdentity: identityKeeper(session),
+    });
     state.setState({ status: 'member', session, workspace });
-    void workspace.sync();
   }
 
-  async function begin(session: Session): Promise<void> {
-    await saved.write(session);
-    await open(session);
+  async function replace(next: Session | undefined): Promise<void> {
+    const { session: { email, member, business } = {}, workspace } = state.getState();
+    if (email && member && business && workspace?.outbox.getState().changes.length)
+      await noteAuthor(ports.storage, email, { member, business }).catch(() => {});
+    // Full storage can keep a person from signing in, but never from being signed out.
+    await saved.write(next).catch((error: unknown) => (next?.token ? Promise.reject(error) : undefined));
+    await open(next);
   }
 
-  async function leave(remembered?: Session): Promise<void> {
-    const { workspace } = state.getState();
-    workspace?.close();
-    await open(remembered);
-    await Promise.all([saved.write(remembered), workspace?.clearCache()]);
+  async function followSaved(): Promise<void> {
+    const session = await saved.read();
+    const { status, session: own } = state.getState();
+    if (status === 'starting' || session?.token !== own?.token || session?.member?.id !== own?.member?.id)
+      await open(session);
   }
+
+  const switchTo = (session: Session | undefined): Promise<void> => turn.runExclusive(() => replace(session));
 
   return {
     session: state,
     connection,
-    start: async () => open(await saved.read().catch(() => undefined)),
+    start() {
+      ports.tabs.onWrite(() => void turn.runExclusive(followSaved));
+      return turn.runExclusive(followSaved);
+    },
 
     async mailCode(email) {
       await ports.api.call(accountEndpoints.signIn, parseInput(accountEndpoints.signIn.input, { email }));
@@ -77,7 +123,7 @@ export function createClient(ports: Ports): Client {
         member = null,
         business = null,
       } = await ports.api.call(accountEndpoints.signIn, input);
-      await begin({ email: input.email, token, member, business });
+      await switchTo({ email: input.email, token, member, business });
     },
 
     async enter(endpoint, args) {
@@ -89,14 +135,16 @@ export function createClient(ports: Ports): Client {
         if (isRefusal(error, 'already_member')) return api.call(accountEndpoints.me, {});
         throw error;
       });
-      await begin({ ...session, ...identity });
+      await switchTo({ ...session, ...identity });
     },
 
     async signOut() {
       const token = state.getState().session?.token;
       // Offline, the server's copy of the session ends by itself when it goes unused.
       if (token) void ports.api.call(accountEndpoints.signOut, {}, { token }).catch(() => {});
-      await leave();
+      await switchTo(undefined);
     },
+
+    leftBehind: () => readLeftBehind(ports.storage, state.getState().session!),
   };
 }

@@ -4,7 +4,7 @@ import { httpApi } from './api/httpApi';
 import { createClient } from './client';
 import { newId } from './device/newId';
 import { serverUrl } from './device/serverUrl';
-import { cache, secrets } from './device/storage';
+import { cache, secrets, tabs } from './device/storage';
 import { vault } from './device/vault';
 
 export const crewlark = createClient({
@@ -13,6 +13,7 @@ export const crewlark = createClient({
   cache,
   secrets,
   vault,
+  tabs,
   clock: () => new Date().toISOString(),
   newId,
 });

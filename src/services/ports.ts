@@ -1,5 +1,5 @@
 /** All that the app's data path needs from the device it runs on. */
-import type { KeyValueStore, SecretStore } from '@/persistence/keyValue';
+import type { KeyValueStore, SecretStore, Tabs } from '@/persistence/keyValue';
 import type { Instant } from '@contracts/stored';
 import type { Api, FilePart } from './api/api';
 
@@ -19,6 +19,7 @@ export interface Ports {
   cache: KeyValueStore;
   secrets: SecretStore;
   vault: FileVault;
+  tabs: Tabs;
   clock(): Instant;
   newId(): string;
 }

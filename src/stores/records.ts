@@ -1,4 +1,5 @@
 /** What the server has confirmed. Screens read `shown`, which adds the unsent changes. */
+import equal from 'fast-deep-equal';
 import type { DayRange } from '@/domain/calendar/days';
 import { emptyTables, type Tables } from '@/domain/records/memory';
 import type { Kind, RowOf, Rows } from '@contracts/kinds';
@@ -35,8 +36,10 @@ export function withRows(state: RecordsState, rows: Rows): RecordsState {
   for (const [kind, arrivals] of kinds) {
     const table = new Map(tables[kind]);
     for (const row of arrivals) {
-      const held = table.get(row.id)?.updatedAt ?? gone.get(kind + row.id) ?? '';
-      if (held >= row.updatedAt) continue;
+      const held = table.get(row.id);
+      // One version has other fields for another role, so at the same stamp the arrival counts.
+      if (held && (held.updatedAt > row.updatedAt || equal(held, row))) continue;
+      if (!held && (gone.get(kind + row.id) ?? '') >= row.updatedAt) continue;
       if (isTombstone(row)) {
         table.delete(row.id);
         gone.set(kind + row.id, row.updatedAt);

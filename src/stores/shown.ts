@@ -1,14 +1,14 @@
 /** What screens read: the server's records with this device's unsent changes laid over them. */
-import { OPERATIONS } from '@/domain/operations';
 import { type Outcome, runInMemory, type Tables } from '@/domain/records/memory';
-import { type Operation, perform } from '@/domain/records/operation';
+import { perform } from '@/domain/records/operation';
 import type { Member } from '@contracts/members';
 import { Refusal } from '@contracts/refusal';
-import type { Change } from './outbox';
+import type { BaseRecord } from '@contracts/stored';
+import { type Change, operationOf, recordsOf, unsentIn } from './outbox';
 
 export interface ShownState {
   tables: Tables;
-  /** For each record with an unsent change, the id of the first. */
+  /** For each record with unsent changes, the id of the first that was refused, or else of the first. */
   unsent: ReadonlyMap<string, string>;
 }
 
@@ -16,8 +16,6 @@ export interface Author {
   member: Pick<Member, 'id' | 'businessId'>;
   newId(): string;
 }
-
-export const operationOf = ({ operation }: Pick<Change, 'operation'>): Operation => OPERATIONS[operation];
 
 /** Runs the change as the server will. Throws its refusal, if the device can already tell. */
 export function tryChange(
@@ -36,18 +34,26 @@ export function tryChange(
   return outcome;
 }
 
+function withDraft(tables: Tables, change: Change): Tables {
+  const { draft, delivered } = change;
+  const { kind } = operationOf(change);
+  if (!draft || delivered || tables[kind].has(draft.id)) return tables;
+  return { ...tables, [kind]: new Map<string, BaseRecord>(tables[kind]).set(draft.id, draft) };
+}
+
 /** A refused edit is not shown as if it had happened, but a refused new record stays in sight. */
-export function layOver(shown: ShownState, change: Change, author: Author): ShownState {
-  let outcome: Pick<Outcome<unknown>, 'tables' | 'written'> = { tables: shown.tables, written: [] };
-  try {
-    if (!change.refused || change.creates.length > 0) outcome = tryChange(shown.tables, change, author);
-  } catch (error) {
-    // The records have moved on, or hold the change already. The server decides.
-    if (!(error instanceof Refusal)) throw error;
-  }
-  const unsent = new Map(shown.unsent);
-  for (const { id } of [change.input, ...outcome.written]) {
-    if (id && !change.delivered && !unsent.has(id)) unsent.set(id, change.id);
-  }
-  return { tables: outcome.tables, unsent };
+export const layOver = (confirmed: Tables, changes: Change[], author: Author): Tables =>
+  changes.reduce((tables, change) => {
+    try {
+      return change.refused ? withDraft(tables, change) : tryChange(tables, change, author).tables;
+    } catch {
+      // The records have moved on, or hold the change already. The server decides.
+      return withDraft(tables, change);
+    }
+  }, confirmed);
+
+export function unsentByRecord(changes: Change[]): ShownState['unsent'] {
+  const unsent = unsentIn({ changes });
+  const urgentFirst = [...unsent.filter(({ refused }) => refused), ...unsent];
+  return new Map(urgentFirst.reverse().flatMap((change) => recordsOf(change).map((id) => [id, change.id])));
 }

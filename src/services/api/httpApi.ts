@@ -1,10 +1,20 @@
 import axios, { type AxiosRequestConfig } from 'axios';
-import { toRequest } from '@contracts/endpoint';
+import * as z from 'zod';
+import { type Endpoint, toRequest } from '@contracts/endpoint';
+import { mediaEndpoints } from '@contracts/media';
 import { problemSchema, Refusal } from '@contracts/refusal';
 import { type Api, type CallOptions, Unreachable } from './api';
 
 const CALL_TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 600_000;
+
+/** It looks only for the first field, so that an older app takes the answers of a newer server. */
+function isAnswerTo({ answer, status: usual }: Endpoint, status: number, data: unknown): boolean {
+  if (usual === 204) return status === 204;
+  if (status >= 300 || typeof data !== 'object' || data === null) return false;
+  const [first] = answer instanceof z.ZodObject ? Object.keys(answer.shape) : [];
+  return first in data || answer.safeParse(data).success;
+}
 
 export function httpApi(serverUrl: string): Api {
   const http = axios.create({ baseURL: serverUrl, validateStatus: null });
@@ -15,10 +25,9 @@ export function httpApi(serverUrl: string): Api {
     return request;
   });
 
-  async function send<T>(request: AxiosRequestConfig & CallOptions, emptyAnswer = false): Promise<T> {
+  async function send<T>(endpoint: Endpoint, request: AxiosRequestConfig & CallOptions): Promise<T> {
     const { status, data } = await http.request(request).catch(() => Promise.reject(new Unreachable()));
-    if (emptyAnswer && status === 204) return null as T;
-    if (!emptyAnswer && status < 300 && typeof data === 'object') return data;
+    if (isAnswerTo(endpoint, status, data)) return data || null;
     const problem = problemSchema.safeParse(data);
     // Anything else came from something in between, such as a Wi-Fi login page.
     throw status >= 400 && problem.success ? new Refusal(status, problem.data) : new Unreachable();
@@ -28,15 +37,18 @@ export function httpApi(serverUrl: string): Api {
     call(endpoint, args, options) {
       const { method, url, input } = toRequest(endpoint, args);
       const timeout = options?.timeoutMs ?? CALL_TIMEOUT_MS;
-      return send(
-        { ...options, method, url, timeout, [method === 'GET' ? 'params' : 'data']: input },
-        endpoint.status === 204,
-      );
+      return send(endpoint, {
+        ...options,
+        method,
+        url,
+        timeout,
+        [method === 'GET' ? 'params' : 'data']: input,
+      });
     },
     async upload(key, file, { onProgress, ...options }) {
       const data = new FormData();
       data.append('file', file as Blob);
-      await send({
+      await send(mediaEndpoints.upload, {
         ...options,
         method: 'POST',
         url: '/media',

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import type { KeyValueStore, SecretStore } from '@/persistence/keyValue';
+import type { KeyValueStore, SecretStore, Tabs } from '@/persistence/keyValue';
 
 export const cache: KeyValueStore = AsyncStorage;
 
@@ -9,3 +9,6 @@ export const secrets: SecretStore = {
   setItem: (key, value) => SecureStore.setItemAsync(key, value),
   removeItem: (key) => SecureStore.deleteItemAsync(key),
 };
+
+/** A phone runs one copy of the app. */
+export const tabs: Tabs = { inTurn: (_name, work) => work(), onWrite: () => () => {} };

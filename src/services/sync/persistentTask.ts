@@ -3,11 +3,11 @@ import { Refusal } from '@contracts/refusal';
 const FIRST_PAUSE_MS = 1_000;
 const LONGEST_PAUSE_MS = 30_000;
 
-/**
- * Work that runs one at a time and is never given up: after a failure it runs again, with growing pauses.
- * Calling the result runs it now, and resolves with whether a run that began after the call succeeded.
- */
-export function persistentTask(work: () => Promise<void>, closed: AbortSignal): () => Promise<boolean> {
+/** Calling it runs it now, and resolves with whether a run that began after the call succeeded. */
+export type Task = () => Promise<boolean>;
+
+/** Work that runs one at a time and is never given up: after a failure it runs again, with growing pauses. */
+export function persistentTask(work: () => Promise<void>, closed: AbortSignal): Task {
   let latest = Promise.resolve(true);
   let waiting = false;
   let failures = 0;

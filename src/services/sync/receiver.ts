@@ -1,56 +1,53 @@
-/** Brings the server's changes in, and waits for more while the app is in front. */
-import { accountEndpoints, type Membership } from '@contracts/accounts';
+/** Brings the server's changes in. Whether that works is what the app calls being online. */
+import { accountEndpoints } from '@contracts/accounts';
 import { isRefusal } from '@contracts/refusal';
-import { syncEndpoints, WAIT_SECONDS } from '@contracts/sync';
+import { syncEndpoints } from '@contracts/sync';
+import { Unreachable } from '../api/api';
 import type { Changes } from './changes';
 import type { Intake } from './intake';
 import type { Parts } from './parts';
-import { persistentTask } from './persistentTask';
+import { persistentTask, type Task } from './persistentTask';
 
 const PAGE_TIMEOUT_MS = 60_000;
-const WAIT_TIMEOUT_MS = (WAIT_SECONDS + 10) * 1_000;
 
-export function createReceiver(
-  { api, records, outbox, connection, clock, closed }: Parts,
-  intake: Intake,
-  changes: Changes,
-): () => Promise<boolean> {
-  const cursor = (): string | undefined => records.getState().progress.cursor;
+export function createReceiver(parts: Parts, intake: Intake, changes: Changes): Task {
+  const { api, records, outbox, connection, clock, closed } = parts;
 
   async function takePage(): Promise<boolean> {
     try {
       const { rows, more, ...progress } = await api.call(
         syncEndpoints.pull,
-        { cursor: cursor() },
+        { cursor: records.getState().progress.cursor },
         { timeoutMs: PAGE_TIMEOUT_MS, signal: closed },
       );
-      await intake.take(rows, { ...progress, syncedAt: clock() });
+      intake.take(rows, more ? progress : { ...progress, syncedAt: clock() });
       return more;
     } catch (error) {
-      if (!isRefusal(error, 'stale_cursor')) throw error;
-      await intake.startOver((await api.call(accountEndpoints.me, {})) as Membership);
+      // The role has changed, the cursor is damaged, or the business is gone.
+      if (!(['stale_cursor', 'invalid', 'forbidden'] as const).some((code) => isRefusal(error, code)))
+        throw error;
+      const { member, business } = await api.call(accountEndpoints.me, {});
+      if (member?.id !== parts.member.id) parts.onIdentity({ member, business });
+      if (member?.id !== parts.member.id || !records.getState().progress.cursor) throw error;
+      intake.startOver({ member, business: business! });
       return true;
     }
   }
 
-  const pull = persistentTask(async () => {
+  return persistentTask(async () => {
     const delivered = outbox.getState().changes.filter((change) => change.delivered);
-    while (await takePage());
-    await changes.remove(delivered);
-    void listen();
-  }, closed);
-
-  const listen = persistentTask(async () => {
-    for (let at = cursor(); at && connection.getState().inFront; at = cursor()) {
-      const { changed } = await api
-        .call(syncEndpoints.wait, { cursor: at }, { timeoutMs: WAIT_TIMEOUT_MS, signal: closed })
-        .catch((error: unknown) =>
-          isRefusal(error, 'stale_cursor') ? { changed: true } : Promise.reject(error),
-        );
-      if (!changed) await intake.take({}, { syncedAt: clock() });
-      else if (!(await pull())) return;
+    try {
+      while (await takePage());
+    } catch (error) {
+      const reached = !(error instanceof Unreachable);
+      if (!closed.aborted) connection.setState({ online: reached, ailing: reached });
+      throw error;
+    }
+    connection.setState({ online: true, ailing: false });
+    if (delivered.length > 0) {
+      // The cache first, or a restart with no network would show neither the change nor its result.
+      await intake.idle();
+      await changes.remove(delivered.map(({ id }) => id));
     }
   }, closed);
-
-  return pull;
 }

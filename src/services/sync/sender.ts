@@ -1,82 +1,70 @@
 /** Sends the outbox in order. What a refusal or an upload holds up waits, and the rest goes on. */
-import { type Change, idsIn } from '@/stores/outbox';
-import { operationOf } from '@/stores/shown';
+import equal from 'fast-deep-equal';
+import { type Change, filesToUpload, operationOf, unsentIn, waitsOn } from '@/stores/outbox';
+import { isRefusal } from '@contracts/refusal';
 import { isFinal } from '../api/api';
 import type { Changes } from './changes';
+import type { Intake } from './intake';
 import type { Parts } from './parts';
-import { persistentTask } from './persistentTask';
-
-const waitsOn = (change: Change, earlier: Change): boolean =>
-  (change.input.id === earlier.input.id && operationOf(change).kind === operationOf(earlier).kind) ||
-  idsIn(change.input).some((id) => earlier.creates.includes(id));
+import { persistentTask, type Task } from './persistentTask';
 
 export function createSender(
-  { api, outbox, vault, closed }: Parts,
+  { api, outbox, tabs, closed }: Parts,
+  intake: Intake,
   changes: Changes,
-  onDelivery: () => void,
-): () => Promise<boolean> {
-  const uploaded = new Set<string>();
-  const unsent = (): Change[] => outbox.getState().changes.filter(({ delivered }) => !delivered);
-
-  const uploadFiles = persistentTask(async () => {
-    for (const change of unsent().filter(({ refused }) => !refused)) {
-      for (const key of change.files.filter((file) => !uploaded.has(file))) {
-        const onProgress = (fraction: number): void =>
-          outbox.setState(({ uploads }) => ({ uploads: { ...uploads, [key]: fraction } }));
-        try {
-          const file = await vault.open(key);
-          if (file) await api.upload(key, file, { onProgress, signal: closed });
-          uploaded.add(key);
-        } catch (error) {
-          if (!isFinal(error)) throw error;
-          await changes.noteRefusal(change, error.problem);
-        } finally {
-          outbox.setState(({ uploads: { [key]: _finished, ...uploads } }) => ({ uploads }));
-        }
-        void sendChanges();
-      }
-    }
-  }, closed);
-
+  receive: Task,
+): Task {
+  /** Resolves with whether the server now has it. */
   async function deliver(change: Change): Promise<boolean> {
+    const { endpoint, kind } = operationOf(change);
     try {
-      await api.call(operationOf(change).endpoint, change.input, {
-        idempotencyKey: change.id,
-        signal: closed,
-      });
+      await api.call(endpoint, change.input, { idempotencyKey: change.id });
     } catch (error) {
       if (!isFinal(error)) throw error;
-      if (!error.problem.kept) {
-        await changes.noteRefusal(change, error.problem);
+      const { problem } = error;
+      if (!problem.kept) {
+        if (problem.current) intake.take({ [kind]: [problem.current] });
+        if (!equal(problem, change.refused)) await changes.note(change.id, { refused: problem });
         return false;
       }
     }
-    changes.noteDelivery(change);
-    onDelivery();
+    await changes.note(change.id, { delivered: true, refused: undefined });
     return true;
   }
 
-  const sendChanges = persistentTask(async () => {
-    const held: Change[] = [];
-    let failure: unknown;
-    for (const change of unsent()) {
-      const { clock } = operationOf(change);
-      const blocked =
-        failure ||
-        change.files.some((key) => !uploaded.has(key)) ||
-        held.some((earlier) => waitsOn(change, earlier));
-      try {
-        if (change.refused || (blocked && !clock) || !(await deliver(change))) held.push(change);
-      } catch (error) {
-        if (clock) throw error;
-        failure = error;
-      }
-    }
-    if (failure) throw failure;
-  }, closed);
+  /** A refused clock action cannot be fixed or discarded, so it is simply offered again. */
+  const isReady = (change: Change, held: Change[]): boolean =>
+    operationOf(change).clock ||
+    (!change.refused &&
+      filesToUpload(change).length === 0 &&
+      !held.some((earlier) => waitsOn(change, earlier)));
 
-  return () => {
-    void uploadFiles();
-    return sendChanges();
-  };
+  const deliverOnce = ({ id, input }: Change): Promise<boolean> =>
+    tabs.inTurn(id, async () => {
+      const change = await changes.stillUnsent(id);
+      if (change && (operationOf(change).clock || !change.refused) && equal(change.input, input))
+        return deliver(change);
+      // Another tab got there first.
+      await changes.load();
+      return !change;
+    });
+
+  return persistentTask(async () => {
+    const held: Change[] = [];
+    const failures: unknown[] = [];
+    const stopped = { clock: false, others: false };
+    for (const change of unsentIn(outbox.getState())) {
+      const lane = operationOf(change).clock ? 'clock' : 'others';
+      try {
+        if (!stopped[lane] && isReady(change, held) && (await deliverOnce(change))) continue;
+      } catch (error) {
+        failures.push(error);
+        // One change that the server chokes on must not hold up all the others.
+        stopped[lane] = lane === 'clock' || !isRefusal(error, 'server_error');
+      }
+      held.push(change);
+    }
+    if (outbox.getState().changes.some(({ delivered }) => delivered)) void receive();
+    if (failures.length > 0) throw failures.at(-1);
+  }, closed);
 }
