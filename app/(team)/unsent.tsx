@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Route(): ReactNode {
-  return <Screen title="Waiting to send">{null}</Screen>;
-}
+export { QueueScreen as default } from '@/components/domain/outbox/QueueScreen';

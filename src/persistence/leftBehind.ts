@@ -8,17 +8,21 @@ import type { Session } from './savedSession';
 
 interface Author {
   email: string;
+  memberName: string;
   business: Region & { id: string; name: string };
 }
 
-export interface LeftBehind {
-  business: Author['business'];
+export interface LeftBehind extends Author {
   changes: Change[];
 }
 
 export function noteAuthor(storage: KeyValueStore, email: string, membership: Membership): Promise<void> {
   const { id, name, country, currency, timeZone } = membership.business;
-  const author = { email, business: { id, name, country, currency, timeZone } };
+  const author = {
+    email,
+    memberName: membership.member.name,
+    business: { id, name, country, currency, timeZone },
+  };
   return shelf<Author>(storage, 'authors').write(membership.member.id, author);
 }
 
@@ -30,7 +34,7 @@ export async function readLeftBehind(storage: KeyValueStore, session: Session): 
     const author = await authors.read(id).catch(() => undefined);
     if (author?.email !== session.email || id === session.member?.id) continue;
     const { changes } = await readOutbox(savedOutbox(storage, { id, businessId: author.business.id }));
-    found.push({ business: author.business, changes: changes.filter(({ delivered }) => !delivered) });
+    found.push({ ...author, changes: changes.filter(({ delivered }) => !delivered) });
   }
   return found;
 }

@@ -1,6 +1,7 @@
 /** Fetches lists that reach past the working set. Once fetched, sync keeps them up to date. */
 import { type DayRange, dayOf } from '@/domain/calendar/days';
 import { KIND_RULES } from '@/domain/kinds';
+import { workingDays } from '@/domain/records/kindRules';
 import type { Progress } from '@/stores/records';
 import type { ArgsOf } from '@contracts/endpoint';
 import type { FiltersOf, Kind } from '@contracts/kinds';

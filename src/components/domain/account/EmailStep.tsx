@@ -33,7 +33,7 @@ export function EmailStep({ email, invited, onMailed }: EmailStepProps): ReactNo
         <Notice
           tone="amber"
           title="Your session has ended"
-          detail="Unsent changes are still on this device, and are sent once you sign in."
+          detail="Unsent changes are still on this device. Sign in to send them or, if you have left the team, to share your hours."
         />
       )}
       <EmailField

@@ -7,6 +7,7 @@ import { Doorway } from './Doorway';
 import { EmailStep } from './EmailStep';
 import { JoinForm } from './JoinForm';
 import { NewBusinessForm } from './NewBusinessForm';
+import { UnsentHours } from './UnsentHours';
 
 /** From an email address to being a member. With an invite code, signing in leads straight to Join. */
 export function Entrance({ inviteCode }: { inviteCode?: string }): ReactNode {
@@ -34,6 +35,7 @@ function Newcomer({ email, inviteCode }: { email: string; inviteCode?: string })
   if (way === 'join') return <JoinForm inviteCode={inviteCode} onBack={back} />;
   return (
     <Doorway title="Welcome" heading="How will you use Crewlark?" detail={`You are signed in as ${email}.`}>
+      <UnsentHours />
       <RowCard>
         <Row
           icon="storefront-outline"

@@ -4,11 +4,12 @@ import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import { useWorkspace } from '@/hooks/useSession';
 import { crewlark } from '@/services/crewlark';
+import { unsentIn } from '@/stores/outbox';
 
 export function SignOutButton(): ReactNode {
   const { outbox } = useWorkspace();
   const signOut = useAction(async () => {
-    const unsent = outbox.getState().changes.filter(({ delivered }) => !delivered).length;
+    const unsent = unsentIn(outbox.getState()).length;
     const question = {
       title: `${plural(unsent, 'change has', 'changes have')} not been sent`,
       message:

@@ -1,37 +1,96 @@
 import clsx from 'clsx';
-import { router } from 'expo-router';
+import { reloadAppAsync } from 'expo';
+import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, Text } from '@/components/ui';
+import { Icon, type Status, Text } from '@/components/ui';
 import { plural } from '@/domain/text/words';
-import { useOnline, useWorkspace } from '@/hooks/useSession';
+import { useWorkspace } from '@/hooks/useSession';
+import { newRelease } from '@/services/device/newRelease';
+import { filesToUpload, unsentIn } from '@/stores/outbox';
 import { TINT_CLASS } from '@/theme/tones';
+import { useLingering } from './useLingering';
+import { useWhen } from './useReader';
 
-/** The slim bar above every screen. It is only there when there is something to say. */
-export function ConnectionStrip(): ReactNode {
-  const online = useOnline();
-  const changes = useStore(useWorkspace().outbox, (outbox) => outbox.changes);
-  const refused = changes.filter((change) => change.refused).length;
-  const waiting = changes.filter((change) => !change.delivered).length;
-  if (online && refused === 0) return null;
-
-  const tone = refused > 0 ? 'red' : 'amber';
+function Strip({
+  label,
+  icon,
+  tone,
+  aside,
+  onPress,
+}: Status & { aside?: string; onPress(): void }): ReactNode {
   return (
     <Pressable
       role="button"
-      onPress={() => router.navigate('/unsent')}
+      onPress={() => onPress()}
       className={clsx(
-        'min-h-target flex-row items-center justify-center gap-2 border-b px-gutter',
+        'min-h-target flex-row flex-wrap content-center items-center justify-center gap-x-3 border-b px-gutter py-0.5 active:opacity-70',
         TINT_CLASS[tone],
       )}
     >
-      <Icon name={refused > 0 ? 'alert-circle' : 'cloud-offline'} ink={tone} size="medium" />
-      <Text variant="label" ink={tone} aria-live="polite" className="shrink">
-        {refused > 0
-          ? `${plural(refused, 'change needs', 'changes need')} a fix`
-          : `Offline${waiting > 0 ? ` · ${plural(waiting, 'change')} waiting` : ''}`}
-      </Text>
+      <View className="shrink flex-row items-center gap-2">
+        <Icon name={icon} ink={tone} size="medium" />
+        <Text variant="label" ink={tone} aria-live="polite" className="shrink">
+          {label}
+        </Text>
+      </View>
+      {aside ? (
+        <Text variant="fine" ink={tone}>
+          {aside}
+        </Text>
+      ) : null}
     </Pressable>
+  );
+}
+
+function useQueueStatus(): Status | undefined {
+  const { outbox, connection } = useWorkspace();
+  const { online, ailing } = useStore(connection);
+  const state = useStore(outbox);
+  const unsent = unsentIn(state);
+  const lingering = useLingering(unsent.length > 0);
+  const refused = unsent.filter((change) => change.refused).length + state.unreadable.length;
+  const outage = !online ? 'Offline' : ailing && 'Server not answering';
+  const waiting = unsent.length > 0 && `${plural(unsent.length, 'change')} waiting`;
+  const saying = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
+
+  if (refused > 0) {
+    const label = saying(outage, `${plural(refused, 'change needs', 'changes need')} a fix`);
+    return { label, icon: 'alert-circle', tone: 'red' };
+  }
+  if (outage) return { label: saying(outage, waiting), icon: 'cloud-offline', tone: 'amber' };
+  if (!lingering) return undefined;
+  if (Object.keys(state.uploads).length === 0)
+    return { label: saying('Still trying', waiting), icon: 'sync', tone: 'amber' };
+  return {
+    label: `Uploading ${plural(unsent.flatMap(filesToUpload).length, 'file')}`,
+    icon: 'cloud-upload',
+    tone: 'blue',
+  };
+}
+
+/** The slim bar above every screen: the connection, the queue, and how old the lists under it are. */
+export function ConnectionStrip(): ReactNode {
+  const { records, connection } = useWorkspace();
+  const status = useQueueStatus();
+  const stale = useStore(connection, ({ online, ailing }) => !online || ailing);
+  const syncedAt = useStore(records, ({ progress }) => (stale ? progress.syncedAt : undefined));
+  const when = useWhen();
+  const releaseReady = useStore(newRelease, ({ ready }) => ready);
+  const pathname = usePathname();
+
+  // The queue screen says all this itself.
+  if (status && pathname !== '/unsent')
+    return (
+      <Strip
+        {...status}
+        aside={syncedAt && `Updated ${when(syncedAt)}`}
+        onPress={() => router.navigate('/unsent')}
+      />
+    );
+  if (!releaseReady) return null;
+  return (
+    <Strip label="A new version is ready · Reload" icon="sparkles" tone="blue" onPress={reloadAppAsync} />
   );
 }

@@ -1,24 +1,22 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Notice, Pill } from '@/components/ui';
+import { Pill } from '@/components/ui';
 import { useUnsentChange } from '@/hooks/useRecords';
 import { useOnline } from '@/hooks/useSession';
 import { SENDING_STATUS } from '../statuses';
+import { RefusedCard } from './RefusedCard';
+import { useLingering } from './useLingering';
 
-/** On a record's row: that a change to it was refused, or waits for a connection. */
+/** On a record's row: that a change to it was refused, or is waiting. */
 export function UnsentPill({ id }: { id: string }): ReactNode {
   const change = useUnsentChange(id);
   const online = useOnline();
-  if (!change || (online && !change.refused)) return null;
+  const lingering = useLingering(change !== undefined);
+  if (!change || (online && !lingering && !change.refused)) return null;
   return <Pill {...SENDING_STATUS[change.refused ? 'refused' : 'waiting']} />;
 }
 
-/** On a record's screen: why the server refused a change to it. */
+/** On a record's screen: why the server refused a change to it, with Fix and Discard. */
 export function RefusedNotice({ id }: { id: string }): ReactNode {
-  const refused = useUnsentChange(id)?.refused;
-  return (
-    <Notice tone="red" title={refused && 'A change was not saved'} detail={refused?.message}>
-      <Button kind="secondary" label="Review" onPress={() => router.push('/unsent')} />
-    </Notice>
-  );
+  const change = useUnsentChange(id);
+  return change?.refused ? <RefusedCard key={change.id} change={change} /> : null;
 }
