@@ -4,7 +4,10 @@ import * as field from './fields';
 import { LIMITS } from './limits';
 import { baseRecord, stored } from './stored';
 
-export const jobStatusSchema = z.enum(['scheduled', 'in_progress', 'completed', 'cancelled']);
+export const jobStatusSchema = z.enum(
+  ['scheduled', 'in_progress', 'completed', 'cancelled'],
+  'Choose scheduled, in_progress, completed or cancelled.',
+);
 export type JobStatus = z.infer<typeof jobStatusSchema>;
 
 export const jobSchema = baseRecord.extend({
@@ -18,6 +21,7 @@ export const jobSchema = baseRecord.extend({
   status: jobStatusSchema,
   notes: z.string(),
   attachmentKeys: z.array(stored.id),
+  attachedBy: z.record(stored.id, stored.id).describe('The member who added each photo to the saved job.'),
   priceMinor: z.int().optional(),
   serviceId: stored.id.nullable().optional(),
   placeId: stored.id.nullable().optional(),
@@ -36,6 +40,8 @@ export const jobFilters = z
   })
   .partial();
 
+const photoKeys = field.idList(LIMITS.jobPhotos, 'photos');
+
 export const jobFields = z.object({
   customerId: field.idOf('a customer'),
   title: field.requiredText,
@@ -46,8 +52,10 @@ export const jobFields = z.object({
   assigneeIds: field.idList(LIMITS.assignees, 'people').optional(),
   priceMinor: field.amount.optional(),
   notes: field.notes.optional(),
-  attachmentKeys: field.idList(LIMITS.jobPhotos, 'photos').optional(),
+  attachmentKeys: photoKeys.optional(),
 });
+
+export type JobFields = z.output<typeof jobFields>;
 
 export const jobEndpoints = {
   create: {
@@ -66,6 +74,19 @@ export const jobEndpoints = {
   remove: {
     route: 'DELETE /jobs/:id',
     summary: 'Delete a job, keeping its hours and its invoice',
+    input: noInput,
+    answer: noAnswer,
+    status: 204,
+  },
+  addPhotos: {
+    route: 'POST /jobs/:id/photos',
+    summary: "Add photos to a job's. If the job is gone, they are kept as documents and the 404 says so",
+    input: z.object({ keys: photoKeys.min(1, 'Add a photo.') }),
+    answer: jobSchema,
+  },
+  removePhoto: {
+    route: 'DELETE /jobs/:id/photos/:key',
+    summary: 'Take a photo off a job. Staff can take off only their own',
     input: noInput,
     answer: noAnswer,
     status: 204,

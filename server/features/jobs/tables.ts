@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { JobStatus } from '@contracts/jobs';
 import { instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
 import { services } from '../business/tables';
@@ -25,6 +25,7 @@ export const jobs = pgTable(
     status: text().$type<JobStatus>().notNull(),
     notes: text().notNull(),
     attachmentKeys: uuid().array().notNull(),
+    attachedBy: jsonb().notNull().default({}),
     requestId: uuid(),
     invoiceId: uuid(),
   },

@@ -82,6 +82,7 @@ const SEES: { [K in Kind]: Partial<Record<Role, Sight<K>>> } = {
         'status',
         'notes',
         'attachmentKeys',
+        'attachedBy',
       ],
     },
   },

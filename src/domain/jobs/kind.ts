@@ -1,5 +1,6 @@
 import { LIMITS } from '@contracts/limits';
 import { addDays, type DayRange, startOfDay } from '../calendar/days';
+import { looseEnds } from '../dashboard/looseEnds';
 import type { KindRules } from '../records/kindRules';
 import type { Where } from '../records/query';
 
@@ -19,6 +20,6 @@ export const jobRules: KindRules<'jobs'> = {
     ...jobsDuring({ from, to }, business.timeZone),
     assigneeIds: { has: assigneeId },
   }),
-  workingSet: (days) => [jobsDuring(days, days.timeZone), { status: 'in_progress' }],
+  workingSet: (days) => [jobsDuring(days, days.timeZone), { status: 'in_progress' }, ...looseEnds(days)],
   files: { keys: ({ attachmentKeys }) => attachmentKeys, photosOnly: true },
 };

@@ -7,13 +7,17 @@ import { may, requirePermission } from '../access/roles';
 import { addMs, DAY_MS } from '../calendar/days';
 import { type Context, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
-import { find, given, insert, need, notFound, remove, type Steps, update } from '../records/steps';
-import { nextStatus } from './status';
+import { find, get, given, insert, need, notFound, remove, type Steps, update } from '../records/steps';
+import { addPhotos, keepAsDocuments, removePhoto } from './photos';
+import { checkMove, meantStatus } from './status';
+
+const mayWorkOn = (job: Job, actor: Member): boolean =>
+  may(actor, 'jobs:manage') || job.assigneeIds.includes(actor.id);
 
 /** To staff, a job that is not theirs does not exist. */
 export function* needOwnJob(id: string, actor: Member): Steps<Job> {
   const job = yield* need('jobs', id);
-  if (!may(actor, 'jobs:manage') && !job.assigneeIds.includes(actor.id)) throw notFound('jobs');
+  if (!mayWorkOn(job, actor)) throw notFound('jobs');
   return job;
 }
 
@@ -57,6 +61,7 @@ export function* scheduleJob(
     priceMinor: 0,
     notes: '',
     attachmentKeys: [],
+    attachedBy: {},
     requestId: null,
     ...given(input),
   };
@@ -83,9 +88,10 @@ export const jobOperations = {
       const edits = Object.keys(fields).length > 0;
       if (edits) requirePermission(context.actor, 'jobs:manage');
 
-      const status = wanted ? nextStatus(job, wanted, context.actor, was?.status) : job.status;
+      const status = wanted ? meantStatus(job, wanted, context.actor, was?.status) : job.status;
       if (!edits && status === job.status) return job;
       refuseConflict('jobs', job, { was, ...fields, status }, context, ['start', 'end']);
+      checkMove(job, status);
 
       const edited = { ...job, ...fields };
       checkTimes(edited);
@@ -111,6 +117,26 @@ export const jobOperations = {
     label: 'Job deleted',
     *run({ id }) {
       return yield* remove('jobs', yield* need('jobs', id));
+    },
+  }),
+
+  addJobPhotos: operation(jobEndpoints.addPhotos, {
+    kind: 'jobs',
+    permission: 'jobs:work',
+    label: 'Photos added',
+    *run({ id, keys }, context) {
+      const job = yield* get('jobs', id);
+      if (job && mayWorkOn(job, context.actor)) return yield* addPhotos(job, keys, context.actor);
+      return yield* keepAsDocuments(keys, job, context);
+    },
+  }),
+
+  removeJobPhoto: operation(jobEndpoints.removePhoto, {
+    kind: 'jobs',
+    permission: 'jobs:work',
+    label: 'Photo removed',
+    *run({ id, key }, { actor }) {
+      return yield* removePhoto(yield* needOwnJob(id, actor), key, actor);
     },
   }),
 };

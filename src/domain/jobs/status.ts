@@ -10,35 +10,48 @@ const FORWARD: Record<JobStatus, JobStatus[]> = {
   cancelled: [],
 };
 
-const UNDO: Partial<Record<JobStatus, JobStatus>> = { completed: 'in_progress', cancelled: 'scheduled' };
+/** Where an admin can take a job back to, after a mistaken Complete or Cancel. */
+export const UNDO: Partial<Record<JobStatus, JobStatus>> = {
+  completed: 'in_progress',
+  cancelled: 'scheduled',
+};
+
+const SET_BY_CREW: JobStatus[] = ['in_progress', 'completed'];
 
 /** Still to be done. */
 export const isOpen = ({ status }: Pick<Job, 'status'>): boolean => FORWARD[status].length > 0;
 
 export const needsCleaner = (job: Job): boolean => isOpen(job) && job.assigneeIds.length === 0;
 
-const inWords = (status: JobStatus): string => status.replace('_', ' ');
+/** Never so for staff, who are not shown `invoiceId`. */
+export const awaitsInvoice = ({ status, invoiceId }: Job): boolean =>
+  status === 'completed' && invoiceId === null;
+
+export const whyNoUndo = ({ invoiceId }: Job): string | false =>
+  Boolean(invoiceId) && 'This job has been invoiced. Void the invoice first.';
 
 /**
- * The status that a job takes when someone asks for `wanted`, having last seen it as `seen`.
+ * The status that someone means by asking for `wanted`, having last seen the job as `seen`.
  * Cleaners work in pairs, so a Start that arrives after a partner's Complete changes nothing.
  */
-export function nextStatus(job: Job, wanted: JobStatus, actor: Member, seen?: unknown): JobStatus {
+export function meantStatus(job: Job, wanted: JobStatus, actor: Member, seen?: unknown): JobStatus {
   const manages = may(actor, 'jobs:manage');
-  if (wanted === job.status) return wanted;
-  if (wanted === 'cancelled' && !manages) throw adminsOnly();
-  if (FORWARD[job.status].includes(wanted)) return wanted;
-
+  if (!manages && wanted !== job.status && !SET_BY_CREW.includes(wanted)) throw adminsOnly();
   const lateStart =
     job.status === 'completed' && wanted === 'in_progress' && (!manages || seen === 'scheduled');
-  if (lateStart) return job.status;
+  return lateStart ? job.status : wanted;
+}
 
-  if (!manages || UNDO[job.status] !== wanted) {
+const inWords = (status: JobStatus): string => status.replace('_', ' ');
+
+export function checkMove(job: Job, status: JobStatus): void {
+  if (status === job.status || FORWARD[job.status].includes(status)) return;
+  if (UNDO[job.status] !== status) {
     throw refusal(
       'wrong_status',
-      `This job is ${inWords(job.status)}, so it cannot be marked ${inWords(wanted)}.`,
+      `This job is ${inWords(job.status)}, so it cannot be marked ${inWords(status)}.`,
     );
   }
-  if (job.invoiceId) throw refusal('already_invoiced', 'This job has been invoiced. Void the invoice first.');
-  return wanted;
+  const whyNot = whyNoUndo(job);
+  if (whyNot) throw refusal('already_invoiced', whyNot);
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "jobs" ADD COLUMN "attached_by" jsonb DEFAULT '{}'::jsonb NOT NULL;
