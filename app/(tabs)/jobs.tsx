@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Route(): ReactNode {
-  return <Screen title="Jobs">{null}</Screen>;
-}
+export { JobBoard as default } from '@/components/domain/jobs/board/JobBoard';

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Route(): ReactNode {
-  return <Screen title="My Jobs">{null}</Screen>;
-}
+export { MyJobs as default } from '@/components/domain/jobs/MyJobs';

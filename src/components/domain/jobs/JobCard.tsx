@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card, Icon, type IconName, Pill, Text } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';
+import { awaitsInvoice } from '@/domain/jobs/status';
 import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat, useMay } from '@/hooks/useSession';
@@ -75,6 +76,7 @@ export function JobCard({ job, under, next, lead, actions }: JobCardProps): Reac
         )}
         <Line icon="time-outline">{when.filter(Boolean).join(' · ')}</Line>
         {job.address ? <Line icon="home-outline">{job.address}</Line> : null}
+        {awaitsInvoice(job) && <Line icon="receipt-outline">Not invoiced yet</Line>}
         <View className="flex-row items-center gap-2">
           {showsCrew && <CrewLine job={job} />}
           <UnsentPill id={job.id} />

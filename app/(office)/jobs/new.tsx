@@ -1,0 +1,1 @@
+export { NewJob as default } from '@/components/domain/jobs/form/NewJob';

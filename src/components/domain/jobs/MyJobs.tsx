@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { Button, EmptyPanel, Screen } from '@/components/ui';
+import { addDays, clockTimeOf, startOfDay } from '@/domain/calendar/days';
+import { greetingAt } from '@/domain/dashboard/today';
+import { nextToStart } from '@/domain/jobs/agenda';
+import { lengthInWords } from '@/domain/jobs/times';
+import { sum } from '@/domain/money/amounts';
+import { runQuery } from '@/domain/records/query';
+import { firstName } from '@/domain/text/words';
+import { minutesBetween, minutesSoFar } from '@/domain/time/wages';
+import { useList } from '@/hooks/useFetched';
+import { useNow, useToday } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
+import { useBusiness, useFormat, useMe, useWorkspace } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+import { useOpenEntry } from '../time/useOpenEntry';
+import { DayHero } from './DayHero';
+import { JobAgenda } from './JobAgenda';
+import { JobCard } from './JobCard';
+import { useMyJobsToday } from './useMyJobsToday';
+import { WorkButtons } from './WorkButtons';
+
+const DAYS_AHEAD = 30;
+
+function MyDay(): ReactNode {
+  const me = useMe();
+  const now = useNow();
+  const format = useFormat();
+  const running = useOpenEntry();
+  const entries = useRecords('timeEntries', { memberId: me.id, day: useToday() });
+  const greeting = greetingAt(clockTimeOf(now, useBusiness().timeZone));
+  const worked = format.hours(sum(entries.map((entry) => minutesSoFar(entry, now))));
+  const clock = !running ? 'Not clocked in' : running.travel ? 'Travelling, on the clock' : 'On the clock';
+  return (
+    <DayHero
+      title={`${greeting}, ${firstName(me.name)}`}
+      jobs={useMyJobsToday()}
+      detail={`${worked} h worked today · ${clock}`}
+    />
+  );
+}
+
+function NextJob({ job }: { job: Job }): ReactNode {
+  const wait = minutesBetween(useNow(), job.start);
+  const due = wait > 0 ? `Next · in ${lengthInWords(wait)}` : 'Next · due now';
+  return (
+    <JobCard
+      job={job}
+      under="day"
+      next
+      lead={job.status === 'scheduled' ? due : 'Now'}
+      actions={<WorkButtons job={job} />}
+    />
+  );
+}
+
+export function MyJobs(): ReactNode {
+  const { memberId } = useWorkspace();
+  const { name, timeZone } = useBusiness();
+  const today = useToday();
+  const running = useOpenEntry();
+
+  const coming = useList('jobs', { from: today, to: addDays(today, DAYS_AHEAD), assigneeId: memberId });
+  // A job that was started and never completed stays in sight after its day.
+  const unfinished = useRecords('jobs', {
+    status: 'in_progress',
+    assigneeIds: { has: memberId },
+    end: { lte: startOfDay(today, timeZone) },
+  });
+  const jobs = useMemo(
+    () => runQuery<'jobs'>([...unfinished, ...coming.records], { where: {}, order: { by: 'start' } }),
+    [unfinished, coming.records],
+  );
+  const next =
+    jobs.find(({ id }) => id === running?.jobId) ??
+    coming.records.find(({ status }) => status === 'in_progress') ??
+    nextToStart(jobs, today, timeZone);
+
+  function card(job: Job): ReactNode {
+    if (job === next) return <NextJob job={job} />;
+    return (
+      <JobCard
+        job={job}
+        under="day"
+        actions={job.status === 'in_progress' && <WorkButtons job={job} quiet />}
+      />
+    );
+  }
+
+  return (
+    <Screen title="My Jobs" subtitle={name} fixed>
+      <JobAgenda
+        jobs={jobs}
+        card={card}
+        header={<MyDay />}
+        loading={coming}
+        empty={
+          <EmptyPanel
+            icon="briefcase-outline"
+            title="No jobs coming up"
+            detail="A job shows here as soon as you are assigned to it."
+          >
+            <Button
+              kind="secondary"
+              icon="calendar-outline"
+              label="Open the calendar"
+              onPress={() => router.navigate('/calendar')}
+            />
+          </EmptyPanel>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button, Card, RoundButton, Screen, Section, Text } from '@/components/ui';
+import { customerName } from '@/domain/customers/names';
+import { awaitsInvoice, isOpen } from '@/domain/jobs/status';
+import { useTable } from '@/hooks/useRecords';
+import { useMay } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+import { DocumentsSection } from '../../documents/DocumentsSection';
+import { RefusedNotice } from '../../outbox/Unsent';
+import { ClockedInLine } from '../../time/ClockedInLine';
+import { JobHours } from '../../time/JobHours';
+import { useOpenEntry } from '../../time/useOpenEntry';
+import { WorkButtons } from '../WorkButtons';
+import { createInvoiceFor, JobBilling } from './JobBilling';
+import { JobCrew } from './JobCrew';
+import { JobFacts } from './JobFacts';
+import { JobMenu } from './JobMenu';
+import { JobPhotos } from './JobPhotos';
+
+export function JobDetail({ job }: { job: Job }): ReactNode {
+  const manages = useMay('jobs:manage');
+  const customer = useTable('customers').get(job.customerId);
+  const running = useOpenEntry();
+  const billable = awaitsInvoice(job) && customer !== undefined;
+
+  return (
+    <Screen
+      title={customerName(customer)}
+      subtitle={job.title}
+      back={manages ? '/jobs' : '/my-jobs'}
+      actions={
+        manages && (
+          <>
+            <RoundButton
+              icon="create-outline"
+              label="Edit job"
+              onPress={() => router.push(`/jobs/${job.id}/edit`)}
+            />
+            <JobMenu job={job} />
+          </>
+        )
+      }
+      footer={
+        (isOpen(job) || running || billable) && (
+          <>
+            <ClockedInLine />
+            <WorkButtons job={job} quiet={billable} />
+            {billable && (
+              <Button icon="receipt-outline" label="Create invoice" onPress={() => createInvoiceFor(job)} />
+            )}
+          </>
+        )
+      }
+    >
+      <RefusedNotice id={job.id} />
+      <JobFacts job={job} customer={customer} />
+      {job.notes ? (
+        <Section title="Notes">
+          <Card>
+            <Text selectable>{job.notes}</Text>
+          </Card>
+        </Section>
+      ) : null}
+      <JobCrew job={job} />
+      {manages && <JobBilling job={job} customer={customer} />}
+      <JobPhotos job={job} />
+      <JobHours jobId={job.id} />
+      <DocumentsSection jobId={job.id} />
+    </Screen>
+  );
+}

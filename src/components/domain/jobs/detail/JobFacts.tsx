@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Fact, Pill, RowCard, Text } from '@/components/ui';
+import { dayOf } from '@/domain/calendar/days';
+import { lengthInWords } from '@/domain/jobs/times';
+import { minutesBetween } from '@/domain/time/wages';
+import { useToday } from '@/hooks/useNow';
+import { useBusiness, useFormat } from '@/hooks/useSession';
+import type { Customer } from '@contracts/customers';
+import type { Job } from '@contracts/jobs';
+import { AddressFact, PhoneFact } from '../../ContactFacts';
+import { UnsentPill } from '../../outbox/Unsent';
+import { JOB_STATUS } from '../../statuses';
+import { dayInFull } from '../wording';
+
+/** When, where and what: all that the crew needs on the doorstep. */
+export function JobFacts({ job, customer }: { job: Job; customer?: Customer }): ReactNode {
+  const { id, start, end, status, address, serviceType } = job;
+  const format = useFormat();
+  const today = useToday();
+  const day = dayOf(start, useBusiness().timeZone);
+  return (
+    <RowCard>
+      <View className="gap-0.5 py-3">
+        <View className="flex-row flex-wrap items-center gap-1.5">
+          <Text variant="strong" className="grow">
+            {dayInFull(day, today, format)}
+          </Text>
+          <UnsentPill id={id} />
+          <Pill {...JOB_STATUS[status]} />
+        </View>
+        <Text variant="value">
+          {format.timeRange(start, end)}
+          <Text ink="muted"> · {lengthInWords(minutesBetween(start, end))}</Text>
+        </Text>
+      </View>
+      {address ? <AddressFact address={address} /> : null}
+      {customer?.phone ? <PhoneFact phone={customer.phone} label="Customer’s phone" /> : null}
+      {serviceType ? <Fact label="Service type" value={serviceType} /> : null}
+    </RowCard>
+  );
+}

@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { toast } from '@/components/ui';
+import { proposedSpan } from '@/domain/jobs/times';
+import { jobDefaults } from '@/domain/requests/jobDefaults';
+import { usualStart } from '@/domain/requests/timeWindows';
+import { firstName } from '@/domain/text/words';
+import { useEditor } from '@/hooks/useEditor';
+import { useOccasion, useTable } from '@/hooks/useRecords';
+import { useWorkspace } from '@/hooks/useSession';
+import { newId } from '@/services/device/newId';
+import { goBack } from '@/utils/goBack';
+import type { BookingRequest } from '@contracts/requests';
+import { useCustomerChoice } from '../../requests/MatchedCustomer';
+import { JobForm } from './JobForm';
+import { FIELD_FOR, fieldsOf, valuesOf } from './jobValues';
+
+/** The address may name the customer that the admin chose, or `new`. Otherwise the request's match is offered. */
+export function AcceptRequest({ request }: { request: BookingRequest }): ReactNode {
+  const { id, name, preferredDate, timeWindow } = request;
+  const { customerId: chosenId } = useLocalSearchParams<{ customerId?: string }>();
+  const { change } = useWorkspace();
+  const occasion = useOccasion();
+  const { timeZone, country } = occasion.business;
+  const [jobId] = useState(newId);
+  const customers = useTable('customers');
+  const match = useCustomerChoice(request).customer;
+  const customer = chosenId ? customers.get(chosenId) : match;
+
+  const proposed = {
+    customerId: customer?.id ?? '',
+    ...jobDefaults(request, customer),
+    ...proposedSpan({ day: preferredDate, time: usualStart(timeWindow) }, occasion),
+  };
+  const form = useEditor({
+    initial: valuesOf(proposed, timeZone),
+    fieldFor: FIELD_FOR,
+    save(values) {
+      const { customerId, ...fields } = fieldsOf(values, timeZone);
+      return change('acceptRequest', {
+        id,
+        jobId,
+        ...fields,
+        ...(customerId ? { customerId } : { newCustomerId: newId() }),
+      });
+    },
+    done() {
+      toast.done('Job saved');
+      goBack(`/requests/${id}`);
+    },
+  });
+  return (
+    <JobForm
+      form={form}
+      jobId={jobId}
+      title="New job"
+      subtitle={`Filled in from ${firstName(name)}’s request`}
+      back={`/requests/${id}`}
+      newcomer={name}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { ChoiceChip, ChoiceRow, FieldFrame, useField } from '@/components/ui';
+import { useTeam } from '../useTeam';
+import { nameOnTeam } from '../wording';
+import type { JobEditor, JobValues } from './jobValues';
+
+const LABEL = 'Assign to';
+
+export function CrewField({ form }: { form: JobEditor }): ReactNode {
+  const {
+    value: chosen,
+    error,
+    set,
+  } = useField<string[], JobValues>({ form, name: 'assigneeIds', label: LABEL });
+  return (
+    <FieldFrame
+      label={LABEL}
+      aside={chosen.length > 0 ? `${chosen.length} selected` : 'Nobody yet'}
+      error={error}
+    >
+      <ChoiceRow label={LABEL}>
+        {useTeam(chosen).map((member) => {
+          const { id } = member;
+          const selected = chosen.includes(id);
+          return (
+            <ChoiceChip
+              key={id}
+              multiple
+              label={nameOnTeam(member)}
+              icon={selected ? 'checkmark-circle' : 'add'}
+              selected={selected}
+              onPress={() => set(selected ? chosen.filter((other) => other !== id) : [...chosen, id])}
+            />
+          );
+        })}
+      </ChoiceRow>
+    </FieldFrame>
+  );
+}

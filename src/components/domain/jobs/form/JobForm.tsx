@@ -1,0 +1,83 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { DateField, FieldRow, MoneyField, SaveFooter, Screen, SelectField, TextField } from '@/components/ui';
+import { useTable } from '@/hooks/useRecords';
+import { useBusiness, useFormat } from '@/hooks/useSession';
+import { LIMITS } from '@contracts/limits';
+import { CustomerField } from '../../customers/CustomerField';
+import { PhotoField } from '../../media/PhotoField';
+import { CrewField } from './CrewField';
+import type { JobEditor } from './jobValues';
+import { OverlapNotices } from './OverlapNotices';
+import { TimeFields, useTimes } from './TimeFields';
+
+interface JobFormProps {
+  form: JobEditor;
+  /** The job's own, so that it is not found to overlap itself. */
+  jobId: string;
+  title: string;
+  subtitle?: string;
+  back: Href;
+  /** Who becomes a customer if none is chosen. */
+  newcomer?: string;
+}
+
+export function JobForm({ form, jobId, newcomer, ...screen }: JobFormProps): ReactNode {
+  const format = useFormat();
+  const customers = useTable('customers');
+  const { times, span } = useTimes(form);
+  const [customerId, serviceType, assigneeIds] = useWatch({
+    control: form.control,
+    name: ['customerId', 'serviceType', 'assigneeIds'],
+  });
+  // A job keeps a service that the business no longer offers.
+  const services = [...new Set([...useBusiness().serviceTypes, serviceType])].filter(Boolean);
+
+  /** Fills a field in from a choice, unless it holds something other than what the last choice put there. */
+  function suggest(
+    name: 'title' | 'address',
+    before: string | null | undefined,
+    now: string | null | undefined,
+  ): void {
+    if (!['', before].includes(form.getValues(name))) return;
+    form.setValue(name, now ?? '');
+    form.clearErrors(name);
+  }
+
+  return (
+    <Screen {...screen} footer={<SaveFooter form={form} label="Save job" />}>
+      <CustomerField
+        form={form}
+        name="customerId"
+        optional={Boolean(newcomer)}
+        emptyLabel={`${newcomer} (new customer)`}
+        onChosen={({ address }) => suggest('address', customers.get(customerId)?.address, address)}
+      />
+      <SelectField
+        form={form}
+        name="serviceType"
+        label="Service type"
+        options={[...services.map((name) => ({ value: name, label: name })), { value: '', label: 'None' }]}
+        onChosen={(chosen) => chosen && suggest('title', serviceType, chosen)}
+      />
+      <TextField form={form} name="title" label="Title" />
+      <FieldRow>
+        <DateField
+          form={form}
+          name="day"
+          label="Date"
+          aside={span && format.weekday(times.day)}
+          className="flex-1"
+        />
+        <MoneyField form={form} name="priceMinor" label="Price" className="flex-1" />
+      </FieldRow>
+      <TimeFields form={form} />
+      <TextField form={form} name="address" label="Address" />
+      <CrewField form={form} />
+      {span && assigneeIds.length > 0 && <OverlapNotices booking={{ id: jobId, ...span, assigneeIds }} />}
+      <TextField form={form} name="notes" label="Notes" aside="The crew sees these" multiline />
+      <PhotoField form={form} name="attachmentKeys" label="Attachments" most={LIMITS.jobPhotos} />
+    </Screen>
+  );
+}

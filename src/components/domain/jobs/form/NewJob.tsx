@@ -1,0 +1,44 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { toast } from '@/components/ui';
+import { dayOf } from '@/domain/calendar/days';
+import { parseClockTime } from '@/domain/calendar/typed';
+import { proposedSpan } from '@/domain/jobs/times';
+import { useEditor } from '@/hooks/useEditor';
+import { useOccasion, useTable } from '@/hooks/useRecords';
+import { useWorkspace } from '@/hooks/useSession';
+import { newId } from '@/services/device/newId';
+import { goBack } from '@/utils/goBack';
+import * as field from '@contracts/fields';
+import { JobForm } from './JobForm';
+import { FIELD_FOR, fieldsOf, valuesOf } from './jobValues';
+
+type Params = Partial<Record<'customerId' | 'day' | 'time' | 'assigneeId' | 'back', string>>;
+
+export function NewJob(): ReactNode {
+  const { customerId = '', assigneeId, day, time = '', back } = useLocalSearchParams<Params>();
+  const { change } = useWorkspace();
+  const occasion = useOccasion();
+  const { timeZone } = occasion.business;
+  const [id] = useState(newId);
+
+  const proposed = {
+    customerId,
+    title: '',
+    address: useTable('customers').get(customerId)?.address ?? '',
+    assigneeIds: field.id.array().safeParse([assigneeId]).data,
+    ...proposedSpan({ day: field.day.safeParse(day).data, time: parseClockTime(time) }, occasion),
+  };
+  const form = useEditor({
+    initial: valuesOf(proposed, timeZone),
+    fieldFor: FIELD_FOR,
+    save: (values) => change('createJob', { id, ...fieldsOf(values, timeZone) }),
+    done({ start }) {
+      toast.done('Job saved');
+      // The board turns to the new job's week and drops its filters, so that the job is there to see.
+      if (back === 'board') router.dismissTo(`/jobs?day=${dayOf(start, timeZone)}`);
+      else goBack('/jobs');
+    },
+  });
+  return <JobForm form={form} jobId={id} title="New job" back="/jobs" />;
+}
