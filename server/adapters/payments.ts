@@ -7,7 +7,7 @@ import { EVENT_TYPES } from './paymentsEvents';
 import { callStripe, faultOf, STRIPE_VERSION, type StripeCall } from './paymentsHttp';
 
 /** A repeat must hold the same values, or Stripe refuses its idempotency key. */
-export interface CheckoutOrder extends Money {
+interface CheckoutOrder extends Money {
   id: string;
   invoiceId: string;
   title: string;
@@ -15,7 +15,7 @@ export interface CheckoutOrder extends Money {
   cancelUrl: string;
 }
 
-export type HostedPage = { status: 'open'; url: string } | { status: 'submitted' | 'expired' };
+type HostedPage = { status: 'open'; url: string } | { status: 'submitted' | 'expired' };
 
 /** Each call throws a `StripeError` when it fails. */
 export interface PaymentAccount {
@@ -75,8 +75,12 @@ export function stripeAccount(baseUrl: string, secretKey: string): PaymentAccoun
   return {
     readCheckout,
 
-    // Only a key that is let in gets as far as "no such checkout".
-    checkKey: async () => void (await readCheckout('cs_crewlark_key_check')),
+    async checkKey() {
+      // Only a key that is let in gets as far as a complaint about the id.
+      await readCheckout('cs_test_crewlarkKeyCheck').catch((error: unknown) => {
+        if (faultOf(error) !== 'refused') throw error;
+      });
+    },
 
     async registerWebhook(url, idempotencyKey) {
       const events = Object.fromEntries(EVENT_TYPES.map((type, index) => [`enabled_events[${index}]`, type]));

@@ -184,3 +184,10 @@ test('an amount that Stripe cannot charge exactly is refused, and never rounded'
     assert.match(answer.body.message, /^This amount/);
   }
 });
+
+test('one link cannot press Pay more than 200 times an hour', async () => {
+  const { owner, stripe, invoice } = await payableInvoice(server);
+  await owner.delete('/business/payments');
+  const answers = await Promise.all(Array.from({ length: 201 }, () => stripe.pay(invoice)));
+  assert.equal(answers.filter(({ status }) => status === 429).length, 1);
+});

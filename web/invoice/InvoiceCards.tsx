@@ -27,6 +27,8 @@ function Pairs({ className, pairs }: { className: string; pairs: Labelled[] }): 
 
 export function Heading({ view, status }: { view: InvoiceView; status: InvoiceStatus }): VNode {
   const [label, icon, tone] = PILLS[status]!;
+  // The line under the number says it already.
+  const dates = view.dates.filter((date) => date.label !== 'Job date');
   return (
     <section className="card">
       <div className="apart">
@@ -37,7 +39,7 @@ export function Heading({ view, status }: { view: InvoiceView; status: InvoiceSt
         </span>
       </div>
       {view.visit && <small>{view.visit}</small>}
-      <Pairs className="facts" pairs={[{ label: 'Billed to', value: view.to.name }, ...view.dates]} />
+      <Pairs className="facts" pairs={[{ label: 'Billed to', value: view.to.name }, ...dates]} />
     </section>
   );
 }

@@ -41,7 +41,7 @@ export function PayBar({ view: { due, paymentInstructions }, business, whyNotOnl
           <noscript>Turn on JavaScript to pay by card.</noscript>
           <small>
             {business.paymentMode === 'test'
-              ? 'Test mode: only test cards work, and no money moves.'
+              ? 'Test mode: only test cards work here.'
               : 'You will enter your card on a secure payment page.'}
           </small>
         </>

@@ -44,6 +44,8 @@ async function pay(): Promise<void> {
 }
 
 payButtons.forEach((button) => button.addEventListener('click', pay));
+// What has become of the payment is said at the top.
+history.scrollRestoration = 'manual';
 addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 
 if (stage === 'confirming') {

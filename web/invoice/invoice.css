@@ -1,6 +1,21 @@
 @import '../shell/shell.css';
-/* A second weight would take the page past its 70 KB. */
 @import '@fontsource/space-mono/latin-700.css';
+
+/* The page's 70 KB hold three font files, so letters beyond Western European ones come from the device. */
+@font-face {
+  font-family: 'DM Sans Latin';
+  font-display: swap;
+  src: url('@fontsource/dm-sans/files/dm-sans-latin-400-normal.woff2');
+}
+@font-face {
+  font-family: 'DM Sans Latin';
+  font-display: swap;
+  font-weight: 700;
+  src: url('@fontsource/dm-sans/files/dm-sans-latin-700-normal.woff2');
+}
+body {
+  font-family: 'DM Sans Latin', system-ui, sans-serif;
+}
 
 .figure,
 .sums dd {

@@ -10,7 +10,7 @@ import { type Account, ApiError, type Checkout, newId } from './objects';
  */
 export type Trouble = 'down' | 'broken' | 'mute';
 
-export interface ApiOptions {
+interface ApiOptions {
   ledger: Ledger;
   trouble(): Trouble | undefined;
   /** The name by which browsers reach this computer. */

@@ -56,7 +56,7 @@ export function serveCustomers(app: FastifyInstance, services: Services): void {
     const earlier = await earlierAnswer<{ url: string }>({ db, businessId: business.id }, call.receipt);
     if (earlier) return earlier;
     await limitPerInvoice(db, token);
-    const answer = { url: await hostedPageFor(services, invoice, business) };
+    const answer = { url: await hostedPageFor(services, invoice) };
     return call.receipt ? writer.inBusiness(business.id, call, async () => answer) : answer;
   });
 }

@@ -8,7 +8,6 @@ import {
   payRefusal,
 } from '@/domain/payments/checkouts';
 import { need } from '@/domain/records/steps';
-import type { Business } from '@contracts/business';
 import type { Invoice } from '@contracts/invoices';
 import { type Refusal, refusal } from '@contracts/refusal';
 import type { PaymentAccount } from '../../adapters/payments';
@@ -91,25 +90,16 @@ const tryLater = (): Refusal =>
     'Card payments are unavailable just now, and nothing was charged. Try again in a few minutes.',
   );
 
-function refusalFor(fault: StripeFault, business: Business): Refusal {
+function refusalFor(fault: StripeFault): Refusal {
   if (fault === 'no_answer' || fault === 'broken') return tryLater();
-  const why =
-    fault === 'too_small'
-      ? 'This amount is too small to pay by card.'
-      : 'Card payments are not working for this invoice.';
-  return payAnotherWay(why, business);
+  if (fault === 'too_small') return payAnotherWay('This amount is too small to pay by card.');
+  return payAnotherWay('Card payments are not working for this invoice.');
 }
 
 /** The hosted page on which the invoice's balance can be paid. There is never more than one. */
-export async function hostedPageFor(
-  services: Services,
-  invoice: Invoice,
-  business: Business,
-): Promise<string> {
-  const { secretKey } = await readKeys(
-    { db: services.database.db, businessId: business.id },
-    services.secret,
-  );
+export async function hostedPageFor(services: Services, invoice: Invoice): Promise<string> {
+  const { businessId } = invoice;
+  const { secretKey } = await readKeys({ db: services.database.db, businessId }, services.secret);
   try {
     for (let turns = 0; turns < MOST_TURNS; turns++) {
       const claim = await claimCheckout(services, invoice);
@@ -123,8 +113,8 @@ export async function hostedPageFor(
     }
   } catch (error) {
     if (!(error instanceof StripeError)) throw error;
-    services.log.warn({ businessId: business.id }, error.message);
-    throw refusalFor(error.fault, business);
+    services.log.warn({ businessId }, error.message);
+    throw refusalFor(error.fault);
   }
   throw tryLater();
 }

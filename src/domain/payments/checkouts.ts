@@ -38,16 +38,16 @@ export function* closeCheckout({ id, status }: Invoice): Steps<void> {
   if (status !== 'draft') yield* later('closeCheckout', { invoiceId: id });
 }
 
-export const payAnotherWay = (why: string, { name }: Business): Refusal =>
-  refusal('not_payable_online', `${why} Please pay ${name} another way.`);
+export const payAnotherWay = (why: string): Refusal =>
+  refusal('not_payable_online', `${why} Please pay another way.`);
 
 /** Why the invoice cannot be paid online, if it cannot. */
 export function payRefusal(invoice: Invoice, business: Business): Refusal | undefined {
   if (!isUnpaid(invoice))
     return refusal('wrong_status', `This invoice is ${invoice.status}, so there is nothing to pay.`);
-  if (!business.paymentMode) return payAnotherWay('This invoice cannot be paid online.', business);
+  if (!business.paymentMode) return payAnotherWay('This invoice cannot be paid online.');
   if (!isChargeable(invoice.balanceMinor, business.currency)) {
-    return payAnotherWay('This amount cannot be paid by card.', business);
+    return payAnotherWay('This amount cannot be paid by card.');
   }
 }
 

@@ -34,7 +34,7 @@ const MODES: Record<'off' | 'test' | 'live', Status & { meaning: string }> = {
 export function PaymentsConnection(): ReactNode {
   const { ask } = useWorkspace();
   const { paymentMode, currency } = useBusiness();
-  const whyNot = !useOnline() && 'This needs a connection.';
+  const whyNot = !useOnline() && 'Needs a connection';
   const [pasting, setPasting] = useState(false);
   const { meaning, ...status } = MODES[paymentMode ?? 'off'];
 
@@ -58,8 +58,9 @@ export function PaymentsConnection(): ReactNode {
       <Card
         actions={
           paymentMode ? (
-            <>
+            <View className="flex-row flex-wrap gap-2.5">
               <Button
+                className="grow"
                 kind="secondary"
                 label="Change key"
                 icon="key-outline"
@@ -67,13 +68,14 @@ export function PaymentsConnection(): ReactNode {
                 onPress={() => setPasting(true)}
               />
               <Button
+                className="grow"
                 kind="destructive"
                 label="Disconnect"
                 whyNot={whyNot}
                 busy={disconnect.busy}
                 onPress={disconnect.run}
               />
-            </>
+            </View>
           ) : (
             <Button
               label="Connect Stripe"

@@ -1,33 +1,28 @@
 import type { ReactNode } from 'react';
-import { NumberField, SaveFooter, Screen, Section, TextField, toast } from '@/components/ui';
-import { patchBetween } from '@/domain/records/patch';
-import { useEditor } from '@/hooks/useEditor';
-import { useBusiness, useWorkspace } from '@/hooks/useSession';
-import { RefusedNotice } from '../outbox/Unsent';
+import { NumberField, SaveFooter, Screen, Section, TextField } from '@/components/ui';
+import { useBusiness } from '@/hooks/useSession';
 import { PaymentsConnection } from './PaymentsConnection';
+import { useBusinessEditor } from './useBusinessEditor';
 
 export function PaymentsScreen(): ReactNode {
-  const { change } = useWorkspace();
-  const { id, paymentTermsDays, paymentInstructions } = useBusiness();
-  const form = useEditor({
-    initial: { paymentTermsDays, paymentInstructions },
-    save: (values, initial) => change('updateBusiness', patchBetween(initial, values)),
-    done: () => toast.done('Payment terms saved'),
-  });
+  const { paymentTermsDays, paymentInstructions } = useBusiness();
+  const form = useBusinessEditor({ paymentTermsDays, paymentInstructions }, (values) => values);
 
   return (
     <Screen
       title="Payments"
       back="/settings"
-      footer={form.dirty && <SaveFooter form={form} label="Save terms" />}
+      footer={form.dirty && <SaveFooter form={form} label="Save settings" />}
     >
-      <RefusedNotice id={id} />
+      <Section title="Card payments">
+        <PaymentsConnection />
+      </Section>
       <Section title="On your invoices">
         <NumberField
           form={form}
           name="paymentTermsDays"
           label="Days to pay"
-          hint="Sets the due date of a new invoice. 0 means the same day."
+          hint="Sets the due date of a new invoice."
           keyboardType="number-pad"
         />
         <TextField
@@ -37,9 +32,6 @@ export function PaymentsScreen(): ReactNode {
           hint="Your bank details, or how else you take payment. Every invoice and its page shows them."
           multiline
         />
-      </Section>
-      <Section title="Card payments">
-        <PaymentsConnection />
       </Section>
     </Screen>
   );
