@@ -51,7 +51,10 @@ const FAULT_BY_STATUS: Record<number, StripeFault> = {
 };
 
 function errorOf({ status, body }: Reply): StripeError {
-  const { code, param } = errorSchema.safeParse(body).data?.error ?? {};
+  const error = errorSchema.safeParse(body).data?.error;
+  // Only Stripe can say that a checkout is gone, not something on the way to it.
+  if (status === 404 && !error) return new StripeError('broken', 'a 404 that is not from Stripe');
+  const { code, param } = error ?? {};
   const fault =
     FAULT_BY_CODE[code ?? ''] ?? FAULT_BY_STATUS[status] ?? (status >= 500 ? 'broken' : 'refused');
   return new StripeError(fault, [status, code, param].filter(Boolean).join(' '));

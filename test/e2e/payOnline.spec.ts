@@ -112,10 +112,6 @@ test('without Stripe the page gives the instructions and the PDF, in at most 70 
     expect.arrayContaining(['font', 'image']),
   );
   const bytes = sizes.reduce((total, size) => total + size.responseBodySize + size.responseHeadersSize, 0);
-  console.log(
-    bytes,
-    requests.map((r, i) => r.url() + ' ' + sizes[i].responseBodySize),
-  );
   expect(bytes).toBeLessThanOrEqual(70_000);
 
   await expect(text(page, 'Transfer to Łukasz, 0012345')).toBeVisible();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused } from '../support/callers';
-import { addInvoice, sentInvoice } from '../support/invoices';
+import { addInvoice } from '../support/invoices';
 import { serverForTests } from '../support/server';
 import { eventsOf, payableInvoice } from '../support/stripe';
 

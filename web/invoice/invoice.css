@@ -6,12 +6,14 @@
   font-family: 'DM Sans Latin';
   font-display: swap;
   src: url('@fontsource/dm-sans/files/dm-sans-latin-400-normal.woff2');
+  unicode-range: U+0-FF, U+2000-206F, U+20AC;
 }
 @font-face {
   font-family: 'DM Sans Latin';
   font-display: swap;
   font-weight: 700;
   src: url('@fontsource/dm-sans/files/dm-sans-latin-700-normal.woff2');
+  unicode-range: U+0-FF, U+2000-206F, U+20AC;
 }
 body {
   font-family: 'DM Sans Latin', system-ui, sans-serif;
@@ -99,6 +101,7 @@ dt {
 .pay-bar > small,
 .pay-bar noscript {
   text-align: center;
+  text-wrap: balance;
 }
 .total {
   color: var(--green);

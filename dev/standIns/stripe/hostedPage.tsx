@@ -33,7 +33,7 @@ function sendPage(reply: FastifyReply, { session, productName }: Checkout, probl
           <form method="post">
             <label>
               Card number
-              <input name="card" inputMode="numeric" autocomplete="off" required style={CONTROL} />
+              <input name="card" inputMode="numeric" autoComplete="off" required style={CONTROL} />
             </label>
             {problem && (
               <p role="alert" style="color: #b91c1c">
