@@ -13,6 +13,7 @@ interface CalendarFrameProps {
   unit: Unit;
   day: Day;
   subtitle?: string;
+  roomy: boolean;
   actions: ReactNode;
   onUnit(unit: Unit): void;
   /** Without a day: today. */
@@ -25,6 +26,7 @@ export function CalendarFrame({
   unit,
   day,
   subtitle,
+  roomy,
   actions,
   onUnit,
   onDay,
@@ -37,8 +39,10 @@ export function CalendarFrame({
   const units = <Segments options={UNITS} value={unit} onChange={onUnit} className="desk:w-56" />;
   const today = <Button kind="secondary" label="Today" onPress={() => onDay()} />;
 
-  const deskActions = (
-    <View className="max-w-3/4 flex-row flex-wrap items-center justify-end gap-3">
+  const controls = !desk ? (
+    units
+  ) : (
+    <View className="flex-row items-center gap-3">
       <PeriodSwitch
         title={unit === 'month' ? format.month(day) : format.dayRange(period)}
         unit={unit}
@@ -46,7 +50,6 @@ export function CalendarFrame({
       />
       {today}
       {units}
-      {actions}
     </View>
   );
 
@@ -55,10 +58,16 @@ export function CalendarFrame({
       <Screen
         title={desk ? 'Calendar' : format.month(day)}
         subtitle={subtitle}
-        actions={desk ? deskActions : units}
+        actions={
+          <>
+            {roomy && controls}
+            {desk && actions}
+          </>
+        }
         wide
         fixed
       >
+        {!roomy && controls}
         {!desk && (
           <View className="flex-row flex-wrap items-center gap-[6px]">
             <RoundButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => step(-1)} />

@@ -8,7 +8,7 @@ import { useDesk } from '@/hooks/useDesk';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
 import { useByContent } from '@/hooks/useRecords';
-import { useBusiness, useMay } from '@/hooks/useSession';
+import { useBusiness, useFormat, useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
 import { Agenda } from './Agenda';
@@ -20,6 +20,7 @@ import { MonthView } from './MonthView';
 import { MoveNotice } from './MoveNotice';
 import { openNewJob } from './newJob';
 import { useMoves } from './useMoves';
+import { useTextRoom } from './useTextRoom';
 import { Weeks } from './Weeks';
 
 const jobsOf = ({ id }: Whose, jobs: Job[]): Job[] =>
@@ -27,10 +28,12 @@ const jobsOf = ({ id }: Whose, jobs: Job[]): Job[] =>
 
 export default function CalendarScreen(): ReactNode {
   const { timeZone, weekStartsOn } = useBusiness();
+  const format = useFormat();
   const desk = useDesk();
   const today = useToday();
   const manages = useMay('jobs:manage');
   const moves = useMoves();
+  const { line, roomy, gauge } = useTextRoom();
   const [unit, setUnit] = useState<Unit>(manages ? (desk ? 'week' : 'day') : 'month');
   // Until a day is chosen, the calendar turns over at midnight.
   const [day = today, setDay] = useState<Day>();
@@ -46,30 +49,39 @@ export default function CalendarScreen(): ReactNode {
   const uncrewed = counted.filter(needsCleaner).length;
   const summary = [
     whose?.name,
-    (list.state === 'ready' || counted.length > 0) && plural(counted.length, 'job'),
+    (list.state === 'ready' || counted.length > 0) &&
+      `${plural(counted.length, 'job')} ${unit === 'day' ? `on ${format.weekday(day)}` : `this ${unit}`}`,
     desk && uncrewed > 0 && `${plural(uncrewed, 'needs', 'need')} a cleaner`,
   ];
   const add = manages ? (on: Day) => openNewJob({ day: on, assigneeId: whose?.id }) : undefined;
 
+  function show(view: Unit): void {
+    setUnit(view);
+    moves.forget();
+  }
+
   function openDay(chosen: Day): void {
     setDay(chosen);
-    setUnit('day');
+    show('day');
   }
 
   function drawView(): ReactNode {
-    if (unit === 'month') return <MonthView day={day} jobs={jobs} onChoose={setDay} onAdd={add} />;
-    if (inRows) return <CrewWeek week={drawn} jobs={jobs} onMove={moves.move} onOpenDay={openDay} />;
+    if (unit === 'month')
+      return <MonthView roomy={desk && roomy} day={day} jobs={jobs} onChoose={setDay} onAdd={add} />;
+    if (inRows)
+      return <CrewWeek roomy={roomy} week={drawn} jobs={jobs} onMove={moves.move} onOpenDay={openDay} />;
     return (
       <>
         <Weeks weeks={[daysIn(drawn)]} selected={day} jobs={jobs} onChoose={setDay} />
         {unit === 'week' ? (
-          <Agenda key={drawn.from} days={daysIn(drawn)} jobs={jobs} focus={day} tiled onAdd={add} />
+          <Agenda key={drawn.from} days={daysIn(drawn)} jobs={jobs} focus={day} tiled />
         ) : (
           <DayView
             day={day}
             jobs={jobs}
             whole={list.state === 'ready'}
             assigneeId={whose?.id}
+            line={line}
             onMove={moves.move}
           />
         )}
@@ -82,7 +94,8 @@ export default function CalendarScreen(): ReactNode {
       unit={unit}
       day={day}
       subtitle={summary.filter(Boolean).join(' · ')}
-      onUnit={setUnit}
+      roomy={roomy}
+      onUnit={show}
       onDay={setDay}
       actions={
         add && (
@@ -93,6 +106,7 @@ export default function CalendarScreen(): ReactNode {
         )
       }
     >
+      {gauge}
       <LoadNotice of={list} />
       {drawView()}
       {moves.last && <MoveNotice move={moves.last} onUndo={moves.undo} onDismiss={moves.forget} />}

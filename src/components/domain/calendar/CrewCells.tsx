@@ -36,7 +36,7 @@ const CellTile = memo(function CellTile({
   );
   if (!hand || !isMovable(job)) return tile;
   return (
-    <Draggable hand={hand} item={item}>
+    <Draggable hand={hand} item={item} whole>
       <View collapsable={false}>{tile}</View>
     </Draggable>
   );
@@ -79,7 +79,7 @@ export const CrewCells = memo(function CrewCells({
           className="absolute inset-0 hover:bg-track/40 active:bg-track"
         />
       )}
-      <View pointerEvents="box-none" className="grow gap-1 border-l border-line px-1.5 pt-1.5 pb-4">
+      <View pointerEvents="box-none" className="grow gap-1 border-l border-line px-1 pt-1 pb-4">
         {jobsIn(span, jobs).map((job) => (
           <CellTile
             key={job.id}
@@ -111,7 +111,7 @@ export function LiftedTile({
       pointerEvents="none"
       style={[{ position: 'absolute', width: frame.width / (HEAD_SHARE + 7) }, following]}
     >
-      <View className={clsx(LIFTED, 'mr-3')}>
+      <View className={clsx(LIFTED, 'mr-2')}>
         <TileWords job={item.job} day={item.span} />
       </View>
     </Animated.View>

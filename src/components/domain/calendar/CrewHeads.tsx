@@ -13,7 +13,15 @@ import type { Day } from '@contracts/stored';
 /** The width of the first column, in days. */
 export const HEAD_SHARE = 1.3;
 
-export function DayHeads({ days, onOpenDay }: { days: Day[]; onOpenDay(day: Day): void }): ReactNode {
+export function DayHeads({
+  days,
+  roomy,
+  onOpenDay,
+}: {
+  days: Day[];
+  roomy: boolean;
+  onOpenDay(day: Day): void;
+}): ReactNode {
   const format = useFormat();
   const today = useToday();
   return (
@@ -34,7 +42,7 @@ export function DayHeads({ days, onOpenDay }: { days: Day[]; onOpenDay(day: Day)
             <View className={clsx('max-w-full rounded-full px-2.5 py-1', day === today && 'bg-blue')}>
               <Text variant="label" ink={day === today ? 'white' : 'ink'} numberOfLines={1}>
                 {format.weekday(day)} {dayNumber(day)}
-                {day === today && ' · Today'}
+                {roomy && day === today && ' · Today'}
               </Text>
             </View>
           </Pressable>
@@ -47,18 +55,18 @@ export function DayHeads({ days, onOpenDay }: { days: Day[]; onOpenDay(day: Day)
 function RowHead({ lead, children }: { lead: ReactNode; children: ReactNode }): ReactNode {
   return (
     <View role="rowheader" style={{ flex: HEAD_SHARE }}>
-      <View className="flex-row flex-wrap items-start gap-2 py-3 pr-1 pl-3">
+      <View className="flex-row items-start gap-2 py-3 pr-1 pl-3">
         {lead}
-        <View className="min-w-20 flex-1">{children}</View>
+        <View className="flex-1">{children}</View>
       </View>
     </View>
   );
 }
 
-export function CleanerHead({ member, bookedMinutes }: CrewRow): ReactNode {
+export function CleanerHead({ member, bookedMinutes, roomy }: CrewRow & { roomy: boolean }): ReactNode {
   const format = useFormat();
   return (
-    <RowHead lead={<Avatar name={member.name} />}>
+    <RowHead lead={roomy && <Avatar name={member.name} />}>
       <Text variant="label" numberOfLines={2}>
         {member.name}
       </Text>
@@ -78,9 +86,9 @@ export function CleanerHead({ member, bookedMinutes }: CrewRow): ReactNode {
   );
 }
 
-export function UnassignedHead({ count }: { count: number }): ReactNode {
+export function UnassignedHead({ count, roomy }: { count: number; roomy: boolean }): ReactNode {
   return (
-    <RowHead lead={<IconTile name="person-add" tone="amber" />}>
+    <RowHead lead={roomy && <IconTile name="person-add" tone="amber" />}>
       <Text variant="label" ink="amber">
         Unassigned
       </Text>

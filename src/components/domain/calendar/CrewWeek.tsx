@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { type DayRange, daysIn } from '@/domain/calendar/days';
@@ -21,12 +21,13 @@ interface CrewWeekProps {
   week: DayRange;
   /** The week's. */
   jobs: Job[];
+  roomy: boolean;
   onMove: MoveJob;
   onOpenDay(day: Day): void;
 }
 
 /** The week on a desk: a row for each cleaner. Unassigned is pinned under them, so that it is always in reach. */
-export function CrewWeek({ week, jobs, onMove, onOpenDay }: CrewWeekProps): ReactNode {
+export function CrewWeek({ week, jobs, roomy, onMove, onOpenDay }: CrewWeekProps): ReactNode {
   const { timeZone } = useBusiness();
   const me = useMe();
   const manages = useMay('jobs:manage');
@@ -40,10 +41,12 @@ export function CrewWeek({ week, jobs, onMove, onOpenDay }: CrewWeekProps): Reac
     [week, timeZone, jobs, members],
   );
   const unassigned = useMemo(() => jobs.filter(({ assigneeIds }) => assigneeIds.length === 0), [jobs]);
+  // A scroll bar may take some of the rows' width, and what is pinned must line up with them.
+  const [width, setWidth] = useState<number>();
   const heights = useRef(new Map<Cell['memberId'], number>());
 
   function cellUnder(from: Carried, { x, y, frame, scrolled }: Pointer): Cell | undefined {
-    const day = days[Math.floor((x / frame.width) * (HEAD_SHARE + 7) - HEAD_SHARE)]?.day;
+    const day = days[Math.floor((x / (width ?? frame.width)) * (HEAD_SHARE + 7) - HEAD_SHARE)]?.day;
     if (!day || y < 0) return undefined;
     if (y > frame.height)
       return y < frame.height + heights.current.get(null)! ? { day, memberId: null } : undefined;
@@ -81,9 +84,14 @@ export function CrewWeek({ week, jobs, onMove, onOpenDay }: CrewWeekProps): Reac
         aria-label="The week by cleaner"
         className="shrink overflow-hidden rounded-card border border-line bg-white"
       >
-        <DayHeads days={daysIn(week)} onOpenDay={onOpenDay} />
+        <View style={{ width }}>
+          <DayHeads days={daysIn(week)} roomy={roomy} onOpenDay={onOpenDay} />
+        </View>
         <View ref={frameRef} collapsable={false} className="z-10 shrink">
-          <Animated.ScrollView ref={scrollRef}>
+          <Animated.ScrollView
+            ref={scrollRef}
+            onContentSizeChange={(measured) => setWidth(measured || undefined)}
+          >
             {rows.map((row) => (
               <View
                 key={row.member.id}
@@ -91,7 +99,7 @@ export function CrewWeek({ week, jobs, onMove, onOpenDay }: CrewWeekProps): Reac
                 onLayout={({ nativeEvent }) => heights.current.set(row.member.id, nativeEvent.layout.height)}
                 className="flex-row border-b border-line"
               >
-                <CleanerHead {...row} />
+                <CleanerHead {...row} roomy={roomy} />
                 {drawCells(row.jobs, row.member)}
               </View>
             ))}
@@ -99,15 +107,17 @@ export function CrewWeek({ week, jobs, onMove, onOpenDay }: CrewWeekProps): Reac
           {held && <LiftedTile hand={hand} {...held} />}
         </View>
         {manages && (
-          <ScrollView
+          <View
             onLayout={({ nativeEvent }) => heights.current.set(null, nativeEvent.layout.height)}
-            className="max-h-40 shrink-0 grow-0 bg-amber-fill/50"
+            className="max-h-40 border-t border-amber-edge bg-amber-fill/50"
           >
-            <View role="row" className="flex-row">
-              <UnassignedHead count={unassigned.length} />
-              {drawCells(unassigned)}
-            </View>
-          </ScrollView>
+            <ScrollView>
+              <View role="row" className="flex-row" style={{ width }}>
+                <UnassignedHead roomy={roomy} count={unassigned.length} />
+                {drawCells(unassigned)}
+              </View>
+            </ScrollView>
+          </View>
         )}
       </View>
       {manages && (

@@ -15,7 +15,11 @@ import { boxOf, type DayScale } from './dayScale';
 import { JobTile, LIFTED, TileWords } from './JobTile';
 import { Draggable, type Hand } from './useDrag';
 
+// All in lines of text.
 const MOST_LINES = 4;
+const PADDING_LINES = 0.5;
+const KNOB_LINES = 1.25;
+const WIDE_ENOUGH_FOR_KNOB = 7.5;
 
 interface BlockProps {
   block: Block;
@@ -26,7 +30,10 @@ interface BlockProps {
 
 /** As many of a job's lines as its block has room for. */
 function BlockWords({ block, day, scale }: Omit<BlockProps, 'hand'>): ReactNode {
-  const lines = boxOf(block, scale).height / scale.line - 0.5;
+  const { width, height } = boxOf(block, scale);
+  const knobInTheWay =
+    useMay('jobs:manage') && isMovable(block.job) && width < WIDE_ENOUGH_FOR_KNOB * scale.line;
+  const lines = height / scale.line - PADDING_LINES - (knobInTheWay ? KNOB_LINES : 0);
   return (
     <TileWords job={block.job} day={day} namesCrew={lines >= MOST_LINES} short={lines < MOST_LINES - 1} />
   );
@@ -59,7 +66,7 @@ export const DayBlock = memo(function DayBlock({
 
   // A long job's words stay in sight after its start has scrolled away.
   const { scrolled } = hand;
-  const slack = Math.max(0, box.height - (MOST_LINES + 0.5) * scale.line);
+  const slack = Math.max(0, box.height - (MOST_LINES + PADDING_LINES) * scale.line);
   const inSight = useAnimatedStyle(() => ({
     transform: [{ translateY: clamp(scrolled.get() - box.top, 0, slack) }],
   }));

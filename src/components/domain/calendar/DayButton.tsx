@@ -85,8 +85,8 @@ export function DayButton({ day, jobs, selected, outside, roomy, onPress }: DayB
       aria-label={`${isToday ? 'Today, ' : ''}${format.day(day)}: ${summary.join(', ') || 'no jobs'}`}
       onPress={() => onPress(day)}
       className={clsx(
-        'min-h-target flex-1 gap-0.5 rounded-tile hover:bg-page active:opacity-60',
-        roomy ? 'min-h-28 p-1' : 'py-0.5',
+        'flex-1 gap-0.5 rounded-tile hover:bg-page active:opacity-60',
+        roomy ? 'min-h-28 p-1' : 'min-h-target py-0.5',
         roomy && selected && 'bg-page',
       )}
     >

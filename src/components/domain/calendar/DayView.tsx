@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui';
 import { useSize } from '@/components/ui/useSize';
 import { layOutDay } from '@/domain/schedule/dayLayout';
 import { isMovable } from '@/domain/schedule/moves';
@@ -9,7 +8,7 @@ import { useBusiness, useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
 import { DayGrid } from './DayGrid';
-import { overflows } from './dayScale';
+import { type DayScale, overflows } from './dayScale';
 import { Hint } from './Hint';
 import { MoveSheet } from './MoveSheet';
 import type { MoveJob } from './useMoves';
@@ -21,20 +20,20 @@ interface DayViewProps {
   whole: boolean;
   /** Whose day it is, if it is not everyone's. */
   assigneeId?: string;
+  line: DayScale['line'];
   onMove: MoveJob;
 }
 
-export function DayView({ day, jobs, whole, assigneeId, onMove }: DayViewProps): ReactNode {
+export function DayView({ day, jobs, whole, assigneeId, line, onMove }: DayViewProps): ReactNode {
   const { timeZone } = useBusiness();
   const manages = useMay('jobs:manage');
   const [{ width }, measureView] = useSize();
-  const [{ height: line }, measureLine] = useSize();
   const [asked, setAsked] = useState<Job>();
   const scale = useMemo(() => ({ line, width }), [line, width]);
   const span = useMemo(() => spanOfDay(day, timeZone), [day, timeZone]);
   const blocks = useMemo(() => layOutDay(span, jobs), [span, jobs]);
 
-  const measured = line > 0 && width > 0;
+  const measured = width > 0;
   const movable = blocks.some(({ job }) => isMovable(job));
   const hint = [
     whole && blocks.length === 0 && 'No jobs on this day.',
@@ -45,9 +44,6 @@ export function DayView({ day, jobs, whole, assigneeId, onMove }: DayViewProps):
   return (
     <>
       <View className="flex-1 overflow-hidden rounded-card border border-line bg-white">
-        <Text aria-hidden variant="fine" onLayout={measureLine} className="absolute opacity-0">
-          0
-        </Text>
         <View onLayout={measureView} className="flex-1">
           {measured && (
             <DayGrid

@@ -49,7 +49,7 @@ export function TileWords({ job, day, namesCrew, short }: TileWordsProps): React
     </Text>
   );
   return (
-    <View className="py-1 pr-0.5 pl-1.5">
+    <View className="py-1 pl-1.25">
       {short ? (
         <View className="flex-row items-center gap-0.5">
           {statusIcon}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { addDays, daysIn, weeksOfMonth } from '@/domain/calendar/days';
 import { DAYS_AHEAD, jobsOn } from '@/domain/schedule/periods';
 import { useDesk } from '@/hooks/useDesk';
@@ -10,21 +10,18 @@ import type { Day } from '@contracts/stored';
 import { Agenda } from './Agenda';
 import { Weeks } from './Weeks';
 
-/** From this width of window, a day of the month has room for words. */
-const ROOMY_WIDTH = 1280;
-
 interface MonthViewProps {
   day: Day;
   jobs: Job[];
+  roomy: boolean;
   onChoose(day: Day): void;
   onAdd?(day: Day): void;
 }
 
 /** The month, and the jobs of the chosen day. Today's are followed by those that are coming up. */
-export function MonthView({ day, jobs, onChoose, onAdd }: MonthViewProps): ReactNode {
+export function MonthView({ day, jobs, roomy, onChoose, onAdd }: MonthViewProps): ReactNode {
   const { timeZone, weekStartsOn } = useBusiness();
   const desk = useDesk();
-  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const ahead = day === useToday() ? daysIn({ from: addDays(day, 1), to: addDays(day, DAYS_AHEAD) }) : [];
   const days = [day, ...ahead.filter((next) => jobsOn(next, jobs, timeZone).length > 0)];
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, DateField, FieldRow, Notice, Sheet, TimeField } from '@/components/ui';
+import { Button, DateField, FieldRow, SaveFooter, Sheet, TimeField } from '@/components/ui';
 import { addMs, clockTimeOf, dayOf, MINUTE_MS } from '@/domain/calendar/days';
 import { instantFrom } from '@/domain/calendar/typed';
 import { customerName } from '@/domain/customers/names';
@@ -44,12 +44,7 @@ export function MoveSheet({
       title={`Move ${customerName(customer)}`}
       dirty={form.dirty}
       onClose={onClose}
-      footer={
-        <>
-          <Notice tone="red" title={form.problem} />
-          <Button label="Move job" busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      footer={<SaveFooter form={form} label="Move job" />}
     >
       <DateField form={form} name="day" label="Date" />
       <TimeField form={form} name="time" label="Start" hint="The end moves with it." />

@@ -2,8 +2,8 @@
 import type { Block } from '@/domain/schedule/dayLayout';
 
 const LINES_AN_HOUR = 3.75;
-const LINES_A_LANE = 5.6;
-const LINES_OF_RULER = 3.1;
+const LINES_A_LANE = 5.8;
+const LINES_OF_RULER = 2.9;
 const GAP = 2;
 
 export interface DayScale {

@@ -1,4 +1,4 @@
-/** Dragging inside a scroll view. The pointer is followed on the UI thread; React hears only of a new target. */
+/** Dragging a job in a scroll view. The pointer is followed on the UI thread; React hears only of a new target. */
 import equal from 'fast-deep-equal';
 import {
   type ReactElement,
@@ -10,7 +10,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import type { LayoutRectangle, View } from 'react-native';
+import { type LayoutRectangle, Platform, type View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   type AnimatedRef,
@@ -20,10 +20,14 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { isMovable, slotOf } from '@/domain/schedule/moves';
+import { useTable } from '@/hooks/useRecords';
 import { lengths } from '@/theme/tokens';
+import type { Job } from '@contracts/jobs';
 
 /** Less than a scroll view's own threshold, so that the drag wins. */
 const LIFT_DISTANCE = 5;
+const HOLD_MS = 250;
 /** A pointer that only passes an edge does not scroll. */
 const EDGE_WAIT_MS = 250;
 const SCROLL_PER_MS = 0.6;
@@ -78,11 +82,12 @@ interface Drag<Item, Target> {
   frameRef: RefObject<View | null>;
 }
 
-export function useDrag<Item, Target>({
+export function useDrag<Item extends { job: Job }, Target>({
   targetOf,
   drop,
   targetsBelow,
 }: DragOptions<Item, Target>): Drag<Item, Target> {
+  const jobs = useTable('jobs');
   const frameRef = useRef<View>(null);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrolled = useScrollOffset(scrollRef);
@@ -92,10 +97,12 @@ export function useDrag<Item, Target>({
   const [outcome, release] = useState<'dropped' | 'cancelled'>();
 
   const hand = useMemo(() => {
-    const lift = (item: Item): void =>
+    function lift(item: Item): void {
+      release(undefined);
       frameRef.current?.measureInWindow((x, y, width, height) =>
         setHeld({ item, frame: { x, y, width, height } }),
       );
+    }
     return { grip, scrolled, lift, release };
   }, [grip, scrolled]);
 
@@ -106,6 +113,9 @@ export function useDrag<Item, Target>({
   }
 
   const follow = useEffectEvent((lifted: Held<Item>) => {
+    // Someone else may start, move or delete the job while it is in the air.
+    const job = jobs.get(lifted.item.job.id);
+    if (!job || !isMovable(job) || !equal(slotOf(job), slotOf(lifted.item.job))) return release('cancelled');
     const next = aim(lifted);
     if (!equal(next, target)) setTarget(next);
   });
@@ -150,16 +160,18 @@ export function useDrag<Item, Target>({
 interface DraggableProps<Item> {
   hand: Hand<Item>;
   item: Item;
+  /** It is a whole tile, not a handle, so a finger that swipes up or down over it still scrolls. */
+  whole?: boolean;
   children: ReactElement;
 }
 
-/** The part that is taken hold of. A touch that begins on it does not scroll. */
-export function Draggable<Item>({ hand, item, children }: DraggableProps<Item>): ReactNode {
+/** The part that is taken hold of. */
+export function Draggable<Item>({ hand, item, whole, children }: DraggableProps<Item>): ReactNode {
   const pan = useMemo(() => {
     const { grip, scrolled, release } = hand;
     const lift = (): void => hand.lift(item);
-    return Gesture.Pan()
-      .minDistance(LIFT_DISTANCE)
+    const holdFirst = whole && Platform.OS !== 'web';
+    const gesture = Gesture.Pan()
       .maxPointers(1)
       .onBegin(({ absoluteX, absoluteY, x, y }) => {
         grip.set({
@@ -174,6 +186,11 @@ export function Draggable<Item>({ hand, item, children }: DraggableProps<Item>):
       .onStart(() => scheduleOnRN(lift))
       .onUpdate(({ absoluteX, absoluteY }) => grip.set({ ...grip.get(), x: absoluteX, y: absoluteY }))
       .onEnd((_, success) => scheduleOnRN(release, success ? 'dropped' : 'cancelled'));
-  }, [hand, item]);
-  return <GestureDetector gesture={pan}>{children}</GestureDetector>;
+    return holdFirst ? gesture.activateAfterLongPress(HOLD_MS) : gesture.minDistance(LIFT_DISTANCE);
+  }, [hand, item, whole]);
+  return (
+    <GestureDetector gesture={pan} touchAction={whole ? 'pan-y' : 'none'}>
+      {children}
+    </GestureDetector>
+  );
 }
