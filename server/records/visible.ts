@@ -16,13 +16,17 @@ function seenBy(kind: Kind, member: Member, when: 'now' | 'ever'): SQL[] {
   const sight: Sight<Kind> | undefined = sightOf(kind, member.role);
   if (!sight) throw adminsOnly();
   const { table } = STORAGE[kind];
-  const conditions = toConditions(kind, { ...sight.where, ...(sight.own && { [sight.own]: member.id }) });
+  const once = when === 'ever' && sight.through?.once;
+  const conditions = toConditions(kind, {
+    ...(!once && sight.where),
+    ...(sight.own && { [sight.own]: member.id }),
+  });
   if (when === 'now') conditions.push(notDeleted(kind));
   if (sight.through) {
     const { businessId, memberId, endedAt, [sight.through.assigned]: assigned } = jobAssignments;
     conditions.push(sql`exists (select from ${jobAssignments}
       where ${businessId} = ${table.businessId} and ${memberId} = ${member.id}
-        and ${assigned} = ${columnOf(kind, sight.through.field)}
+        and ${assigned} = ${once ? sql`any(${columnOf(kind, once)})` : columnOf(kind, sight.through.field)}
         and (${endedAt} is null ${when === 'ever' ? sql`or ${endedAt} > ${table.createdAt}` : undefined}))`);
   }
   return conditions;

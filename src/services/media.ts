@@ -1,7 +1,9 @@
 /** Uploads as this device sees them: its own unsent files first, then its copies, then the server. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Semaphore } from 'async-mutex';
 import { DAY_MS } from '@/domain/calendar/days';
 import { type FileType, fileTypeOf } from '@/domain/media/files';
+import { queuedFiles } from '@/persistence/savedOutbox';
 import type { MediaSize } from '@contracts/media';
 import { crewlark } from './crewlark';
 import { saveFile } from './device/saveFile';
@@ -9,7 +11,7 @@ import { serverUrl } from './device/serverUrl';
 import { openShelf, readBytes } from './device/shelf';
 import { vault } from './device/vault';
 
-const COPY_LIFE_MS = 14 * DAY_MS;
+const SHELF_LIFE_MS = 14 * DAY_MS;
 
 const copies = openShelf('fetched');
 const fetching = new Map<string, Promise<void>>();
@@ -81,7 +83,11 @@ export async function saveMedia(key: string, title: string): Promise<void> {
 
 /** Frees the room of old copies that are no longer `wanted`, and of files picked for a form that was never saved. */
 export async function tidyFiles(wanted: string[]): Promise<void> {
-  for (const name of await copies.keptBefore(Date.now() - COPY_LIFE_MS)) {
+  const longAgo = Date.now() - SHELF_LIFE_MS;
+  for (const name of await copies.keptBefore(longAgo)) {
     if (!wanted.some((key) => name.includes(key))) await copies.remove(name);
+  }
+  for (const key of await vault.keptBefore(longAgo)) {
+    if (!(await queuedFiles(AsyncStorage)).includes(key)) await vault.remove(key);
   }
 }

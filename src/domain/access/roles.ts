@@ -31,8 +31,11 @@ type Field<K extends Kind> = keyof RecordOf<K> & string;
 export interface Sight<K extends Kind> {
   /** Only records in which this field names the member. */
   own?: Field<K>;
-  /** Only records in which `field` names one of the member's jobs, or the customer of one. */
-  through?: { assigned: 'jobId' | 'customerId'; field: Field<K> };
+  /**
+   * Only records in which `field` names one of the member's jobs, or the customer of one. If an edit can take a
+   * record out of sight, `once` lists all that it was ever seen through, so that former viewers can be told.
+   */
+  through?: { assigned: 'jobId' | 'customerId'; field: Field<K>; once?: Field<K> };
   where?: Where<K>;
   /** Only these fields, beside the ids and stamps. Members always see their own record whole. */
   fields?: Field<K>[];
@@ -92,7 +95,10 @@ const SEES: { [K in Kind]: Partial<Record<Role, Sight<K>>> } = {
   payments: { admin: {} },
   documents: {
     admin: {},
-    staff: { through: { assigned: 'jobId', field: 'jobId' }, where: { showToCrew: true } },
+    staff: {
+      through: { assigned: 'jobId', field: 'jobId', once: 'shownOnJobIds' },
+      where: { showToCrew: true },
+    },
   },
   assistantMessages: { admin: { own: 'memberId' } },
 };

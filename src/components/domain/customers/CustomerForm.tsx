@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SaveFooter, Screen, toast } from '@/components/ui';
 import { goBack } from '@/utils/goBack';
 import type { Customer } from '@contracts/customers';
-import { CustomerFields, DuplicateNotice } from './CustomerFields';
+import { CustomerFields } from './CustomerFields';
 import { useCustomerEditor } from './useCustomerEditor';
 
 export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
@@ -21,21 +21,13 @@ export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
     <Screen
       title={customer ? 'Edit customer' : 'New customer'}
       back={back}
-      footer={
-        <>
-          {form.dirty && (
-            <DuplicateNotice
-              form={form}
-              ownId={customer?.id}
-              action="View"
-              onPress={({ id }) => router.push(`/customers/${id}`)}
-            />
-          )}
-          <SaveFooter form={form} label="Save customer" />
-        </>
-      }
+      footer={<SaveFooter form={form} label="Save customer" />}
     >
-      <CustomerFields form={form} />
+      <CustomerFields
+        form={form}
+        ownId={customer?.id}
+        forDuplicate={{ label: 'View', onPress: ({ id }) => router.push(`/customers/${id}`) }}
+      />
     </Screen>
   );
 }

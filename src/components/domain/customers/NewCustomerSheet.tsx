@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SaveFooter, Sheet } from '@/components/ui';
 import type { Customer } from '@contracts/customers';
-import { CustomerFields, DuplicateNotice } from './CustomerFields';
+import { CustomerFields } from './CustomerFields';
 import { useCustomerEditor } from './useCustomerEditor';
 
 interface NewCustomerSheetProps {
@@ -24,14 +24,9 @@ export function NewCustomerSheet({ name, onSaved, onClose }: NewCustomerSheetPro
       title="New customer"
       dirty={form.dirty}
       onClose={onClose}
-      footer={
-        <>
-          <DuplicateNotice form={form} action="Choose" onPress={done} />
-          <SaveFooter form={form} label="Save customer" />
-        </>
-      }
+      footer={<SaveFooter form={form} label="Save customer" />}
     >
-      <CustomerFields form={form} />
+      <CustomerFields form={form} forDuplicate={{ label: 'Choose', onPress: done }} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { useDesk } from '@/hooks/useDesk';
+import { FilesAhead } from '../media/FilesAhead';
 import { ConnectionStrip } from '../outbox/ConnectionStrip';
 import { Sidebar } from './Sidebar';
 
@@ -26,6 +27,7 @@ export function AppFrame({ signedIn, children }: { signedIn: boolean; children: 
         {signedIn && <ConnectionStrip />}
         {children}
       </View>
+      {signedIn && <FilesAhead />}
       <ConfirmHost />
       <Suspense>
         <ToastHost />
