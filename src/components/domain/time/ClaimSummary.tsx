@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Pill, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';
 import type { TimeClaim } from '@contracts/time';
-import { UnsentPill } from '../outbox/Unsent';
 import { useTaskName } from './tasks';
-import { claimStatus, timesOf } from './wording';
+import { TimesLine } from './TimesLine';
+import { claimStatus } from './wording';
 
 /** Times that are not an entry: where they came from, and what an admin has said of them. */
 export function ClaimSummary({ claim }: { claim: TimeClaim }): ReactNode {
@@ -15,24 +15,16 @@ export function ClaimSummary({ claim }: { claim: TimeClaim }): ReactNode {
   const today = useToday();
   const nameOf = useTaskName();
   const members = useTable('members');
-  const { id, day, reason, decidedBy, declineReason } = claim;
+  const { day, reason, decidedBy, declineReason } = claim;
   const status = claimStatus(claim);
 
   return (
     <View className="gap-1 py-3">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
-            {format.relativeDay(day, today)} · {nameOf(claim)}
-          </Text>
-          <Text variant="small" ink="muted">
-            {timesOf(claim, format)}
-          </Text>
-        </View>
-        <View className="items-end gap-1">
-          <Pill {...status} />
-          <UnsentPill id={id} />
-        </View>
+      <View>
+        <Text variant="strong" numberOfLines={2}>
+          {format.relativeDay(day, today)} · {nameOf(claim)}
+        </Text>
+        <TimesLine worked={claim} statuses={[status]} />
       </View>
       {reason ? <Text variant="small">{reason}</Text> : null}
       {decidedBy ? (

@@ -89,7 +89,9 @@ export function ClockControls({ jobs, current, next }: ClockControlsProps): Reac
         <Button
           kind="secondary"
           icon="checkmark"
-          label={next ? 'Complete job and move on' : 'Complete job and clock out'}
+          label={
+            current.status === 'completed' ? 'Move on' : `Complete and ${next ? 'move on' : 'clock out'}`
+          }
           busy={busy}
           onPress={() => run(() => clock.complete(current, next ? 'travel' : 'clockOut'))}
         />

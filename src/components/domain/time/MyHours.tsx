@@ -22,13 +22,13 @@ import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useBusiness, useFormat, useMe } from '@/hooks/useSession';
 import type { TimeClaim, TimeEntry } from '@contracts/time';
-import { UnsentPill } from '../outbox/Unsent';
 import { ClaimSummary } from './ClaimSummary';
 import { EditTrail } from './EditTrail';
 import { PaySum } from './PaySum';
 import { periodName, stepped } from './periods';
 import { useTaskName } from './tasks';
-import { flagStatus, RUNNING, shortDay, timesOf } from './wording';
+import { TimesLine } from './TimesLine';
+import { flagStatus, RUNNING, shortDay } from './wording';
 
 const correct = ({ id }: TimeEntry): void => router.push(`/propose-times?entryId=${id}`);
 
@@ -43,15 +43,7 @@ function FinishedEntry({ entry, title }: { entry: TimeEntry; title: string }): R
           </Text>
           <Text variant="figure">{format.hours(entry.minutes)} h</Text>
         </View>
-        <View className="flex-row flex-wrap items-center gap-1">
-          <Text variant="small" ink="muted" className="grow">
-            {timesOf(entry, format)}
-          </Text>
-          {entry.flags.map((flag) => (
-            <Pill key={flag} {...flagStatus(flag)} />
-          ))}
-          <UnsentPill id={entry.id} />
-        </View>
+        <TimesLine worked={entry} statuses={entry.flags.map(flagStatus)} />
       </View>
       <PaySum {...entry} />
       <EditTrail entry={entry} />

@@ -32,14 +32,14 @@ export function PeriodPicker({ unit, range, onChange }: PeriodPickerProps): Reac
 
   return (
     <>
-      <View className="gap-2.5 desk:flex-row desk:items-center desk:justify-between">
+      <View className="gap-2.5 desk:flex-row desk:flex-wrap desk:items-center desk:justify-between">
         <Segments
           options={UNITS}
           value={unit}
           onChange={(chosen) => onChange({ unit: chosen, range: around[chosen] })}
-          className="desk:max-w-80 desk:grow"
+          className="desk:w-72"
         />
-        <View className="desk:max-w-80 desk:flex-1">
+        <View className="desk:w-72">
           <PeriodSwitch
             title={unit === 'month' ? format.month(range.from) : format.dayRange(range)}
             detail={periodName(range, unit, today)}

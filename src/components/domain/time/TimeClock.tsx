@@ -55,6 +55,7 @@ export function TimeClock(): ReactNode {
   const current = useRecord('jobs', running?.jobId).record;
 
   const assigneeId = useWorkspace().memberId;
+  const kept = useRecords('timeClaims', { memberId: assigneeId, source: 'clock', status: 'waiting' });
   const todays = useList('jobs', { assigneeId, from: today, to: today }).records;
   const nearby = useList('jobs', { assigneeId, from: addDays(today, -1), to: addDays(today, 6) }).records;
   const jobs = useMemo(
@@ -78,6 +79,16 @@ export function TimeClock(): ReactNode {
         </Notice>
       )}
       <ClockControls jobs={jobs} current={current} next={next} />
+      {kept.length > 0 && (
+        <Notice
+          tone="amber"
+          icon="hourglass"
+          title="Some of your time waits for an admin"
+          detail={kept[0].reason}
+        >
+          <Button kind="secondary" label="See it in My Hours" onPress={() => router.navigate('/hours')} />
+        </Notice>
+      )}
       <TodaysEntries />
     </Screen>
   );

@@ -10,7 +10,7 @@ import { totalsOf } from '@/domain/time/wages';
 import { useFormat } from '@/hooks/useSession';
 import type { TimeEntry } from '@contracts/time';
 import { UnsentPill } from '../outbox/Unsent';
-import { useTaskName } from './tasks';
+import { taskValue, useTaskName } from './tasks';
 import { RUNNING, shortDay, timesOf } from './wording';
 
 const ratesIn = (entries: TimeEntry[]): number[] => [...new Set(entries.map((entry) => entry.wageRateMinor))];
@@ -62,6 +62,7 @@ export function EntryLine({ entry }: { entry: TimeEntry }): ReactNode {
   const format = useFormat();
   const nameOf = useTaskName();
   const flagged = needsReview(entry);
+  const detail = [entry.editedBy && 'Edited', taskValue(entry) && nameOf(entry)].filter(Boolean).join(' · ');
   return (
     <Pressable
       role="button"
@@ -73,7 +74,7 @@ export function EntryLine({ entry }: { entry: TimeEntry }): ReactNode {
     >
       <View className="flex-row items-center gap-2.5">
         <View className="flex-1 desk:flex-row desk:gap-2.5">
-          <View className="flex-row flex-wrap gap-x-2 desk:w-64">
+          <View className="flex-row flex-wrap gap-x-2 desk:flex-1">
             <Text variant="label" className="min-w-12">
               {shortDay(entry.day, format)}
             </Text>
@@ -81,10 +82,11 @@ export function EntryLine({ entry }: { entry: TimeEntry }): ReactNode {
               {timesOf(entry, format)}
             </Text>
           </View>
-          <Text variant="small" ink="grey" numberOfLines={1} className="desk:flex-1">
-            {entry.editedBy ? 'Edited · ' : ''}
-            {nameOf(entry)}
-          </Text>
+          {detail ? (
+            <Text variant="small" ink="grey" numberOfLines={1} className="desk:flex-1">
+              {detail}
+            </Text>
+          ) : null}
         </View>
         <View className="items-end gap-1">
           {entry.clockOut ? (

@@ -61,7 +61,7 @@ export function Timesheets({ day, memberId }: { day?: string; memberId?: string 
   const review = claims.length + flagged.length > 0 && <ReviewQueue items={[...claims, ...flagged]} />;
   const { minutes, wageMinor } = totalsOf(sheets);
   const doubtful = entries.records.filter((entry) => entry.clockOut && needsReview(entry)).length;
-  const caveat = doubtful > 0 ? ` · includes ${plural(doubtful, 'flagged entry', 'flagged entries')}` : '';
+  const caveat = doubtful > 0 ? ` · ${plural(doubtful, 'entry', 'entries')} flagged` : '';
 
   const exportCsv = useAction(async () => {
     if (loading && !(await confirm(INCOMPLETE))) return;
@@ -99,7 +99,7 @@ export function Timesheets({ day, memberId }: { day?: string; memberId?: string 
         <>
           <Button
             kind="secondary"
-            icon="download-outline"
+            icon={desk ? 'download-outline' : undefined}
             label="CSV"
             busy={exportCsv.busy || loading?.state === 'loading'}
             onPress={exportCsv.run}
@@ -116,7 +116,11 @@ export function Timesheets({ day, memberId }: { day?: string; memberId?: string 
       }
     >
       <View className="flex-1 flex-row gap-5">
-        {desk && review && <ScrollView className="w-[32%] grow-0">{review}</ScrollView>}
+        {desk && review && (
+          <View className="w-[30%]">
+            <ScrollView>{review}</ScrollView>
+          </View>
+        )}
         <View className="flex-1">
           <TimesheetList
             sheets={sheets}

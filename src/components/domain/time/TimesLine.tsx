@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Pill, type Status, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useSession';
+import type { TimeClaim, TimeEntry } from '@contracts/time';
+import { UnsentPill } from '../outbox/Unsent';
+import { timesOf } from './wording';
+
+export function TimesLine({
+  worked,
+  statuses,
+}: {
+  worked: TimeEntry | TimeClaim;
+  statuses: Status[];
+}): ReactNode {
+  const format = useFormat();
+  return (
+    <View className="flex-row flex-wrap items-center gap-1">
+      <Text variant="small" ink="muted" className="grow">
+        {timesOf(worked, format)}
+      </Text>
+      {statuses.map((status) => (
+        <Pill key={status.label} {...status} />
+      ))}
+      <UnsentPill id={worked.id} />
+    </View>
+  );
+}
