@@ -106,7 +106,7 @@ test('a cleaner who forgot to clock out proposes the right time, and an admin ap
   await button(office, 'Decline').click();
   await field(office, 'Reason').fill('Paid as expenses');
   await button(office, 'Decline times').click();
-  await expect(text(office, 'No hours in this period')).toBeVisible();
+  await expect(row(office, 'Ana Reyes')).toContainText('$0.00');
   await expect(text(office, 'To review')).toBeHidden();
 
   await expect(text(page, 'Declined by Dana Whitfield: Paid as expenses')).toBeVisible();

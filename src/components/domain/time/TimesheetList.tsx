@@ -65,11 +65,11 @@ export function TimesheetList({ sheets, unpaid, openAtFirst, onAdd, header }: Ti
     ];
   });
 
+  // No `getItemType`: in a browser a covered screen measures as zero, and a type last measured so is never drawn.
   return (
     <FlashList
       data={lines}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListFooterComponent={
