@@ -1,27 +1,19 @@
 /** Reads the settings, builds the real adapters, and listens. */
 import path from 'node:path';
-import { createAdapters } from './adapters';
 import { createApp } from './app';
-import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
+import { optionsFrom } from './options';
 import { readSettings } from './settings';
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
-  const database = openDatabase(settings.DATABASE_URL);
+  const options = optionsFrom(settings, path.join(__dirname, '..'));
+  const { database } = options;
   await migrate(database).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`The database at DATABASE_URL could not be prepared: ${error.message || error.code}`);
   });
 
-  const app = await createApp({
-    database,
-    ...createAdapters(settings),
-    publicUrl: settings.PUBLIC_URL,
-    secret: settings.APP_SECRET,
-    trustedProxies: settings.TRUST_PROXY,
-    buildDir: path.join(__dirname, '..'),
-    logLevel: 'info',
-  });
+  const app = await createApp(options);
   await app.listen({ port: settings.PORT, host: settings.HOST });
 
   for (const signal of ['SIGINT', 'SIGTERM']) {

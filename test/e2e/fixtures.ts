@@ -1,10 +1,8 @@
 /** Browser tests run against the production build: `npm run build` first. */
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { test as base, expect } from '@playwright/test';
 import { savedSession } from '@/persistence/savedSession';
-import { callersOf, eventually } from '../support/callers';
-import { newSurroundings } from '../support/surroundings';
+import { newSurroundings, spawnServer } from '@dev/surroundings';
+import { callersOf } from '../support/callers';
 
 export { expect };
 export const PHONE = { width: 360, height: 780 };
@@ -23,15 +21,9 @@ export const test = base.extend({
   server: [
     async ({ browserName: _ }, provide) => {
       const { environment, standIns, remove } = await newSurroundings();
-      const child = spawn(process.execPath, ['dist/server/main.js'], {
-        env: environment,
-        stdio: ['ignore', 'pipe', 'inherit'],
-      });
-      child.stdout.on('data', (lines) => /"level":50/.test(lines) && console.error(String(lines)));
-      await eventually(() => fetch(`${environment.PUBLIC_URL}/health`).catch(() => false), 'the server');
-      await provide({ ...callersOf(environment.PUBLIC_URL, standIns.mailbox), standIns });
-      child.kill();
-      await once(child, 'exit');
+      const { url, stop } = await spawnServer(environment);
+      await provide({ ...callersOf(url, standIns.mailbox), standIns });
+      await stop();
       await remove();
     },
     { scope: 'worker' },

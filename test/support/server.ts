@@ -1,28 +1,19 @@
 /** The real server inside the test's process, on a database of its own. */
 import { after, afterEach, before } from 'node:test';
-import { createAdapters } from '@server/adapters';
+import { newSurroundings } from '@dev/surroundings';
 import { createApp } from '@server/app';
-import { openDatabase } from '@server/db/database';
 import { migrate } from '@server/db/migrate';
+import { optionsFrom } from '@server/options';
 import { readSettings } from '@server/settings';
 import { callersOf, eventually } from './callers';
-import { newSurroundings } from './surroundings';
 
 /** One server process's worth. Several can share their surroundings, each with a PORT of its own. */
 export async function startServer({ environment, folder }, options = {}) {
   const settings = readSettings(environment);
-  const database = openDatabase(settings.DATABASE_URL);
+  const usual = optionsFrom(settings, folder);
+  const { database } = usual;
   await migrate(database);
-  const app = await createApp({
-    database,
-    ...createAdapters(settings),
-    publicUrl: settings.PUBLIC_URL,
-    secret: settings.APP_SECRET,
-    trustedProxies: settings.TRUST_PROXY,
-    buildDir: folder,
-    logLevel: 'error',
-    ...options,
-  });
+  const app = await createApp({ ...usual, logLevel: 'error', ...options });
   const url = await app.listen({ port: settings.PORT, host: settings.HOST });
   return { url, database, stop: () => app.close().then(database.close) };
 }

@@ -1,0 +1,66 @@
+/** Somewhere for the tests and the benchmark to run a server, apart from every other. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { type AddressInfo, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { scratchDatabase } from './postgres';
+import { type StandIns, startStandIns } from './standIns';
+
+export interface Surroundings {
+  standIns: StandIns;
+  folder: string;
+  environment: Record<string, string>;
+  remove(): Promise<unknown>;
+}
+
+export async function freePort(): Promise<string> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return String(port);
+}
+
+/** A database, a media folder and stand-ins, and the settings that name them. */
+export async function newSurroundings(): Promise<Surroundings> {
+  const database = await scratchDatabase();
+  const [standIns, folder] = await Promise.all([startStandIns(), mkdtemp(path.join(tmpdir(), 'crewlark-'))]);
+  const port = await freePort();
+  return {
+    standIns,
+    folder,
+    environment: {
+      ...standIns.settings,
+      DATABASE_URL: database.url,
+      PORT: port,
+      PUBLIC_URL: `http://127.0.0.1:${port}`,
+      APP_SECRET: 'only for tests, and long enough for that',
+      MEDIA_DIR: path.join(folder, 'media'),
+      TRUST_PROXY: '1',
+    },
+    remove: () => Promise.all([database.drop(), standIns.close(), rm(folder, { recursive: true })]),
+  };
+}
+
+/** Runs a server as a process, by default the production build, and resolves once it is healthy. */
+export async function spawnServer(
+  environment: Record<string, string>,
+  command = ['dist/server/main.js'],
+): Promise<{ url: string; stop(): Promise<unknown> }> {
+  const url = `http://127.0.0.1:${environment.PORT}`;
+  const child = spawn(process.execPath, command, {
+    env: environment as NodeJS.ProcessEnv,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  child.stdout.on('data', (lines) => /"level":50/.test(lines) && console.error(String(lines)));
+  while (!(await fetch(`${url}/health`).catch(() => false))) {
+    if (child.exitCode !== null)
+      throw new Error(`${command.join(' ')} did not start. Has "npm run build" been run?`);
+    await sleep(50);
+  }
+  return { url, stop: () => (child.kill(), exited) };
+}
