@@ -2,12 +2,11 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { createAdapters } from '@server/adapters';
-import { openDatabase } from '@server/db/database';
 import { migrate } from '@server/db/migrate';
-import { readSettings } from '@server/settings';
+import { connectStandIn } from './connectStandIn';
 import { seedDemo } from './demo';
 import { DEMO_CREW, DEMO_OWNER } from './demo/people';
+import { devOptions } from './options';
 import { databaseUrl, ensureDatabase } from './postgres';
 import { startStandIns } from './standIns';
 
@@ -46,11 +45,11 @@ async function main(): Promise<void> {
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
   };
 
-  const settings = readSettings(environment);
-  const database = openDatabase(databaseUrl);
-  await migrate(database);
-  const { slug } = await seedDemo(database, settings, createAdapters(settings));
-  await database.close();
+  const options = devOptions(environment);
+  await migrate(options.database);
+  const { id, slug } = await seedDemo(options);
+  await connectStandIn(options, id);
+  await options.database.close();
 
   const children = [
     [
@@ -86,7 +85,7 @@ async function main(): Promise<void> {
 
   Owner         ${DEMO_OWNER.email}
   Cleaners      ${DEMO_CREW.map(({ email }) => email).join(', ')}
-  Test card     4242 4242 4242 4242
+  Test card     4242 4242 4242 4242 (a business of your own connects with the key rk_test_demo)
 
   Sign-in codes appear here.
 `);

@@ -1,42 +1,106 @@
-import { randomUUID } from 'node:crypto';
-import { foundBusiness } from '@/domain/business/founding';
-import type { Business } from '@contracts/business';
-import type { Adapters } from '@server/adapters';
-import type { Database } from '@server/db/database';
-import { callerFinder, startSession } from '@server/features/accounts/sessions';
-import { claimSlug } from '@server/features/business/slugs';
-import { createWriter } from '@server/records/writer';
-import type { Settings } from '@server/settings';
-import { DEMO_OWNER } from './people';
+/** Gives an empty database a believable business around today's date. One that is there is left as it is. */
+import moment from 'moment-timezone';
+import { addDays, addMs, DAY_MS, dayOf, HOUR_MS } from '@/domain/calendar/days';
+import { fold } from '@/domain/text/search';
+import { accountEndpoints } from '@contracts/accounts';
+import { type Business, businessEndpoints } from '@contracts/business';
+import { customerEndpoints } from '@contracts/customers';
+import { documentEndpoints } from '@contracts/documents';
+import { memberEndpoints } from '@contracts/members';
+import { requestEndpoints } from '@contracts/requests';
+import type { Instant } from '@contracts/stored';
+import { createApp } from '@server/app';
+import { startSession } from '@server/features/accounts/sessions';
+import type { AppOptions } from '@server/services';
+import { DEMO_CREW, DEMO_CUSTOMERS, DEMO_OWNER, DEMO_REQUESTS } from './people';
+import { drawRoom } from './pictures';
+import { type Actor, actorWith, createStage, type Stage } from './stage';
+import { bookVisits, type Cast } from './visits';
 
-export async function seedDemo(
-  database: Database,
-  _settings: Settings,
-  { clock }: Adapters,
+const DAYS_OF_HISTORY = 18;
+const DAYS_BOOKED = 14;
+
+async function playHistory(
+  owner: Actor,
+  signIn: (email: string) => Promise<Actor>,
+  stage: Stage,
+  now: Instant,
 ): Promise<Business> {
-  const owner = (await callerFinder(database.db)(
-    await startSession(database.db, DEMO_OWNER.email, clock()),
-    clock(),
-  ))!;
-  if (owner.business) return owner.business;
-  const input = {
+  // This computer's zone, so that the demo's working day is the developer's.
+  const timeZone = moment.tz.guess();
+  const today = dayOf(now, timeZone);
+  const { business } = await owner.call(accountEndpoints.createBusiness, {
     name: 'Harbor Shine Cleaning',
     ownerName: DEMO_OWNER.name,
     currency: 'USD',
+    country: 'US',
     defaultTaxRate: 8.25,
-    timeZone: 'America/Chicago',
-  };
-  const { business } = await createWriter(database, clock, { announce() {} }).founding(
-    { action: 'demo' },
-    async (tx) =>
-      tx.run(
-        foundBusiness(input, {
-          id: tx.businessId,
-          slug: await claimSlug(tx.db, input.name, 'harbor-shine'),
-          owner,
-          newId: randomUUID,
-        }),
-      ),
-  );
+    timeZone,
+  });
+  await owner.call(businessEndpoints.update, {
+    address: '88 Quay St, Port Alder, TX',
+    phone: '(361) 555-0100',
+    replyToEmail: 'hello@harborshine.example',
+    weekStartsOn: 1,
+    paymentTermsDays: 7,
+    paymentInstructions: 'Checks are payable to Harbor Shine Cleaning.',
+  });
+
+  const cast: Cast = { stage, timeZone, today, owner, crew: [], customerIds: [] };
+  for (const person of DEMO_CREW) {
+    const { id } = await owner.call(memberEndpoints.create, person);
+    const cleaner = await signIn(person.email);
+    await cleaner.call(accountEndpoints.join, { inviteCode: business.inviteCode!, name: person.name });
+    cast.crew.push({ ...cleaner, id });
+  }
+  for (const [index, { name, street }] of DEMO_CUSTOMERS.entries()) {
+    const contact = {
+      email: `${fold(name).replace(/ /g, '.')}@example.com`,
+      phone: `(361) 555-01${10 + index}`,
+    };
+    const { id } = await owner.call(customerEndpoints.create, {
+      name,
+      ...contact,
+      address: `${street}, Port Alder`,
+    });
+    cast.customerIds.push(id);
+  }
+
+  const photo = async (wall: string): Promise<string> =>
+    owner.upload(await drawRoom({ wall }).jpeg().toBuffer());
+  await owner.call(documentEndpoints.create, {
+    title: 'Living room, as Helen likes it',
+    fileKey: await photo('#f2e6d9'),
+    customerId: cast.customerIds[0],
+  });
+  for (const [index, request] of DEMO_REQUESTS.entries()) {
+    stage.at(addMs(now, -(1 + index * 5) * HOUR_MS), async () => {
+      const photoKeys = index === 0 ? [await photo('#d9e8f2'), await photo('#e4f2d9')] : [];
+      await owner.call(requestEndpoints.create, {
+        ...request,
+        preferredDate: addDays(today, 3 + index),
+        photoKeys,
+      });
+    });
+  }
+
+  await bookVisits(cast, { from: addDays(today, -DAYS_OF_HISTORY), to: addDays(today, DAYS_BOOKED) });
+  await stage.play();
   return business;
+}
+
+export async function seedDemo(options: AppOptions): Promise<Business> {
+  const now = options.clock();
+  const stage = createStage(addMs(now, -(DAYS_OF_HISTORY + 2) * DAY_MS), options.clock);
+  const app = await createApp({ ...options, clock: stage.clock });
+  const signIn = async (email: string): Promise<Actor> =>
+    actorWith(app, await startSession(options.database.db, email, now));
+  try {
+    const owner = await signIn(DEMO_OWNER.email);
+    return (
+      (await owner.call(accountEndpoints.me, {})).business ?? (await playHistory(owner, signIn, stage, now))
+    );
+  } finally {
+    await app.close();
+  }
 }
