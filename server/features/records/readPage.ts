@@ -1,13 +1,15 @@
 import { sql } from 'drizzle-orm';
 import * as z from 'zod';
-import { listing } from '@/domain/kinds';
+import { sightOf } from '@/domain/access/roles';
+import { KIND_RULES, listing } from '@/domain/kinds';
 import type { Viewer } from '@/domain/records/operation';
 import type { Order } from '@/domain/records/query';
-import { searchTerms } from '@/domain/text/search';
+import { searchFor, searchTerms } from '@/domain/text/search';
 import * as field from '@contracts/fields';
-import type { FiltersOf, Kind, RecordOf } from '@contracts/kinds';
+import type { FiltersOf, Kind, RecordOf, RowOf } from '@contracts/kinds';
 import { LIMITS } from '@contracts/limits';
 import type { ListQuery, Page } from '@contracts/lists';
+import { isTombstone } from '@contracts/stored';
 import type { Db } from '../../db/database';
 import { decodeCursor, encodeCursor } from '../../http/cursor';
 import { toConditions } from '../../records/select';
@@ -29,18 +31,24 @@ export async function readPage<K extends Kind>(
   const order: Order<K> = updatedSince ? { by: 'updatedAt' } : usualOrder;
 
   const conditions = toConditions(kind, { ...where, updatedAt: { gt: updatedSince } });
-  if (search) {
+  // The stored search text holds every field, so a role that sees only some searches what it is shown.
+  const searchesShown = search && sightOf(kind, viewer.actor.role)?.fields;
+  if (search && !searchesShown) {
     conditions.push(
       sql`${columnOf(kind, 'searchText')} like all(${sql.param(searchTerms(search).map(containing))})`,
     );
   }
 
-  const rows = await (updatedSince ? readChanges : readVisible)(db, viewer, kind, {
+  let rows: RowOf<K>[] = await (updatedSince ? readChanges : readVisible)(db, viewer, kind, {
     conditions,
     order,
     after: after ? decodeCursor(positionSchema, after, 'after') : undefined,
-    limit: limit + 1,
+    limit: searchesShown ? undefined : limit + 1,
   });
+  if (searchesShown) {
+    const matches = searchFor(search);
+    rows = rows.filter((row) => isTombstone(row) || matches(KIND_RULES[kind].searchText!(row)));
+  }
   const last = rows[limit - 1] as RecordOf<K>;
   return {
     items: rows.slice(0, limit),
