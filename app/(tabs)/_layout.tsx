@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { Calendar } from '@/components/domain/calendar/Calendar';
 import { TabRow } from '@/components/domain/frame/TabRow';
 import { useDesk } from '@/hooks/useDesk';
 import { useMay } from '@/hooks/useSession';
@@ -7,6 +8,7 @@ import { useMay } from '@/hooks/useSession';
 export default function TabsLayout(): ReactNode {
   const desk = useDesk();
   const manages = useMay('business:manage');
+  useEffect(() => Calendar.preload(), []);
   return (
     <Tabs
       backBehavior="history"

@@ -12,7 +12,11 @@ export default {
   theme: {
     colors: palette,
     fontFamily: typefaces,
-    fontSize: each<readonly number[]>(typeScale, (sizes) => sizes.map(rem)),
+    fontSize: {
+      ...each<readonly number[]>(typeScale, (sizes) => sizes.map(rem)),
+      // The timer already fills a phone's width.
+      timer: typeScale.timer.map(px),
+    },
     screens: { desk: px(DESK_WIDTH) },
     extend: { borderRadius: each(corners, px), spacing: each(lengths, px) },
   },

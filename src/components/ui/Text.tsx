@@ -33,5 +33,5 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', ink = 'ink', className, ...rest }: TextProps): ReactNode {
-  return <NativeText {...rest} className={clsx(VARIANTS[variant], INK_CLASS[ink], className)} />;
+  return <NativeText {...rest} className={clsx('min-w-0', VARIANTS[variant], INK_CLASS[ink], className)} />;
 }
