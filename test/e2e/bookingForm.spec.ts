@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { samplePhoto, upload } from '../support/files';
+import { sampleHeic, samplePhoto, upload } from '../support/files';
 import { button, expect, field, test, text } from './fixtures';
 
 const photo = async (name, buffer = samplePhoto()) => ({
@@ -32,7 +32,7 @@ test('a request sent through the shared link with two photos appears as New with
 
   const page = await open(await office.evaluate(() => navigator.clipboard.readText()));
   await fillContact(page);
-  await addPhotos(page, [photo('kitchen.jpg'), photo('bath.jpg')]);
+  await addPhotos(page, [photo('kitchen.jpg'), photo('IMG_2041.HEIC', sampleHeic())]);
   await button(page, 'Send request').click();
   await expect(page.getByRole('heading', { name: 'Request sent' })).toBeFocused();
   await expect(text(page, 'Thank you, Nora. Your time is not booked yet. We will call you')).toBeVisible();

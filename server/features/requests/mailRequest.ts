@@ -6,7 +6,7 @@ import type { Services } from '../../services';
 
 /** Tells one admin of a new request. A reply goes to the customer. */
 export async function mailRequest(
-  { database: { db }, mail, publicUrl }: Services,
+  { database: { db }, mail, publicUrl, log }: Services,
   { businessId, requestId, memberId }: Record<'businessId' | 'requestId' | 'memberId', string>,
 ): Promise<void> {
   const scope = { db, businessId };
@@ -29,12 +29,17 @@ export async function mailRequest(
     Notes: request.notes,
   }).flatMap(([label, value]) => (value ? `${label}: ${value}` : []));
 
-  await mail.send({
-    id: `${requestId}.${memberId}`,
-    to: admin.email,
-    replyTo: request.email,
-    subject: `New booking request from ${request.name}`,
-    // Our link comes before anything that a stranger typed.
-    text: `${business.name} has a new booking request. Accept or decline it here:\n${publicUrl}/app/requests/${requestId}\n\n${facts.join('\n')}\n`,
-  });
+  await mail
+    .send({
+      id: `${requestId}.${memberId}`,
+      to: admin.email,
+      replyTo: request.email,
+      subject: `New booking request from ${request.name}`,
+      // Our link comes before anything that a stranger typed.
+      text: `${business.name} has a new booking request. Accept or decline it here:\n${publicUrl}/app/requests/${requestId}\n\n${facts.join('\n')}\n`,
+    })
+    .catch((error: Error & { permanent?: boolean }) => {
+      if (!error.permanent) throw error;
+      log.warn(`The mail about a booking request was refused for good: ${error.message}`);
+    });
 }

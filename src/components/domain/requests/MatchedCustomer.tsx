@@ -1,10 +1,9 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Avatar, Card, Icon, Row, Section, SelectBox, Text } from '@/components/ui';
+import { owedByCustomer } from '@/domain/customers/balances';
 import { matchCustomer, phoneKeyOf } from '@/domain/customers/matching';
 import { byName, contactLine } from '@/domain/customers/names';
-import { UNPAID } from '@/domain/invoices/status';
-import { sum } from '@/domain/money/amounts';
 import { emptyTables, runInMemory } from '@/domain/records/memory';
 import { plural } from '@/domain/text/words';
 import { useList } from '@/hooks/useFetched';
@@ -52,11 +51,10 @@ function KnownCustomer({
   const format = useFormat();
   const { country } = useBusiness();
   const pastJobs = useList('jobs', { customerId: customer.id, status: 'completed' });
-  const unpaid = useRecords('invoices', { customerId: customer.id, status: { in: UNPAID } });
-  const owed = sum(unpaid.map(({ balanceMinor }) => balanceMinor));
+  const owed = owedByCustomer(useRecords('invoices', { customerId: customer.id })).get(customer.id);
   const history = [
     pastJobs.state === 'ready' && plural(pastJobs.records.length, 'past job'),
-    `${owed > 0 ? format.money(owed) : 'Nothing'} owed`,
+    `${owed ? format.money(owed) : 'Nothing'} owed`,
   ];
   const shared = [
     request.email && request.email === customer.email && 'email',

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
     paddingHorizontal: 14,
   },
-  compactBox: { width: 'auto', borderWidth: 0, paddingHorizontal: 8 },
+  compactBox: { width: 'auto', borderWidth: 0, paddingHorizontal: 0 },
   compactText: { flex: 0, flexBasis: 'auto', fontFamily: typefaces.strong, color: palette.blue },
   invalid: { borderColor: palette.red },
   text: { fontFamily: typefaces.body, fontSize: typeScale.title[0], color: palette.ink },
