@@ -14,10 +14,14 @@ export default {
     fontFamily: typefaces,
     fontSize: {
       ...each<readonly number[]>(typeScale, (sizes) => sizes.map(rem)),
-      // The timer already fills a phone's width.
+      // The timer and the tabs' labels already fill a phone's width.
+      tab: typeScale.fine.map(px),
       timer: typeScale.timer.map(px),
     },
     screens: { desk: px(DESK_WIDTH) },
-    extend: { borderRadius: each(corners, px), spacing: each(lengths, px) },
+    extend: {
+      borderRadius: each(corners, px),
+      spacing: { ...each(lengths, px), sidebar: rem(lengths.sidebar) },
+    },
   },
 };

@@ -30,7 +30,10 @@ async function signInAgain(page, server, { email }) {
   await expect(field(page, 'Sign-in code')).toBeHidden();
 }
 
-test('for the same field a person sees both values and chooses, and other fields merge', async ({ server, open }) => {
+test('for the same field a person sees both values and chooses, and other fields merge', async ({
+  server,
+  open,
+}) => {
   const owner = await server.newOwner();
   const { id } = await owner.post('/customers', { name: 'Ruth Adler', address: '1 Old Rd', notes: 'Cat' });
   const page = await open(`/app/customers/${id}/edit`, { as: owner });

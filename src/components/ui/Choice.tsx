@@ -74,18 +74,18 @@ export function Segments<Value extends string>({
   className,
 }: SegmentsProps<Value>): ReactNode {
   return (
-    <View role="tablist" className={clsx('flex-row rounded-full bg-track', className)}>
+    <View role="tablist" className={clsx('flex-row flex-wrap rounded-card bg-track', className)}>
       {(Object.keys(options) as Value[]).map((option) => (
         <Pressable
           key={option}
           role="tab"
           aria-selected={option === value}
           onPress={() => onChange(option)}
-          className="min-h-target shrink grow rounded-full p-[3px] active:opacity-70"
+          className="min-h-target grow rounded-full p-[3px] active:opacity-70"
         >
           <View
             className={clsx(
-              'grow items-center justify-center rounded-full px-2.5',
+              'grow items-center justify-center rounded-full px-2',
               option === value && 'bg-white',
             )}
           >

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { FlatList, Pressable, View } from 'react-native';
 import { useDesk } from '@/hooks/useDesk';
 import { Rule } from './Card';
 import { type Loading, LoadNotice } from './LoadNotice';
@@ -76,11 +75,12 @@ export function DataList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={16}
+      windowSize={7}
       onEndReached={onEndReached}
       ListHeaderComponent={
         <>

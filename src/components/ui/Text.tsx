@@ -14,6 +14,8 @@ const VARIANTS = {
   small: 'font-body text-small',
   tag: 'font-strong text-fine',
   fine: 'font-emphasis text-fine',
+  tab: 'font-emphasis text-tab',
+  currentTab: 'font-strong text-tab',
   overline: 'font-strong text-fine uppercase tracking-[1px]',
   // Money, hours and timers.
   timer: 'font-figure-strong text-timer',

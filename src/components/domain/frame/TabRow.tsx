@@ -45,7 +45,7 @@ export function TabRow({ routeName }: { routeName: string }): ReactNode {
               )}
             </View>
             <Text
-              variant={selected ? 'tag' : 'fine'}
+              variant={selected ? 'currentTab' : 'tab'}
               ink={selected ? 'blue' : 'muted'}
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}

@@ -79,7 +79,7 @@ export function FieldFrame({
   );
 }
 
-/** Fields side by side, each with `className="flex-1"`. */
+/** Fields side by side, each with `className="min-w-36 flex-1"`, so that they stack when text is enlarged. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
-  return <View className="flex-row items-start gap-2.5">{children}</View>;
+  return <View className="flex-row flex-wrap items-start gap-2.5">{children}</View>;
 }

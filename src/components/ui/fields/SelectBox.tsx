@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 import { fold, searchFor } from '@/domain/text/search';
 import { useDesk } from '@/hooks/useDesk';
@@ -31,6 +31,9 @@ export interface SelectBoxProps {
 const SEARCH_FROM = 9;
 const CREATE = '\0create';
 
+/** react-native-web passes a unit through, and only `rem` follows the browser's text size. */
+const TEXT_SIZE = Platform.OS === 'web' ? ('1rem' as never) : typeScale.title[0];
+
 // The picker takes style objects, not class names.
 const styles = StyleSheet.create({
   box: {
@@ -42,7 +45,7 @@ const styles = StyleSheet.create({
   compactBox: { width: 'auto', borderWidth: 0, paddingHorizontal: 0 },
   compactText: { flex: 0, flexBasis: 'auto', fontFamily: typefaces.strong, color: palette.blue },
   invalid: { borderColor: palette.red },
-  text: { fontFamily: typefaces.body, fontSize: typeScale.title[0], color: palette.ink },
+  text: { fontFamily: typefaces.body, fontSize: TEXT_SIZE, color: palette.ink },
   placeholder: { color: palette.muted },
   title: { fontFamily: typefaces.strong, fontSize: typeScale.heading[0] },
   head: { padding: lengths.gutter, borderBottomColor: palette.line },
