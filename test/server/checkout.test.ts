@@ -143,7 +143,7 @@ for (const [what, trouble] of [
     const { owner, stripe, invoice } = await payableInvoice(server);
     const answer = await during(trouble, () => stripe.pay(invoice));
     assertRefused(answer, 503, 'unavailable');
-    assert.match(answer.body.message, /nothing was charged/);
+    assert.match(answer.body.message, /nothing has changed/);
     assert.equal((await owner.get(`/invoices/${invoice.id}`)).updatedAt, invoice.updatedAt);
     await stripe.checkout(invoice);
     assert.deepEqual(statuses(stripe), ['open']);

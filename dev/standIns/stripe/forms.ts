@@ -1,6 +1,6 @@
 /** What Stripe accepts. It is written apart from the adapter, so that it can disagree with it. */
 import * as z from 'zod';
-import { ApiError, seconds } from './objects';
+import { ApiError, seconds, type SessionTerms } from './objects';
 
 export const API_VERSION = '2026-12-16.endive';
 
@@ -53,15 +53,7 @@ function parse<S extends z.ZodType>(schema: S, form: Form, listed: RegExp): [z.o
   return [result.data, entries.filter(([name]) => listed.test(name)).map(([, value]) => value)];
 }
 
-export interface SessionOrder {
-  productName: string;
-  amount_total: number;
-  currency: string;
-  client_reference_id: string | null;
-  success_url: string;
-  cancel_url: string | null;
-  expires_at: number;
-}
+export type SessionOrder = SessionTerms & { productName: string };
 
 export function readSessionForm(form: Form): SessionOrder {
   const [fields, metadata] = parse(sessionForm, form, METADATA);

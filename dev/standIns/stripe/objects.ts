@@ -5,19 +5,23 @@ export const newId = (prefix: string): string => `${prefix}_${randomBytes(12).to
 
 export const seconds = (): number => Math.floor(Date.now() / 1_000);
 
-export interface Session {
-  id: string;
-  object: 'checkout.session';
-  url: string | null;
-  status: 'open' | 'complete' | 'expired';
-  payment_status: 'paid' | 'unpaid';
-  payment_intent: string | null;
+/** The part of a session that its maker chooses. */
+export interface SessionTerms {
   amount_total: number;
   currency: string;
   client_reference_id: string | null;
   success_url: string;
   cancel_url: string | null;
   expires_at: number;
+}
+
+export interface Session extends SessionTerms {
+  id: string;
+  object: 'checkout.session';
+  url: string | null;
+  status: 'open' | 'complete' | 'expired';
+  payment_status: 'paid' | 'unpaid';
+  payment_intent: string | null;
   livemode: boolean;
 }
 

@@ -87,7 +87,7 @@ const openPage: Turn = async ({ writer, publicUrl }, account, claim) => {
 const tryLater = (): Refusal =>
   refusal(
     'unavailable',
-    'Card payments are unavailable just now, and nothing was charged. Try again in a few minutes.',
+    'Card payments are unavailable just now, so nothing has changed. Try again in a few minutes.',
   );
 
 function refusalFor(fault: StripeFault): Refusal {
