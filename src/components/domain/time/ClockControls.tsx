@@ -1,19 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { Button, FieldFrame, Notice, SelectBox } from '@/components/ui';
+import { isOpen } from '@/domain/jobs/status';
 import { useAction } from '@/hooks/useAction';
+import { useTable } from '@/hooks/useRecords';
 import type { Job } from '@contracts/jobs';
 import { isRefusal } from '@contracts/refusal';
+import { WorkButtons } from '../jobs/WorkButtons';
+import { outlastDoubleTap } from './doubleTap';
 import { taskFrom, taskValue, useTaskOptions } from './tasks';
 import { useJobClock } from './useJobClock';
-
-/** Clock out appears where Clock in was, so the buttons rest for as long as a double tap takes. */
-const DOUBLE_TAP_MS = 500;
 
 interface ClockControlsProps {
   /** The member's jobs, in the order to offer them. */
   jobs: Job[];
-  /** The one that the clock runs on. */
-  current?: Job;
   /** The next of today's that is still to do. */
   next?: Job;
 }
@@ -25,20 +24,19 @@ interface Attempt {
   refusal?: string;
 }
 
-export function ClockControls({ jobs, current, next }: ClockControlsProps): ReactNode {
+export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
   const { running, ...clock } = useJobClock();
   const options = useTaskOptions(jobs, running);
   const [attempt, setAttempt] = useState<Attempt>({});
   if (attempt.entryId !== running?.id) setAttempt({ entryId: running?.id });
 
   const chosen = attempt.picked ?? running?.jobId ?? next?.id ?? taskValue(running);
-  const toStart = jobs.find(({ id, status }) => id === chosen && status === 'scheduled');
+  const job = useTable('jobs').get(chosen);
   const differs = chosen !== taskValue(running);
 
   const { run, busy } = useAction(async (action: () => Promise<void>) => {
     try {
-      await action();
-      await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+      await outlastDoubleTap(action());
     } catch (error) {
       if (!isRefusal(error, 'already_clocked_in')) throw error;
       setAttempt({ ...attempt, refusal: error.message });
@@ -67,33 +65,14 @@ export function ClockControls({ jobs, current, next }: ClockControlsProps): Reac
           onChange={(picked) => setAttempt({ entryId: running?.id, picked })}
         />
       </FieldFrame>
-      {toStart && (
-        <Button
-          kind="secondary"
-          icon="play-outline"
-          label={running ? 'Start job' : 'Start job and clock in'}
-          busy={busy}
-          onPress={() => run(() => clock.start(toStart))}
-        />
-      )}
-      {running && differs && !toStart && (
+      {job && <WorkButtons job={job} quiet />}
+      {running && differs && !(job && isOpen(job)) && (
         <Button
           kind="secondary"
           icon="swap-horizontal"
           label="Move the clock to this"
           busy={busy}
           onPress={() => run(() => clock.switchTo(taskFrom(chosen)))}
-        />
-      )}
-      {!differs && (current?.status === 'in_progress' || (current?.status === 'completed' && next)) && (
-        <Button
-          kind="secondary"
-          icon="checkmark"
-          label={
-            current.status === 'completed' ? 'Move on' : `Complete and ${next ? 'move on' : 'clock out'}`
-          }
-          busy={busy}
-          onPress={() => run(() => clock.complete(current, next ? 'travel' : 'clockOut'))}
         />
       )}
       {running && <Button kind="plain" {...clockIn} label="Clock in again" busy={busy} />}

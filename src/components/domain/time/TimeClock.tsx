@@ -3,12 +3,14 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Button, Notice, Row, RowCard, Screen, Section, Text } from '@/components/ui';
 import { addDays } from '@/domain/calendar/days';
+import { isOpen } from '@/domain/jobs/status';
 import { sum } from '@/domain/money/amounts';
 import { minutesSoFar } from '@/domain/time/wages';
 import { useList, useRecord } from '@/hooks/useFetched';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useFormat, useWorkspace } from '@/hooks/useSession';
+import { useMyJobsToday } from '../jobs/useMyJobsToday';
 import { UnsentPill } from '../outbox/Unsent';
 import { ClockControls } from './ClockControls';
 import { ClockFace } from './ClockFace';
@@ -56,15 +58,13 @@ export function TimeClock(): ReactNode {
 
   const assigneeId = useWorkspace().memberId;
   const kept = useRecords('timeClaims', { memberId: assigneeId, source: 'clock', status: 'waiting' });
-  const todays = useList('jobs', { assigneeId, from: today, to: today }).records;
+  const todays = useMyJobsToday();
   const nearby = useList('jobs', { assigneeId, from: addDays(today, -1), to: addDays(today, 6) }).records;
   const jobs = useMemo(
     () => [...new Set([...todays, ...nearby])].filter(({ status }) => status !== 'cancelled'),
     [todays, nearby],
   );
-  const next = todays.find(
-    ({ id, status }) => id !== running?.jobId && (status === 'scheduled' || status === 'in_progress'),
-  );
+  const next = todays.find((job) => job.id !== running?.jobId && isOpen(job));
 
   return (
     <Screen title="Clock" subtitle={format.day(today)}>
@@ -78,7 +78,7 @@ export function TimeClock(): ReactNode {
           />
         </Notice>
       )}
-      <ClockControls jobs={jobs} current={current} next={next} />
+      <ClockControls jobs={jobs} next={next} />
       {kept.length > 0 && (
         <Notice
           tone="amber"

@@ -62,7 +62,12 @@ export function EntryLine({ entry }: { entry: TimeEntry }): ReactNode {
   const format = useFormat();
   const nameOf = useTaskName();
   const flagged = needsReview(entry);
-  const detail = [entry.editedBy && 'Edited', taskValue(entry) && nameOf(entry)].filter(Boolean).join(' · ');
+  const detail = [
+    entry.editedBy && (entry.edits.at(-1)?.before ? 'Edited' : 'Added'),
+    taskValue(entry) && nameOf(entry),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Pressable
       role="button"
@@ -73,8 +78,8 @@ export function EntryLine({ entry }: { entry: TimeEntry }): ReactNode {
       )}
     >
       <View className="flex-row items-center gap-2.5">
-        <View className="flex-1 desk:flex-row desk:gap-2.5">
-          <View className="flex-row flex-wrap gap-x-2 desk:flex-1">
+        <View className="flex-1 desk:flex-row desk:flex-wrap desk:gap-x-2.5">
+          <View className="flex-row flex-wrap gap-x-2 desk:w-64 desk:max-w-full">
             <Text variant="label" className="min-w-12">
               {shortDay(entry.day, format)}
             </Text>
@@ -83,7 +88,7 @@ export function EntryLine({ entry }: { entry: TimeEntry }): ReactNode {
             </Text>
           </View>
           {detail ? (
-            <Text variant="small" ink="grey" numberOfLines={1} className="desk:flex-1">
+            <Text variant="small" ink="grey" numberOfLines={1} className="max-w-full">
               {detail}
             </Text>
           ) : null}

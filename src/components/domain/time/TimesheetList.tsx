@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import clsx from 'clsx';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Rule, Text } from '@/components/ui';
 import type { Timesheet } from '@/domain/time/timesheets';
 import type { TimeClaim } from '@contracts/time';
@@ -65,12 +64,13 @@ export function TimesheetList({ sheets, unpaid, openAtFirst, onAdd, header }: Ti
     ];
   });
 
-  // No `getItemType`: in a browser a covered screen measures as zero, and a type last measured so is never drawn.
+  // Not FlashList: in a browser the rows of a covered screen measure as zero, and it then draws them all.
   return (
-    <FlashList
+    <FlatList
       data={lines}
       keyExtractor={({ key }) => key}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={20}
+      windowSize={5}
       ListHeaderComponent={header}
       ListFooterComponent={
         <Text variant="small" ink="grey" className="px-0.5 pb-6">

@@ -117,7 +117,7 @@ export function Timesheets({ day, memberId }: { day?: string; memberId?: string 
     >
       <View className="flex-1 flex-row gap-5">
         {desk && review && (
-          <View className="w-[30%]">
+          <View className="w-[32%] min-w-70">
             <ScrollView>{review}</ScrollView>
           </View>
         )}
