@@ -3,7 +3,7 @@ import { AddButton, LoadNotice } from '@/components/ui';
 import { daysIn } from '@/domain/calendar/days';
 import { needsCleaner } from '@/domain/jobs/status';
 import { drawnDays, jobsIn, periodOf, spanOf, type Unit } from '@/domain/schedule/periods';
-import { plural } from '@/domain/text/words';
+import { firstName, plural } from '@/domain/text/words';
 import { useDesk } from '@/hooks/useDesk';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
@@ -11,7 +11,6 @@ import { useByContent } from '@/hooks/useRecords';
 import { useBusiness, useFormat, useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
-import { Agenda } from './Agenda';
 import { CalendarFrame } from './CalendarFrame';
 import { CrewFilter, type Whose } from './CrewFilter';
 import { CrewWeek } from './CrewWeek';
@@ -21,10 +20,13 @@ import { MoveNotice } from './MoveNotice';
 import { openNewJob } from './newJob';
 import { useMoves } from './useMoves';
 import { useTextRoom } from './useTextRoom';
+import { WeekList } from './WeekList';
 import { Weeks } from './Weeks';
 
 const jobsOf = ({ id }: Whose, jobs: Job[]): Job[] =>
   jobs.filter(({ assigneeIds }) => (id ? assigneeIds.includes(id) : assigneeIds.length === 0));
+
+const inWords = ({ id, name }: Whose): string => (id ? `for ${firstName(name)}` : 'unassigned');
 
 export default function CalendarScreen(): ReactNode {
   const { timeZone, weekStartsOn } = useBusiness();
@@ -47,10 +49,10 @@ export default function CalendarScreen(): ReactNode {
 
   const counted = jobsIn(spanOf(periodOf(unit, day, weekStartsOn), timeZone), jobs);
   const uncrewed = counted.filter(needsCleaner).length;
+  const when = unit === 'day' ? `on ${format.weekday(day)}` : `this ${unit}`;
   const summary = [
-    whose?.name,
     (list.state === 'ready' || counted.length > 0) &&
-      `${plural(counted.length, 'job')} ${unit === 'day' ? `on ${format.weekday(day)}` : `this ${unit}`}`,
+      `${plural(counted.length, 'job')} ${whose ? inWords(whose) : when}`,
     desk && uncrewed > 0 && `${plural(uncrewed, 'needs', 'need')} a cleaner`,
   ];
   const add = manages ? (on: Day) => openNewJob({ day: on, assigneeId: whose?.id }) : undefined;
@@ -74,7 +76,7 @@ export default function CalendarScreen(): ReactNode {
       <>
         <Weeks weeks={[daysIn(drawn)]} selected={day} jobs={jobs} onChoose={setDay} />
         {unit === 'week' ? (
-          <Agenda key={drawn.from} days={daysIn(drawn)} jobs={jobs} focus={day} tiled />
+          <WeekList days={daysIn(drawn)} selected={day} jobs={jobs} onChoose={setDay} />
         ) : (
           <DayView
             day={day}

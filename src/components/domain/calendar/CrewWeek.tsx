@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { type DayRange, daysIn } from '@/domain/calendar/days';
@@ -16,6 +16,14 @@ import { useDrag, type Pointer } from './useDrag';
 import type { MoveJob } from './useMoves';
 import { type Carried, CrewCells, LiftedTile } from './CrewCells';
 import { CleanerHead, DayHeads, HEAD_SHARE, UnassignedHead } from './CrewHeads';
+
+const ROWS_AT_ONCE = 4;
+
+/** A full week has hundreds of tiles, so the rows in sight are drawn first and the others just after. */
+function Deferred({ unless, children }: { unless: boolean; children: ReactNode }): ReactNode {
+  const deferred = useDeferredValue(children, null);
+  return unless ? children : deferred;
+}
 
 interface CrewWeekProps {
   week: DayRange;
@@ -43,15 +51,20 @@ export function CrewWeek({ week, jobs, roomy, onMove, onOpenDay }: CrewWeekProps
   const unassigned = useMemo(() => jobs.filter(({ assigneeIds }) => assigneeIds.length === 0), [jobs]);
   // A scroll bar may take some of the rows' width, and what is pinned must line up with them.
   const [width, setWidth] = useState<number>();
+  const [topRow, setTopRow] = useState(0);
   const heights = useRef(new Map<Cell['memberId'], number>());
+
+  function rowAt(y: number): number {
+    let bottom = 0;
+    return rows.findIndex(({ member }) => (bottom += heights.current.get(member.id)!) > y);
+  }
 
   function cellUnder(from: Carried, { x, y, frame, scrolled }: Pointer): Cell | undefined {
     const day = days[Math.floor((x / (width ?? frame.width)) * (HEAD_SHARE + 7) - HEAD_SHARE)]?.day;
     if (!day || y < 0) return undefined;
     if (y > frame.height)
       return y < frame.height + heights.current.get(null)! ? { day, memberId: null } : undefined;
-    let below = y + scrolled;
-    const member = rows.find((row) => (below -= heights.current.get(row.member.id)!) < 0)?.member;
+    const member = rows[rowAt(y + scrolled)]?.member;
     return member && (member.active || member.id === from.memberId)
       ? { day, memberId: member.id }
       : undefined;
@@ -90,9 +103,10 @@ export function CrewWeek({ week, jobs, roomy, onMove, onOpenDay }: CrewWeekProps
         <View ref={frameRef} collapsable={false} className="z-10 shrink">
           <Animated.ScrollView
             ref={scrollRef}
+            onScroll={({ nativeEvent }) => setTopRow(rowAt(nativeEvent.contentOffset.y))}
             onContentSizeChange={(measured) => setWidth(measured || undefined)}
           >
-            {rows.map((row) => (
+            {rows.map((row, index) => (
               <View
                 key={row.member.id}
                 role="row"
@@ -100,7 +114,9 @@ export function CrewWeek({ week, jobs, roomy, onMove, onOpenDay }: CrewWeekProps
                 className="flex-row border-b border-line"
               >
                 <CleanerHead {...row} roomy={roomy} />
-                {drawCells(row.jobs, row.member)}
+                <Deferred unless={index >= topRow && index < topRow + ROWS_AT_ONCE}>
+                  {drawCells(row.jobs, row.member)}
+                </Deferred>
               </View>
             ))}
           </Animated.ScrollView>

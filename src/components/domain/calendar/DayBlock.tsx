@@ -3,17 +3,16 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { Icon, Text } from '@/components/ui';
-import { customerName } from '@/domain/customers/names';
 import { briefTimes } from '@/domain/schedule/briefTimes';
 import type { Block } from '@/domain/schedule/dayLayout';
 import { isMovable, type Slot } from '@/domain/schedule/moves';
 import type { Span } from '@/domain/schedule/periods';
-import { useTable } from '@/hooks/useRecords';
 import { useFormat, useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import { boxOf, type DayScale } from './dayScale';
 import { JobTile, LIFTED, TileWords } from './JobTile';
 import { Draggable, type Hand } from './useDrag';
+import { useCustomerName } from './useCustomerName';
 
 // All in lines of text.
 const MOST_LINES = 4;
@@ -60,7 +59,7 @@ export const DayBlock = memo(function DayBlock({
   const { block, day, scale, hand } = props;
   const { job } = block;
   const format = useFormat();
-  const customer = useTable('customers').get(job.customerId);
+  const customer = useCustomerName(job);
   const movable = useMay('jobs:manage') && isMovable(job);
   const box = boxOf(block, scale);
 
@@ -88,7 +87,7 @@ export const DayBlock = memo(function DayBlock({
         <Draggable hand={hand} item={block}>
           <Pressable
             role="button"
-            aria-label={`Move ${customerName(customer)}`}
+            aria-label={`Move ${customer}`}
             onPress={vacated ? undefined : () => onAskMove(job)}
             className={clsx('absolute right-0 bottom-0 size-target cursor-grab', vacated && 'opacity-0')}
           >

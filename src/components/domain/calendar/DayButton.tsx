@@ -25,7 +25,7 @@ const tally = (jobs: Job[]): { status: JobStatus; count: number; words: string }
 function Dots({ jobs }: { jobs: Job[] }): ReactNode {
   const many = jobs.length > MOST_SHOWN;
   return (
-    <View className="h-1.5 w-full max-w-9 flex-row justify-center gap-0.5 self-center">
+    <View className={clsx('flex-row gap-0.5 self-center', many ? 'h-1 min-w-6' : 'h-1.5')}>
       {(many ? tally(jobs) : jobs.map(({ status }) => ({ status, count: 0 }))).map(
         ({ status, count }, index) => (
           <View
@@ -50,7 +50,7 @@ function Chips({ jobs }: { jobs: Job[] }): ReactNode {
     return (
       <View
         key={index}
-        className={clsx('flex-row items-center gap-1 rounded-full border px-1', TINT_CLASS[tone])}
+        className={clsx('flex-row items-center gap-0.5 rounded-full border px-0.5', TINT_CLASS[tone])}
       >
         <Icon name={icon} ink={tone} size="small" />
         <Text variant="fine" ink={tone} numberOfLines={1} className="shrink">

@@ -38,7 +38,7 @@ export function DayView({ day, jobs, whole, assigneeId, line, onMove }: DayViewP
   const hint = [
     whole && blocks.length === 0 && 'No jobs on this day.',
     measured && blocks.some(({ lanes }) => overflows(lanes, scale)) && 'Scroll sideways for more.',
-    manages && (movable ? 'Drag or tap a job’s handle to move it.' : 'Tap a free hour to add a job.'),
+    manages && (movable ? 'Move a job by its handle.' : 'Tap a free hour to add a job.'),
   ].filter(Boolean);
 
   return (

@@ -3,18 +3,17 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { customerName } from '@/domain/customers/names';
 import { needsCleaner } from '@/domain/jobs/status';
 import { briefTimes } from '@/domain/schedule/briefTimes';
 import type { Span } from '@/domain/schedule/periods';
 import { firstName } from '@/domain/text/words';
-import { useTable } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';
 import { TINT_CLASS } from '@/theme/tones';
 import type { Job } from '@contracts/jobs';
 import { useCrew } from '../jobs/CrewLine';
 import { UnsentPill } from '../outbox/Unsent';
 import { JOB_STATUS } from '../statuses';
+import { useCustomerName } from './useCustomerName';
 
 /** The look of a job while it is being dragged. */
 export const LIFTED = 'overflow-hidden rounded-tile border-2 border-blue bg-blue-fill shadow-lg';
@@ -40,12 +39,12 @@ function CrewNames({ job }: { job: Job }): ReactNode {
 
 export function TileWords({ job, day, namesCrew, short }: TileWordsProps): ReactNode {
   const format = useFormat();
-  const customer = useTable('customers').get(job.customerId);
+  const customer = useCustomerName(job);
   const { label, icon, tone } = JOB_STATUS[job.status];
   const statusIcon = <Icon name={icon} ink={tone} size="small" />;
   const name = (
     <Text variant="tag" numberOfLines={1} className="shrink">
-      {customerName(customer)}
+      {customer}
     </Text>
   );
   return (
@@ -96,7 +95,7 @@ interface JobTileProps {
 /** A job in its status's colour, which opens when pressed. */
 export function JobTile({ job, vacated, className, children }: JobTileProps): ReactNode {
   const format = useFormat();
-  const customer = useTable('customers').get(job.customerId);
+  const customer = useCustomerName(job);
   const crew = useCrew(job).map(({ name }) => name);
   const { label, tone } = JOB_STATUS[job.status];
   const tint =
@@ -105,7 +104,7 @@ export function JobTile({ job, vacated, className, children }: JobTileProps): Re
     <Pressable
       role="button"
       aria-label={[
-        customerName(customer),
+        customer,
         format.timeRange(job.start, job.end),
         crew.join(' and ') || 'Unassigned',
         label,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { addDays, daysIn, weeksOfMonth } from '@/domain/calendar/days';
-import { DAYS_AHEAD, jobsOn } from '@/domain/schedule/periods';
+import { DAYS_AHEAD } from '@/domain/schedule/periods';
 import { useDesk } from '@/hooks/useDesk';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness } from '@/hooks/useSession';
@@ -20,10 +20,9 @@ interface MonthViewProps {
 
 /** The month, and the jobs of the chosen day. Today's are followed by those that are coming up. */
 export function MonthView({ day, jobs, roomy, onChoose, onAdd }: MonthViewProps): ReactNode {
-  const { timeZone, weekStartsOn } = useBusiness();
+  const { weekStartsOn } = useBusiness();
   const desk = useDesk();
-  const ahead = day === useToday() ? daysIn({ from: addDays(day, 1), to: addDays(day, DAYS_AHEAD) }) : [];
-  const days = [day, ...ahead.filter((next) => jobsOn(next, jobs, timeZone).length > 0)];
+  const days = day === useToday() ? daysIn({ from: day, to: addDays(day, DAYS_AHEAD) }) : [day];
 
   const page = (
     <View className="rounded-card border border-line bg-white px-1.5 pt-3 pb-2">

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { Button, DateField, FieldRow, SaveFooter, Sheet, TimeField } from '@/components/ui';
 import { addMs, clockTimeOf, dayOf, MINUTE_MS } from '@/domain/calendar/days';
 import { instantFrom } from '@/domain/calendar/typed';
-import { customerName } from '@/domain/customers/names';
 import { startingAt, STEP_MINUTES } from '@/domain/schedule/moves';
 import { useAction } from '@/hooks/useAction';
 import { useEditor } from '@/hooks/useEditor';
-import { useTable } from '@/hooks/useRecords';
 import { useBusiness } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import type { MoveJob } from './useMoves';
+import { useCustomerName } from './useCustomerName';
 
 /** Moves a job without dragging. */
 export function MoveSheet({
@@ -22,7 +21,7 @@ export function MoveSheet({
   onClose(): void;
 }): ReactNode {
   const { timeZone } = useBusiness();
-  const customer = useTable('customers').get(job.customerId);
+  const customer = useCustomerName(job);
   const form = useEditor({
     initial: { day: dayOf(job.start, timeZone), time: clockTimeOf(job.start, timeZone) },
     save: (values) => onMove(job, startingAt(job, instantFrom(values, 'day', 'time', timeZone))),
@@ -41,7 +40,7 @@ export function MoveSheet({
 
   return (
     <Sheet
-      title={`Move ${customerName(customer)}`}
+      title={`Move ${customer}`}
       dirty={form.dirty}
       onClose={onClose}
       footer={<SaveFooter form={form} label="Move job" />}

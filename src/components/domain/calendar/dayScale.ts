@@ -2,7 +2,8 @@
 import type { Block } from '@/domain/schedule/dayLayout';
 
 const LINES_AN_HOUR = 3.75;
-const LINES_A_LANE = 5.8;
+const NARROWEST_LANE = 5.7;
+const SCROLLED_LANE = 7.25;
 const LINES_OF_RULER = 2.9;
 const GAP = 2;
 
@@ -23,12 +24,12 @@ export const rulerWidth = ({ line }: DayScale): number => line * LINES_OF_RULER;
 
 const widthInSight = (scale: DayScale): number => scale.width - rulerWidth(scale);
 
-/** Lanes keep a width that can be read. What does not fit scrolls sideways. */
-export const lanesWidth = (lanes: number, scale: DayScale): number =>
-  Math.max(widthInSight(scale), lanes * scale.line * LINES_A_LANE);
-
+/** Lanes that would be too narrow to read scroll sideways instead. */
 export const overflows = (lanes: number, scale: DayScale): boolean =>
-  lanesWidth(lanes, scale) > widthInSight(scale);
+  lanes * scale.line * NARROWEST_LANE > widthInSight(scale);
+
+export const lanesWidth = (lanes: number, scale: DayScale): number =>
+  overflows(lanes, scale) ? lanes * scale.line * SCROLLED_LANE : widthInSight(scale);
 
 export function boxOf(
   { top, bottom, lane, width, lanes }: Block,

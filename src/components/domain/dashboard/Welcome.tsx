@@ -50,7 +50,7 @@ export function SettingUp(): ReactNode {
           icon="list-outline"
           title="Check your services"
           detail="Shown on your booking form"
-          onPress={() => router.push('/settings')}
+          onPress={() => router.push('/settings/services')}
         />
         <Row
           icon="card-outline"

@@ -46,7 +46,6 @@ const LOOKS = {
     many: 'new requests',
     icon: 'mail-unread-outline',
     tone: 'blue',
-    list: '/requests',
   },
   unbilled: {
     one: 'completed job to invoice',

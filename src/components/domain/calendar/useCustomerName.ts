@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+import { customerName } from '@/domain/customers/names';
+import { useWorkspace } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+
+/** It watches the one name, so that a change to one customer does not draw a week of tiles again. */
+export const useCustomerName = ({ customerId }: Job): string =>
+  useStore(useWorkspace().shown, ({ tables }) => customerName(tables.customers.get(customerId)));
