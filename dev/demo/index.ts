@@ -1,6 +1,6 @@
 /** Gives an empty database a believable business around today's date. One that is there is left as it is. */
-import moment from 'moment-timezone';
-import { addDays, addMs, DAY_MS, dayOf, HOUR_MS } from '@/domain/calendar/days';
+import { eq } from 'drizzle-orm';
+import { addDays, addMs, DAY_MS, dayOf, deviceZone, HOUR_MS } from '@/domain/calendar/days';
 import { fold } from '@/domain/text/search';
 import { accountEndpoints } from '@contracts/accounts';
 import { type Business, businessEndpoints } from '@contracts/business';
@@ -10,6 +10,7 @@ import { memberEndpoints } from '@contracts/members';
 import { requestEndpoints } from '@contracts/requests';
 import type { Instant } from '@contracts/stored';
 import { createApp } from '@server/app';
+import { stamps } from '@server/db/tables';
 import { startSession } from '@server/features/accounts/sessions';
 import type { AppOptions } from '@server/services';
 import { DEMO_CREW, DEMO_CUSTOMERS, DEMO_OWNER, DEMO_REQUESTS } from './people';
@@ -19,6 +20,8 @@ import { bookVisits, type Cast } from './visits';
 
 const DAYS_OF_HISTORY = 18;
 const DAYS_BOOKED = 14;
+/** Its name until the seed has run to its end, so that one which was interrupted begins again. */
+const UNFINISHED = '(Harbor Shine)';
 
 async function playHistory(
   owner: Actor,
@@ -27,10 +30,10 @@ async function playHistory(
   now: Instant,
 ): Promise<Business> {
   // This computer's zone, so that the demo's working day is the developer's.
-  const timeZone = moment.tz.guess();
+  const timeZone = deviceZone();
   const today = dayOf(now, timeZone);
   const { business } = await owner.call(accountEndpoints.createBusiness, {
-    name: 'Harbor Shine Cleaning',
+    name: UNFINISHED,
     ownerName: DEMO_OWNER.name,
     currency: 'USD',
     country: 'US',
@@ -86,7 +89,7 @@ async function playHistory(
 
   await bookVisits(cast, { from: addDays(today, -DAYS_OF_HISTORY), to: addDays(today, DAYS_BOOKED) });
   await stage.play();
-  return business;
+  return owner.call(businessEndpoints.update, { name: 'Harbor Shine Cleaning' });
 }
 
 export async function seedDemo(options: AppOptions): Promise<Business> {
@@ -97,9 +100,10 @@ export async function seedDemo(options: AppOptions): Promise<Business> {
     actorWith(app, await startSession(options.database.db, email, now));
   try {
     const owner = await signIn(DEMO_OWNER.email);
-    return (
-      (await owner.call(accountEndpoints.me, {})).business ?? (await playHistory(owner, signIn, stage, now))
-    );
+    const { business } = await owner.call(accountEndpoints.me, {});
+    if (business && business.name !== UNFINISHED) return business;
+    if (business) await options.database.db.delete(stamps).where(eq(stamps.businessId, business.id));
+    return await playHistory(owner, signIn, stage, now);
   } finally {
     await app.close();
   }

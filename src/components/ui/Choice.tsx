@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const CHIP =
-  'min-h-target max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full border px-3 desk:px-4 active:opacity-70 desk:grow-0';
+  'min-h-target max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full border px-2.5 desk:px-4 active:opacity-70 desk:grow-0';
 
 /** A suggestion that acts when it is pressed. */
 export function ActionChip({ label, onPress }: { label: string; onPress(): void }): ReactNode {

@@ -16,7 +16,7 @@ interface MetricProps {
 
 export function Metric({ label, value, icon, figure, ink, onPress }: MetricProps): ReactNode {
   const box =
-    'min-w-[48%] max-w-full grow gap-1 rounded-metric border border-line bg-white px-3.5 py-3 desk:min-w-[23%]';
+    'min-w-[48%] max-w-full grow gap-1 rounded-metric border border-line bg-white p-3 desk:min-w-[23%]';
   const content = (
     <>
       <View className="flex-row items-start justify-between gap-1">

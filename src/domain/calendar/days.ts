@@ -63,3 +63,9 @@ export function weeksOfMonth(day: Day, weekStartsOn: number): Day[][] {
   const days = daysIn({ from: weekOf(month.from, weekStartsOn).from, to: weekOf(month.to, weekStartsOn).to });
   return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
 }
+
+/** A first guess at a new business's zone. moment's own guess would turn UTC into Abidjan. */
+export function deviceZone(): string {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return moment.tz.zone(timeZone)?.name ?? 'UTC';
+}

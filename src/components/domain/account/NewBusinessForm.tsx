@@ -1,14 +1,14 @@
-import moment from 'moment-timezone';
 import { type ReactNode, useMemo } from 'react';
 import { Button, Notice, NumberField, Screen, SelectField, TextField } from '@/components/ui';
 import { countryOfZone } from '@/domain/business/region';
+import { deviceZone } from '@/domain/calendar/days';
 import { useEditor } from '@/hooks/useEditor';
 import { crewlark } from '@/services/crewlark';
 import { accountEndpoints } from '@contracts/accounts';
 import { CURRENCY_OPTIONS, likelyCurrency, zoneOptions } from './regionOptions';
 
 export function NewBusinessForm({ onBack }: { onBack(): void }): ReactNode {
-  const timeZone = moment.tz.guess();
+  const timeZone = deviceZone();
   const zones = useMemo(() => zoneOptions(timeZone), [timeZone]);
   const form = useEditor({
     initial: {

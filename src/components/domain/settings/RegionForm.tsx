@@ -41,8 +41,19 @@ export function RegionForm(): ReactNode {
     <Screen title="Tax and region" back="/settings" footer={<SaveFooter form={form} label="Save settings" />}>
       <Section title="Tax">
         <FieldRow>
-          <TextField form={form} name="taxName" label="Tax name" hint="Like VAT or GST" className="flex-1" />
-          <NumberField form={form} name="defaultTaxRate" label="Default rate (%)" className="flex-1" />
+          <TextField
+            form={form}
+            name="taxName"
+            label="Tax name"
+            hint="Like VAT or GST"
+            className="min-w-36 flex-1"
+          />
+          <NumberField
+            form={form}
+            name="defaultTaxRate"
+            label="Default rate (%)"
+            className="min-w-36 flex-1"
+          />
         </FieldRow>
         <TextField
           form={form}
