@@ -21,7 +21,7 @@ import type { InvoiceView } from '@/domain/invoices/view';
 import { plural } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
-import { useBusiness } from '@/hooks/useSession';
+import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Invoice } from '@contracts/invoices';
 import { RefusedNotice } from '../outbox/Unsent';
 import { InvoicePayments } from '../payments/InvoicePayments';
@@ -71,7 +71,8 @@ function Items({ lines, sums }: InvoiceView): ReactNode {
 
 /** An invoice that is no longer a draft, with its payments. */
 export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
-  const { id, status, customerId, jobId } = invoice;
+  const { id, status, customerId, jobId, visit, issueDate, dueDate } = invoice;
+  const { date } = useFormat();
   const view = useInvoiceView(invoice);
   const customerExists = useTable('customers').has(customerId);
 
@@ -107,17 +108,21 @@ export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
           detail={view.to.details.join('\n')}
           onPress={customerExists ? () => router.push(`/customers/${customerId}`) : undefined}
         />
-        {view.visit && (
-          <Row icon="briefcase-outline" title={view.visit} onPress={() => router.push(`/jobs/${jobId}`)} />
+        {visit && (
+          <Row
+            icon="briefcase-outline"
+            title={visit.title}
+            detail={date(visit.day)}
+            onPress={() => router.push(`/jobs/${jobId}`)}
+          />
         )}
         <View className="flex-row flex-wrap">
-          {view.dates
-            .filter(({ label }) => label === 'Issued' || label === 'Due')
-            .map((date) => (
-              <View key={date.label} className="min-w-28 flex-1">
-                <Fact {...date} />
-              </View>
-            ))}
+          <View className="min-w-28 flex-1">
+            <Fact label="Issued" value={issueDate ? date(issueDate) : 'Never sent'} />
+          </View>
+          <View className="min-w-28 flex-1">
+            <Fact label="Due" value={date(dueDate)} />
+          </View>
         </View>
       </RowCard>
       {status !== 'void' && (

@@ -12,6 +12,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { lineAmount } from '@/domain/invoices/totals';
+import { useDesk } from '@/hooks/useDesk';
 import { useFormat } from '@/hooks/useSession';
 import type { InvoiceLine } from '@contracts/invoices';
 import { LIMITS } from '@contracts/limits';
@@ -30,16 +31,18 @@ interface LineCardProps {
 function LineCard({ form, index, onRemove }: LineCardProps): ReactNode {
   const { money } = useFormat();
   const line = useWatch({ control: form.control, name: `lines.${index}` });
+  const desk = useDesk();
+  const removal = onRemove && (
+    <View className="pt-6.5">
+      <RoundButton icon="trash-outline" label={`Remove line ${index + 1}`} onPress={onRemove} />
+    </View>
+  );
   return (
     <Card>
-      <View role="group" aria-label={`Line ${index + 1}`} className="gap-2.5">
-        <View className="flex-row items-start gap-2.5">
+      <View role="group" aria-label={`Line ${index + 1}`} className="gap-2.5 desk:flex-row">
+        <View className="flex-row items-start gap-2.5 desk:flex-1">
           <TextField form={form} name={`lines.${index}.description`} label="Description" className="flex-1" />
-          {onRemove && (
-            <View className="pt-6.5">
-              <RoundButton icon="trash-outline" label={`Remove line ${index + 1}`} onPress={onRemove} />
-            </View>
-          )}
+          {!desk && removal}
         </View>
         <View className="flex-row flex-wrap items-start gap-2.5">
           <NumberField
@@ -47,21 +50,22 @@ function LineCard({ form, index, onRemove }: LineCardProps): ReactNode {
             name={`lines.${index}.qty`}
             label="Qty"
             selectTextOnFocus
-            className="w-18 desk:w-28"
+            className="w-19"
           />
           <MoneyField
             form={form}
             name={`lines.${index}.unitPriceMinor`}
             label="Unit price"
             signed
-            className="w-30 desk:w-44"
+            className="w-30"
           />
-          <View className="grow items-end gap-1.5">
+          <View className="grow items-end gap-1.5 desk:min-w-22">
             <Text variant="label">Amount</Text>
             <Text variant="figure" className="py-3">
               {isPriced(line) ? money(lineAmount(line)) : '–'}
             </Text>
           </View>
+          {desk && removal}
         </View>
       </View>
     </Card>
@@ -71,7 +75,7 @@ function LineCard({ form, index, onRemove }: LineCardProps): ReactNode {
 export function LineFields({ form }: { form: InvoiceForm }): ReactNode {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   return (
-    <Section title="Line items" aside="A minus makes a discount">
+    <Section title="Line items">
       {fields.map(({ id }, index) => (
         <LineCard
           key={id}
@@ -89,6 +93,9 @@ export function LineFields({ form }: { form: InvoiceForm }): ReactNode {
         }
         onPress={() => append(BLANK_LINE)}
       />
+      <Text variant="small" ink="grey" className="text-center">
+        For a discount, add a line with a negative price.
+      </Text>
     </Section>
   );
 }

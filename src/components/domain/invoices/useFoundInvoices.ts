@@ -1,10 +1,11 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { invoiceRules } from '@/domain/invoices/kind';
 import { isClosed } from '@/domain/invoices/status';
-import { fold, searchFor } from '@/domain/text/search';
+import { fold } from '@/domain/text/search';
 import { useList } from '@/hooks/useFetched';
 import { useTable } from '@/hooks/useRecords';
-import type { StatusFilter } from '@contracts/invoices';
+import { useSearch } from '@/hooks/useSearch';
+import type { Invoice, StatusFilter } from '@contracts/invoices';
 import { LIMITS } from '@contracts/limits';
 
 const TYPING_PAUSE_MS = 350;
@@ -22,16 +23,14 @@ export function useFoundInvoices(
 
   const list = useList('invoices', { status, q }, { paged: true });
   const customers = useTable('customers');
-  const search = useDeferredValue(typed);
-  const records = useMemo(() => {
-    if (!search) return list.records;
-    const matches = searchFor(search);
-    return list.records.filter((invoice) =>
-      matches(`${invoiceRules.searchText!(invoice)} ${fold(customers.get(invoice.customerId)?.name ?? '')}`),
-    );
-  }, [list.records, customers, search]);
+  const textOf = useCallback(
+    (invoice: Invoice) =>
+      `${invoiceRules.searchText!(invoice)} ${fold(customers.get(invoice.customerId)?.name ?? '')}`,
+    [customers],
+  );
+  const records = useSearch(list.records, textOf, typed);
 
-  // Every open invoice is on the device, so no connection leaves none of them out.
+  // Every open invoice is on the device, so those lists are whole even offline.
   const complete = list.state === 'offline' && status && !isClosed(status);
   return { ...list, records, state: complete ? 'ready' : list.state };
 }
