@@ -118,7 +118,7 @@ test('a busy mail server is tried again, and an address that it refuses is shown
   const { id } = await addInvoice(owner, { customerId });
   const replies = [451, 550];
   const refusing = new SMTPServer({
-    authOptional: true,
+    disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo: (_to, _session, done) =>
       done(Object.assign(new Error('No'), { responseCode: replies.shift() })),

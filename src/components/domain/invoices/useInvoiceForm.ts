@@ -1,5 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
 import equal from 'fast-deep-equal';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { patchBetween } from '@/domain/records/patch';
 import { type Editor, useEditor } from '@/hooks/useEditor';
 import { useWorkspace } from '@/hooks/useSession';
@@ -40,26 +41,33 @@ export const valuesOf = ({ customerId, jobId, lines, taxRate, dueDate, notes }: 
 export function useInvoiceForm(initial: InvoiceValues, invoice?: Invoice): InvoiceForm {
   const { change } = useWorkspace();
   const outcome = useRef<Invoice>(undefined);
-  const lastSeen = useRef(initial);
+  const followed = useRef<InvoiceValues>(undefined);
+  // Fix opens the form with typed work already in it.
+  const [fixing, setFixing] = useState('fix' in useLocalSearchParams());
   const form = useEditor({
     initial,
-    save: (values) =>
+    save: (values, opened) =>
       invoice
-        ? change('updateInvoice', { id: invoice.id, ...patchBetween(lastSeen.current, values) })
+        ? change('updateInvoice', { id: invoice.id, ...patchBetween(followed.current ?? opened, values) })
         : change('createInvoice', { id: newId(), ...values }),
-    done: (saved) => (outcome.current = saved),
+    done(saved) {
+      outcome.current = saved;
+      setFixing(false);
+    },
   });
+  const { getValues, reset } = form;
+  const dirty = form.dirty || fixing;
 
   // A draft stays open in its form, which follows the record for as long as nothing has been typed.
-  const { dirty, getValues, reset } = form;
   useEffect(() => {
     if (!invoice || dirty) return;
-    lastSeen.current = valuesOf(invoice);
-    if (!equal(lastSeen.current, getValues())) reset(lastSeen.current);
+    followed.current = valuesOf(invoice);
+    if (!equal(followed.current, getValues())) reset(followed.current);
   }, [invoice, dirty, getValues, reset]);
 
   return {
     ...form,
+    dirty,
     async saved() {
       if (invoice && !dirty) return invoice;
       outcome.current = undefined;

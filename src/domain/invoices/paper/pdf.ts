@@ -4,7 +4,7 @@ import { markSvg, palette } from '../../brand';
 import { initials } from '../../text/words';
 import type { InvoiceView, PartyView } from '../view';
 import { MARGIN, PAPER_SIZES, qrSvg } from './page';
-import { printable, typefacesFor } from './typefaces';
+import { featuresOf, printable, typefacesFor } from './typefaces';
 
 const BADGE = 48;
 const LOGO_WIDTH = 110;
@@ -205,7 +205,13 @@ export function invoiceDocument(source: InvoiceView, logo?: string): TDocumentDe
     language: 'en',
     pageSize: view.paper,
     pageMargins: [MARGIN, MARGIN, MARGIN, MARGIN + 20],
-    defaultStyle: { font: words, fontSize: 10.5, lineHeight: 1.15, color: palette.ink },
+    defaultStyle: {
+      font: words,
+      fontFeatures: featuresOf(words),
+      fontSize: 10.5,
+      lineHeight: 1.15,
+      color: palette.ink,
+    },
     styles: {
       overline: { bold: true, fontSize: 9.5, characterSpacing: 0.7, color: palette.grey, marginBottom: 4 },
       // Space Mono stands lower in its line than the words beside it.

@@ -1,4 +1,5 @@
 /** A PDF has no fallback fonts, so an invoice that Crewlark's own cannot spell is set in Noto Sans. */
+import type { Style } from 'pdfmake/interfaces';
 import type { InvoiceView } from '../view';
 
 export type Typeface = 'DMSans' | 'SpaceMono' | 'NotoSans';
@@ -12,6 +13,13 @@ export const typefacesFor = (view: InvoiceView): Record<'words' | 'figures', Typ
   words: spellable(view) ? 'DMSans' : 'NotoSans',
   figures: spellable(view.due.value) ? 'SpaceMono' : 'NotoSans',
 });
+
+/**
+ * Noto's `ccmp` draws a letter like ị from two glyphs, which can then be neither copied nor searched for.
+ * PDFKit takes switches as well as the list that pdfmake's types name.
+ */
+export const featuresOf = (typeface: Typeface): Style['fontFeatures'] =>
+  typeface === 'NotoSans' ? ({ ccmp: false } as never) : undefined;
 
 const EMOJI = /\p{Extended_Pictographic}\uFE0F|[\p{Emoji_Presentation}\u200D\uFE0F]/gu;
 
