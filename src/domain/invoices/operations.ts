@@ -22,6 +22,7 @@ function* draftInvoice(
   const place = yield* nextNumber('invoices');
   const invoice = yield* insert('invoices', id, {
     number: place ? `INV-${String(place).padStart(4, '0')}` : null,
+    // A UUID's 122 random bits, which only the server ever draws.
     publicToken: place ? newId().replace(/-/g, '') : null,
     customerId,
     jobId,

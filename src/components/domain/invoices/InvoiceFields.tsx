@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { DateField, Notice, NumberField, SumLine, Text, TextField, TotalLine } from '@/components/ui';
+import {
+  DateField,
+  FieldRow,
+  Notice,
+  NumberField,
+  SumLine,
+  Text,
+  TextField,
+  TotalLine,
+} from '@/components/ui';
 import { totalsOf } from '@/domain/invoices/totals';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
@@ -12,7 +21,6 @@ import { JobField } from './JobField';
 import { isPriced, LineFields } from './LineFields';
 import type { InvoiceForm } from './useInvoiceForm';
 
-const PAIR = 'flex-row flex-wrap items-start gap-2.5';
 const HALF = 'min-w-36 flex-1';
 
 export function InvoiceFields({ form, invoice }: { form: InvoiceForm; invoice?: Invoice }): ReactNode {
@@ -27,16 +35,16 @@ export function InvoiceFields({ form, invoice }: { form: InvoiceForm; invoice?: 
 
   return (
     <>
-      <View className={PAIR}>
+      <FieldRow>
         {!invoice?.parties && (
           <CustomerField form={form} name="customerId" onChosen={unlinkOthersJob} className={HALF} />
         )}
         {customerId ? (
           <JobField form={form} customerId={customerId} invoice={invoice} className={HALF} />
         ) : null}
-      </View>
+      </FieldRow>
       <LineFields form={form} />
-      <View className={PAIR}>
+      <FieldRow>
         <NumberField
           form={form}
           name="taxRate"
@@ -50,7 +58,7 @@ export function InvoiceFields({ form, invoice }: { form: InvoiceForm; invoice?: 
           className={HALF}
         />
         <DateField form={form} name="dueDate" label="Due date" className={HALF} />
-      </View>
+      </FieldRow>
       <TextField form={form} name="notes" label="Notes" hint="The customer sees these." multiline />
     </>
   );

@@ -56,7 +56,7 @@ export function SendSheet({ invoice, onClose }: { invoice: Invoice; onClose(): v
           {url}
         </Text>
       </Card>
-      <View className="flex-row flex-wrap gap-2.5">
+      <View className="flex-row flex-wrap items-center gap-2.5">
         <Button
           kind="secondary"
           icon="copy-outline"

@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, DateField, MoneyField, SaveFooter, Sheet, TextField, toast } from '@/components/ui';
+import {
+  ChoiceField,
+  DateField,
+  MoneyField,
+  Notice,
+  SaveFooter,
+  Sheet,
+  TextField,
+  toast,
+} from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
@@ -39,6 +48,13 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose(
       onClose={onClose}
       footer={<SaveFooter form={form} label="Record payment" />}
     >
+      {status === 'draft' && (
+        <Notice
+          tone="blue"
+          title="The draft is issued with today’s date"
+          detail="Nothing goes to the customer."
+        />
+      )}
       <MoneyField
         form={form}
         name="amountMinor"
