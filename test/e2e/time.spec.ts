@@ -191,3 +191,26 @@ test("an admin corrects their own clock-out from the next morning to the same da
   await button(page, 'Save entry').click();
   await expect(row(page, '8.00 h')).toContainText('9:00 AM – 5:00 PM');
 });
+
+test('a shift clocked offline while another phone is clocked in waits for an admin, whole', async ({
+  server,
+  open,
+}) => {
+  const { ana, at } = await newCrew(server);
+  const page = await open('/app/hours', { as: ana });
+  await tab(page, 'Clock').click();
+  await expect(button(page, 'Clock in')).toBeVisible();
+  await page.context().setOffline(true);
+  await page.clock.setFixedTime(at('08:00'));
+  await button(page, 'Clock in').click();
+  await choose(page, 'Job', 'Travel');
+  await page.clock.setFixedTime(at('10:00'));
+  await button(page, 'Move the clock to this').click();
+  await expect(text(page, 'Paid travel')).toBeVisible();
+  await ana.post('/time-entries/clock-in', { at: at('11:00') });
+
+  await page.context().setOffline(false);
+  await button(page, 'See it in My Hours').click();
+  await expect(text(page, 'To approve')).toHaveCount(2);
+  await expect(text(page, '8:00 – 10:00 AM')).toBeVisible();
+});

@@ -21,7 +21,7 @@ export const FLAG_WORDS: Record<TimeFlag, { label: string; hint: string }> = {
   job_missing: { label: 'Job missing', hint: 'Its job was deleted or given to someone else.' },
 };
 
-export type Flagged = Pick<TimeEntry, 'flags' | 'clearedFlags'>;
+type Flagged = Pick<TimeEntry, 'flags' | 'clearedFlags'>;
 
 /** What a check has found. A flag that is left out was not checked, and stays as it is. */
 export type Findings = Partial<Record<TimeFlag, boolean>>;

@@ -42,7 +42,7 @@ export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
       setAttempt({ ...attempt, refusal: error.message });
     }
   });
-  const clockIn = { label: 'Clock in', onPress: () => run(() => clock.clockIn(taskFrom(chosen))) };
+  const clockIn = (): Promise<void> => run(() => clock.clockIn(taskFrom(chosen)));
 
   return (
     <>
@@ -55,8 +55,10 @@ export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
           onPress={() => run(clock.clockOut)}
         />
       ) : (
-        <Button large icon="play-circle-outline" busy={busy} {...clockIn} />
+        <Button large icon="play-circle-outline" label="Clock in" busy={busy} onPress={clockIn} />
       )}
+      {running && <Button kind="plain" label="Clock in again" busy={busy} onPress={clockIn} />}
+      <Notice tone="red" title={attempt.refusal} detail="Your timer keeps running." />
       <FieldFrame label={running && differs ? 'Next job' : 'Job'} aside="Optional">
         <SelectBox
           label="Job"
@@ -65,7 +67,7 @@ export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
           onChange={(picked) => setAttempt({ entryId: running?.id, picked })}
         />
       </FieldFrame>
-      {job && <WorkButtons job={job} quiet />}
+      {job && (isOpen(job) || next) && <WorkButtons job={job} quiet />}
       {running && differs && !(job && isOpen(job)) && (
         <Button
           kind="secondary"
@@ -75,8 +77,6 @@ export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
           onPress={() => run(() => clock.switchTo(taskFrom(chosen)))}
         />
       )}
-      {running && <Button kind="plain" {...clockIn} label="Clock in again" busy={busy} />}
-      <Notice tone="red" title={attempt.refusal} detail="Your timer keeps running." />
     </>
   );
 }

@@ -103,6 +103,7 @@ export function Timesheets({ day, memberId }: { day?: string; memberId?: string 
             label="CSV"
             busy={exportCsv.busy || loading?.state === 'loading'}
             onPress={exportCsv.run}
+            className="-ml-2"
           />
           <AddButton label="New entry" onPress={addEntry} />
         </>
