@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, Text } from '@/components/ui';
@@ -22,14 +21,12 @@ export function CrewLine({ job }: { job: Job }): ReactNode {
   const names = named.map(({ name }) => firstName(name)).join(', ');
   const ink = needsCleaner(job) ? 'amber' : crew.length > 0 ? 'ink' : 'grey';
   return (
-    <View className="min-h-7 flex-1 flex-row items-center gap-1.5">
+    <View className="min-h-7 flex-1 flex-row items-center gap-1">
       {crew.length === 0 && <Icon name="person-add-outline" ink={ink} size="small" />}
-      {named.map(({ id, name }, index) => (
-        <View key={id} className={clsx(index > 0 && '-ml-2')}>
-          <Avatar name={name} size="small" />
-        </View>
+      {named.map(({ id, name }) => (
+        <Avatar key={id} name={name} size="small" />
       ))}
-      <Text variant="small" ink={ink} numberOfLines={1} className="shrink">
+      <Text variant="small" ink={ink} numberOfLines={1} className="shrink pl-0.5">
         {crew.length > named.length ? `${names} +${crew.length - named.length}` : names || 'Unassigned'}
       </Text>
     </View>

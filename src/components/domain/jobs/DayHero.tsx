@@ -10,7 +10,7 @@ interface DayHeroProps {
   /** Today's. Cancelled ones are not counted. */
   jobs: Job[];
   /** Under the bar. */
-  detail?: string;
+  detail?: ReactNode;
 }
 
 /** How far today's work has got. */

@@ -49,7 +49,7 @@ export function JobCard({ job, under, next, lead, actions }: JobCardProps): Reac
     !inColumn && job.title,
   ];
   const name = (
-    <Text variant={lead ? 'heading' : 'strong'} numberOfLines={2} className="shrink">
+    <Text variant={lead ? 'heading' : 'strong'} numberOfLines={2} className="min-w-0 shrink">
       {customerName(customer)}
     </Text>
   );

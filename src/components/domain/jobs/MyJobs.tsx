@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
-import { Button, EmptyPanel, Screen } from '@/components/ui';
+import { Button, EmptyPanel, Screen, Text } from '@/components/ui';
 import { addDays, clockTimeOf, startOfDay } from '@/domain/calendar/days';
 import { greetingAt } from '@/domain/dashboard/today';
 import { nextToStart } from '@/domain/jobs/agenda';
@@ -36,7 +36,14 @@ function MyDay(): ReactNode {
     <DayHero
       title={`${greeting}, ${firstName(me.name)}`}
       jobs={useMyJobsToday()}
-      detail={`${worked} h worked today · ${clock}`}
+      detail={
+        <>
+          <Text variant="labelFigure" ink="white">
+            {worked}
+          </Text>
+          {` h worked today · ${clock}`}
+        </>
+      }
     />
   );
 }
@@ -99,7 +106,7 @@ export function MyJobs(): ReactNode {
           <EmptyPanel
             icon="briefcase-outline"
             title="No jobs coming up"
-            detail="A job shows here as soon as you are assigned to it."
+            detail={`Jobs that you are given for the next ${DAYS_AHEAD} days show here.`}
           >
             <Button
               kind="secondary"

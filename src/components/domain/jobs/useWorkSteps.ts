@@ -1,93 +1,44 @@
-import { confirm, type IconName, toast } from '@/components/ui';
-import { dayOf } from '@/domain/calendar/days';
+import type { IconName } from '@/components/ui';
 import { isOpen } from '@/domain/jobs/status';
-import { useToday } from '@/hooks/useNow';
-import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
+import { useMay, useWorkspace } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import { useJobClock } from '../time/useJobClock';
 import { useJobStatus } from './useJobStatus';
 import { useMyJobsToday } from './useMyJobsToday';
 
-export interface WorkStep {
-  label: string;
-  icon: IconName;
-  run(): Promise<void>;
-}
+export type WorkStep = [label: string, icon: IconName, run: () => Promise<unknown>, outcome: string];
+
+const TRAVELLING = 'Your travel is on the clock';
 
 /**
  * What this member can do to take the job forward, the likeliest first. For its crew each step moves their
- * clock as well; an admin who is not on it changes the status alone.
+ * clock as well; an admin can also change the status alone.
  */
 export function useWorkSteps(job: Job): WorkStep[] {
-  const { memberId } = useWorkspace();
-  const format = useFormat();
-  const today = useToday();
-  const day = dayOf(job.start, useBusiness().timeZone);
-  const clock = useJobClock();
-  const mark = useJobStatus(job);
-  const clockedOnIt = clock.running?.jobId === job.id;
-  const inCrew = job.assigneeIds.includes(memberId);
+  const inCrew = job.assigneeIds.includes(useWorkspace().memberId);
+  const manages = useMay('jobs:manage');
   const anotherToday = useMyJobsToday().some((other) => other.id !== job.id && isOpen(other));
-
-  const step = (label: string, icon: IconName, work: () => Promise<unknown>, done: string): WorkStep => ({
-    label,
-    icon,
-    run: () => work().then(() => toast.done(done)),
-  });
+  const { running, start, complete, switchTo, clockOut } = useJobClock();
+  const mark = useJobStatus(job);
+  const steps: WorkStep[] = [];
 
   if (job.status === 'scheduled') {
-    const label = inCrew && !clock.running ? 'Start job and clock in' : 'Start job';
-    const start = step(
-      label,
-      'play-outline',
-      () => (inCrew ? clock.start(job) : mark('in_progress')),
-      'Job started',
-    );
-    const early = {
-      title: 'Start this job early?',
-      message: `It is scheduled for ${format.day(day)}. A started job cannot go back to Scheduled.`,
-      action: 'Start now',
-      cancel: 'Not yet',
-      harmless: true,
-    };
-    async function run(): Promise<void> {
-      if (day <= today || (await confirm(early))) await start.run();
-    }
-    return [{ ...start, run }];
+    const withClock = running ? 'Start job' : 'Start job and clock in';
+    const without = inCrew ? 'Start without the clock' : 'Start job';
+    if (inCrew) steps.push([withClock, 'play-outline', () => start(job), 'Job started']);
+    if (manages) steps.push([without, 'play-outline', () => mark('in_progress'), 'Job started']);
+  } else if (running?.jobId !== job.id) {
+    if (!isOpen(job)) return [];
+    if (inCrew) steps.push(['Clock in to this job', 'stopwatch-outline', () => start(job), 'Clocked in']);
+    steps.push(['Complete job', 'checkmark', () => mark('completed'), 'Job completed']);
+  } else if (isOpen(job)) {
+    if (anotherToday)
+      steps.push(['Complete job and move on', 'checkmark', () => complete(job, 'travel'), TRAVELLING]);
+    steps.push(['Complete job and clock out', 'checkmark', () => complete(job, 'clockOut'), 'Clocked out']);
+  } else {
+    // A partner's Complete, or a cancellation, has left this member's clock running.
+    if (anotherToday) steps.push(['Move on', 'arrow-forward', () => switchTo({ travel: true }), TRAVELLING]);
+    steps.push(['Clock out', 'stop-circle-outline', () => clockOut(), 'Clocked out']);
   }
-
-  if (!clockedOnIt) {
-    if (job.status !== 'in_progress') return [];
-    const join = step('Clock in to this job', 'stopwatch-outline', () => clock.start(job), 'Clocked in');
-    const complete = step('Complete job', 'checkmark', () => mark('completed'), 'Job completed');
-    return inCrew ? [join, complete] : [complete];
-  }
-
-  // A partner's Complete, or a cancellation, leaves this member's clock running.
-  const [moveOn, stop] =
-    job.status === 'in_progress'
-      ? [
-          step(
-            'Complete and move on',
-            'checkmark',
-            () => clock.complete(job, 'travel'),
-            'Job completed. Your travel is on the clock',
-          ),
-          step(
-            'Complete and clock out',
-            'checkmark',
-            () => clock.complete(job, 'clockOut'),
-            'Job completed. You are clocked out',
-          ),
-        ]
-      : [
-          step(
-            'Move on to the next job',
-            'arrow-forward',
-            () => clock.switchTo({ travel: true }),
-            'Your travel is on the clock',
-          ),
-          step('Clock out', 'stop-circle-outline', () => clock.clockOut(), 'Clocked out'),
-        ];
-  return anotherToday ? [moveOn, stop] : [stop];
+  return steps;
 }

@@ -42,8 +42,8 @@ function DatesSheet({ board: { dates, filter }, onClose }: { board: Board; onClo
         ))}
       </ChoiceRow>
       <FieldRow>
-        <DateField form={form} name="from" label="First day" className="flex-1" />
-        <DateField form={form} name="to" label="Last day" className="flex-1" />
+        <DateField form={form} name="from" label="First day" className="min-w-36 flex-1" />
+        <DateField form={form} name="to" label="Last day" className="min-w-36 flex-1" />
       </FieldRow>
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AddButton, Button, LoadNotice, Pill, Screen, SearchBox, Text } from '@/components/ui';
 import { isOpen } from '@/domain/jobs/status';
 import { plural } from '@/domain/text/words';
@@ -19,7 +19,7 @@ function StatusColumn({ board, status }: { board: Board; status: JobStatus }): R
     <View
       role="region"
       aria-label={JOB_STATUS[status].label}
-      className="flex-1 overflow-hidden rounded-card border border-line bg-soft"
+      className="w-56 grow overflow-hidden rounded-card border border-line bg-soft"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-1 p-3">
         <Pill {...JOB_STATUS[status]} />
@@ -51,9 +51,9 @@ export function DeskBoard({ board }: { board: Board }): ReactNode {
       fixed
       actions={
         <>
+          {!board.current && <Button kind="secondary" label="Today" onPress={board.showThisWeek} />}
           <DatesSwitch board={board} />
           <DatesButton board={board} />
-          <Button kind="secondary" label="Today" onPress={board.showThisWeek} />
           <AddButton label="New job" onPress={board.addJob} />
         </>
       }
@@ -73,11 +73,11 @@ export function DeskBoard({ board }: { board: Board }): ReactNode {
       {board.jobs.length === 0 && board.loading.state === 'ready' ? (
         <NoJobs board={board} />
       ) : (
-        <View className="flex-1 flex-row gap-3 pb-5">
+        <ScrollView horizontal contentContainerClassName="grow gap-3 pb-5">
           {jobStatusSchema.options.map((status) => (
             <StatusColumn key={status} board={board} status={status} />
           ))}
-        </View>
+        </ScrollView>
       )}
     </Screen>
   );

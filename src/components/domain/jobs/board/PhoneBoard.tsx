@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AddButton, ChoiceChip, ChoiceRow, RoundButton, Screen, SearchBox } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
 import { type Job, type JobStatus, jobStatusSchema } from '@contracts/jobs';
@@ -9,8 +10,12 @@ import { CleanerFilter, DatesSwitch, NoJobs } from './BoardFilters';
 import { DatesButton } from './DatesButton';
 import type { Board } from './useBoard';
 
+/** On a narrower phone, icons would push the chips onto a third row. */
+const WIDTH_FOR_ICONS = 390;
+
 export function PhoneBoard({ board }: { board: Board }): ReactNode {
   const { status, filter } = board;
+  const { width } = useWindowDimensions();
   const today = useToday();
   const [opened, setOpened] = useState(false);
   const searching = opened || Boolean(board.search || board.assignee);
@@ -62,7 +67,8 @@ export function PhoneBoard({ board }: { board: Board }): ReactNode {
               {[undefined, ...jobStatusSchema.options].map((option) => (
                 <ChoiceChip
                   key={option ?? 'all'}
-                  {...(option ? JOB_STATUS[option] : { label: 'All' })}
+                  label={option ? JOB_STATUS[option].label : 'All'}
+                  icon={option && width >= WIDTH_FOR_ICONS ? JOB_STATUS[option].icon : undefined}
                   count={jobsThatAre(option).length}
                   selected={option === status}
                   onPress={() => filter({ status: option })}

@@ -39,7 +39,7 @@ export function JobBilling({ job, customer }: { job: Job; customer?: Customer })
         )}
         {customer && (
           <Row
-            title="Customer"
+            title={customer.name}
             detail="Contact details and history"
             onPress={() => router.push(`/customers/${customer.id}`)}
           />

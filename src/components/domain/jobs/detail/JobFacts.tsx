@@ -15,28 +15,30 @@ import { dayInFull } from '../wording';
 
 /** When, where and what: all that the crew needs on the doorstep. */
 export function JobFacts({ job, customer }: { job: Job; customer?: Customer }): ReactNode {
-  const { id, start, end, status, address, serviceType } = job;
+  const { id, title, start, end, status, address, serviceType } = job;
   const format = useFormat();
   const today = useToday();
   const day = dayOf(start, useBusiness().timeZone);
   return (
     <RowCard>
-      <View className="gap-0.5 py-3">
+      <View className="gap-1 py-3">
         <View className="flex-row flex-wrap items-center gap-1.5">
           <Text variant="strong" className="grow">
             {dayInFull(day, today, format)}
           </Text>
-          <UnsentPill id={id} />
           <Pill {...JOB_STATUS[status]} />
         </View>
-        <Text variant="value">
-          {format.timeRange(start, end)}
-          <Text ink="muted"> · {lengthInWords(minutesBetween(start, end))}</Text>
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="value">{format.timeRange(start, end)}</Text>
+          <Text ink="muted" className="grow">
+            {lengthInWords(minutesBetween(start, end))}
+          </Text>
+          <UnsentPill id={id} />
+        </View>
       </View>
       {address ? <AddressFact address={address} /> : null}
       {customer?.phone ? <PhoneFact phone={customer.phone} label="Customer’s phone" /> : null}
-      {serviceType ? <Fact label="Service type" value={serviceType} /> : null}
+      <Fact label="Work" value={serviceType && serviceType !== title ? `${title} · ${serviceType}` : title} />
     </RowCard>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { ChoiceChip, ChoiceRow, FieldFrame, useField } from '@/components/ui';
 import { useTeam } from '../useTeam';
 import { nameOnTeam } from '../wording';
@@ -23,14 +24,15 @@ export function CrewField({ form }: { form: JobEditor }): ReactNode {
           const { id } = member;
           const selected = chosen.includes(id);
           return (
-            <ChoiceChip
-              key={id}
-              multiple
-              label={nameOnTeam(member)}
-              icon={selected ? 'checkmark-circle' : 'add'}
-              selected={selected}
-              onPress={() => set(selected ? chosen.filter((other) => other !== id) : [...chosen, id])}
-            />
+            <View key={id} className="min-w-36 grow basis-[40%] desk:grow-0 desk:basis-[24%]">
+              <ChoiceChip
+                multiple
+                label={nameOnTeam(member)}
+                icon={selected ? 'checkmark-circle' : 'add'}
+                selected={selected}
+                onPress={() => set(selected ? chosen.filter((other) => other !== id) : [...chosen, id])}
+              />
+            </View>
           );
         })}
       </ChoiceRow>

@@ -1,7 +1,5 @@
-import equal from 'fast-deep-equal';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { toast } from '@/components/ui';
-import { spanOf } from '@/domain/jobs/times';
 import { patchBetween } from '@/domain/records/patch';
 import { useEditor } from '@/hooks/useEditor';
 import { useBusiness, useWorkspace } from '@/hooks/useSession';
@@ -14,22 +12,20 @@ export function EditJob({ job }: { job: Job }): ReactNode {
   const { id } = job;
   const { change } = useWorkspace();
   const { timeZone } = useBusiness();
-  const [opened] = useState(job);
 
   const form = useEditor({
-    initial: valuesOf(opened, timeZone),
+    initial: valuesOf(job, timeZone),
     fieldFor: FIELD_FOR,
     async save(values, initial) {
-      const { attachmentKeys, start, end, ...fields } = fieldsOf(values, timeZone);
-      // The form shows neither seconds nor which of a repeated hour is meant, so untouched times are not sent.
-      const moved = !equal({ start, end }, spanOf(initial, timeZone));
-      const patch = patchBetween(opened, { ...fields, ...(moved && { start, end }) }, ['start', 'end']);
+      const before = fieldsOf(initial, timeZone);
+      const { attachmentKeys, ...fields } = fieldsOf(values, timeZone);
+      const patch = patchBetween(before, fields, ['start', 'end']);
       if (Object.keys(patch.was).length > 0) await change('updateJob', { id, ...patch });
 
-      for (const key of opened.attachmentKeys) {
+      for (const key of before.attachmentKeys) {
         if (!attachmentKeys.includes(key)) await change('removeJobPhoto', { id, key });
       }
-      const keys = attachmentKeys.filter((key) => !opened.attachmentKeys.includes(key));
+      const keys = attachmentKeys.filter((key) => !before.attachmentKeys.includes(key));
       if (keys.length > 0) await change('addJobPhotos', { id, keys });
     },
     done() {

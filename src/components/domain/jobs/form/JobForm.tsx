@@ -25,6 +25,7 @@ interface JobFormProps {
 
 export function JobForm({ form, jobId, newcomer, ...screen }: JobFormProps): ReactNode {
   const format = useFormat();
+  const { serviceTypes } = useBusiness();
   const customers = useTable('customers');
   const { times, span } = useTimes(form);
   const [customerId, serviceType, assigneeIds] = useWatch({
@@ -32,7 +33,7 @@ export function JobForm({ form, jobId, newcomer, ...screen }: JobFormProps): Rea
     name: ['customerId', 'serviceType', 'assigneeIds'],
   });
   // A job keeps a service that the business no longer offers.
-  const services = [...new Set([...useBusiness().serviceTypes, serviceType])].filter(Boolean);
+  const services = serviceType ? [...new Set([...serviceTypes, serviceType, ''])] : serviceTypes;
 
   /** Fills a field in from a choice, unless it holds something other than what the last choice put there. */
   function suggest(
@@ -58,7 +59,7 @@ export function JobForm({ form, jobId, newcomer, ...screen }: JobFormProps): Rea
         form={form}
         name="serviceType"
         label="Service type"
-        options={[...services.map((name) => ({ value: name, label: name })), { value: '', label: 'None' }]}
+        options={services.map((name) => ({ value: name, label: name || 'None' }))}
         onChosen={(chosen) => chosen && suggest('title', serviceType, chosen)}
       />
       <TextField form={form} name="title" label="Title" />
@@ -68,9 +69,9 @@ export function JobForm({ form, jobId, newcomer, ...screen }: JobFormProps): Rea
           name="day"
           label="Date"
           aside={span && format.weekday(times.day)}
-          className="flex-1"
+          className="min-w-36 flex-1"
         />
-        <MoneyField form={form} name="priceMinor" label="Price" className="flex-1" />
+        <MoneyField form={form} name="priceMinor" label="Price" className="min-w-36 flex-1" />
       </FieldRow>
       <TimeFields form={form} />
       <TextField form={form} name="address" label="Address" />

@@ -39,7 +39,7 @@ export function OverlapNotices({ booking }: { booking: Booking }): ReactNode {
             key={id}
             tone="amber"
             title={`${name} has ${extent}`}
-            detail={[...named, 'You can still save this job.'].join('\n')}
+            detail={[...named, 'You can still save this job.'].join(' ')}
           />
         );
       })}

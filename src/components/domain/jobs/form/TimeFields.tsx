@@ -55,14 +55,14 @@ export function TimeFields({ form }: { form: JobEditor }): ReactNode {
   return (
     <>
       <FieldRow>
-        <TimeField form={form} name="startTime" label="Start" className="flex-1" />
+        <TimeField form={form} name="startTime" label="Start" className="min-w-36 flex-1" />
         <TimeField
           form={form}
           name="endTime"
           label="End"
           aside={span && lengthInWords(minutesBetween(span.start, span.end))}
           hint={overnight ? 'The next day' : undefined}
-          className="flex-1"
+          className="min-w-36 flex-1"
         />
       </FieldRow>
       <TickField form={form} name="severalDays" label="Runs over several days" />

@@ -1,10 +1,13 @@
 /** What the job form holds, and how that becomes a job's fields and back. */
-import { type JobTimes, spanOf, timesOf } from '@/domain/jobs/times';
+import equal from 'fast-deep-equal';
+import { type JobTimes, type Span, spanOf, timesOf } from '@/domain/jobs/times';
 import type { Editor } from '@/hooks/useEditor';
 import type { JobFields } from '@contracts/jobs';
 
 export interface JobValues extends JobTimes, Omit<Required<JobFields>, 'start' | 'end' | 'priceMinor'> {
   priceMinor: number | null;
+  /** The instants that the form opened with. Its fields show neither seconds nor which of a repeated hour is meant. */
+  exact: Span;
 }
 
 export type JobEditor = Editor<JobValues>;
@@ -21,13 +24,12 @@ export const valuesOf = (job: JobFields, timeZone: string): JobValues => ({
   notes: job.notes ?? '',
   attachmentKeys: job.attachmentKeys ?? [],
   ...timesOf(job, timeZone),
+  exact: { start: job.start, end: job.end },
 });
 
-export const fieldsOf = (
-  { day, startTime, endTime, severalDays, endDay, priceMinor, ...rest }: JobValues,
-  timeZone: string,
-): Required<JobFields> => ({
-  ...rest,
-  ...spanOf({ day, startTime, endTime, severalDays, endDay }, timeZone),
-  priceMinor: priceMinor ?? 0,
-});
+export function fieldsOf(values: JobValues, timeZone: string): Required<JobFields> {
+  const { day, startTime, endTime, severalDays, endDay, exact, priceMinor, ...rest } = values;
+  const span = spanOf({ day, startTime, endTime, severalDays, endDay }, timeZone);
+  const unmoved = equal(span, spanOf(timesOf(exact, timeZone), timeZone));
+  return { ...rest, ...(unmoved ? exact : span), priceMinor: priceMinor ?? 0 };
+}
