@@ -149,7 +149,12 @@ test('a cleaner works through the day with the clock following, and a photo for 
   const assigneeIds = [ana.member.id];
   const attachmentKeys = [await upload(owner, samplePhoto())];
   const first = await addJob(owner, { title: 'Kitchen', start: at(0, '14:00'), assigneeIds });
-  const second = await addJob(owner, { title: 'Windows', start: at(0, '17:00'), assigneeIds, attachmentKeys });
+  const second = await addJob(owner, {
+    title: 'Windows',
+    start: at(0, '17:00'),
+    assigneeIds,
+    attachmentKeys,
+  });
   const page = await open('/app/my-jobs', { as: ana });
 
   await button(page, 'Start job and clock in').dblclick({ delay: 60 });

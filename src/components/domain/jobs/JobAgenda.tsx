@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { type Loading, LoadNotice, Section } from '@/components/ui';
 import { type JobDay, jobsByDay } from '@/domain/jobs/agenda';
 import { plural } from '@/domain/text/words';
@@ -33,12 +32,11 @@ export function JobAgenda({ jobs, first, card, header, empty, loading }: JobAgen
     [jobs, first, timeZone],
   );
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={(item) => ('id' in item ? item.id : item.day)}
-      getItemType={(item) => ('id' in item ? 'job' : 'day')}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
       ListHeaderComponent={<View className="gap-2.5 pb-1.5">{header}</View>}
       ListEmptyComponent={loading.state === 'ready' ? <View className="pt-1">{empty}</View> : null}
       ListFooterComponent={

@@ -5,10 +5,8 @@ import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
+import { outlastDoubleTap } from '../time/doubleTap';
 import { useWorkSteps } from './useWorkSteps';
-
-/** Complete takes Start's place at once, and must not catch the second half of a double tap. */
-const DOUBLE_TAP_MS = 500;
 
 /** Start, Complete, and what goes with them on the clock. With `quiet`, none is the screen's main button. */
 export function WorkButtons({ job, quiet }: { job: Job; quiet?: boolean }): ReactNode {
@@ -25,9 +23,7 @@ export function WorkButtons({ job, quiet }: { job: Job; quiet?: boolean }): Reac
       harmless: true,
     };
     if (early && !(await confirm(question))) return;
-    await run();
-    toast.done(outcome);
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    await outlastDoubleTap(run().then(() => toast.done(outcome)));
   });
 
   return useWorkSteps(job).map(([label, icon, run, outcome], index) => (

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { AddButton, Button, LoadNotice, Pill, Screen, SearchBox, Text } from '@/components/ui';
 import { isOpen } from '@/domain/jobs/status';
 import { plural } from '@/domain/text/words';
@@ -27,11 +26,12 @@ function StatusColumn({ board, status }: { board: Board; status: JobStatus }): R
           {plural(jobs.length, 'job')}
         </Text>
       </View>
-      <FlashList
+      <FlatList
         key={board.dates.from}
         data={jobs}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={6}
+        windowSize={5}
         renderItem={({ item }) => (
           <View className="px-2 pb-2">
             <BoardCard job={item} under="status" next={item === board.next} />

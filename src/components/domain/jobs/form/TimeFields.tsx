@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField, FieldRow, TickField, TimeField } from '@/components/ui';
 import {
@@ -26,31 +26,28 @@ export function useTimes({ control }: JobEditor): { times: JobTimes; span?: Span
 }
 
 /** Moving the start keeps the job as long as it was when its end was last set. */
-function useEndFollowsStart({ watch, getValues, setValue, clearErrors }: JobEditor): void {
+function useEndFollowsStart({ getValues, setValue, clearErrors }: JobEditor, times: JobTimes): void {
+  const { day, startTime, endTime, severalDays } = times;
+  const lastDay = severalDays && times.endDay;
+  const length = useRef<number>(undefined);
+
   useEffect(() => {
-    let length = wallLength(getValues());
-    return watch((_values, { name, type }) => {
-      // Only what a person enters has a type, so the changes made here are passed over.
-      if (!type) return;
-      const times = getValues();
-      if (name !== 'day' && name !== 'startTime') {
-        length = wallLength(times);
-        if (!times.severalDays) setValue('endDay', endDayOf(times));
-        return;
-      }
-      const moved = length && timesFrom(times.day, times.startTime, length);
-      if (!moved) return;
-      setValue('endTime', moved.endTime);
-      setValue('endDay', moved.endDay);
-      if (moved.severalDays) setValue('severalDays', true);
-      clearErrors(['endTime', 'endDay']);
-    }).unsubscribe;
-  }, [watch, getValues, setValue, clearErrors]);
+    const moved = length.current && timesFrom(day, startTime, length.current);
+    if (!moved) return;
+    setValue('endTime', moved.endTime);
+    setValue('endDay', moved.endDay);
+    if (moved.severalDays) setValue('severalDays', true);
+    clearErrors(['endTime', 'endDay']);
+  }, [day, startTime, setValue, clearErrors]);
+
+  useEffect(() => {
+    length.current = wallLength(getValues());
+  }, [endTime, lastDay, getValues]);
 }
 
 export function TimeFields({ form }: { form: JobEditor }): ReactNode {
-  useEndFollowsStart(form);
   const { times, span } = useTimes(form);
+  useEndFollowsStart(form, times);
   const overnight = !times.severalDays && endDayOf(times) !== times.day;
   return (
     <>
