@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { toBuffer } from 'qrcode';
+import sharp from 'sharp';
 import { invoiceHtml } from '@/domain/invoices/paper/html';
+import { qrSvg } from '@/domain/invoices/paper/page';
 import { sendInvoice } from '@/domain/invoices/sending';
 import { talliesOf } from '@/domain/invoices/tallies';
 import { lineAmount, totalsOf } from '@/domain/invoices/totals';
@@ -134,6 +137,15 @@ test('the page that a phone prints has the figures, and what people typed stays 
   assert.match(html, /\$95\.50.*\$7\.88.*\$103\.38.*<svg/s);
   assert.match(html, /&#60;u&#62;Mops &#38; &#34;Co/);
   assert.doesNotMatch(html, /<u>/);
+});
+
+test('the QR code on an invoice is square for square the one that the library draws', async () => {
+  const url = 'https://example.com/pay/0123456789abcdef0123456789abcdef';
+  const squares = (image) => sharp(image).flatten({ background: 'white' }).threshold().raw().toBuffer();
+  assert.deepEqual(
+    await squares(Buffer.from(qrSvg(url))),
+    await squares(await toBuffer(url, { margin: 0, scale: 1 })),
+  );
 });
 
 test('paid invoices are counted once, whether the server, the device or both know of them', () => {

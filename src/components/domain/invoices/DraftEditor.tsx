@@ -88,7 +88,7 @@ export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invo
         </>
       }
     >
-      {invoice && <RefusedNotice id={invoice.id} />}
+      {invoice && !form.dirty && <RefusedNotice id={invoice.id} />}
       <InvoiceFields form={form} invoice={invoice} />
       {invoice && !form.dirty && <SavedLine {...invoice} />}
     </Screen>
