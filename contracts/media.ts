@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { type Endpoints, noInput } from './endpoint';
+import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import { stored } from './stored';
 
@@ -16,8 +16,11 @@ export const uploadQuery = z
 export const mediaEndpoints = {
   upload: {
     route: 'POST /media',
-    summary: 'Upload a photo, or as an admin a PDF, in the multipart field `file`',
-    input: noInput,
+    summary: 'Upload a photo, or as an admin a PDF',
+    // The file is streamed past validation, so only the description can require it.
+    input: z
+      .object({ file: z.file('Send it as multipart/form-data.').optional() })
+      .meta({ required: ['file'] }),
     answer: z.object({ key: stored.id }),
     status: 201,
   },

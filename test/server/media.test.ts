@@ -92,7 +92,15 @@ test('other kinds of file, and damaged photos, are refused', async () => {
 
 test('a request without one file in the field "file" is refused', async () => {
   const owner = await server.newOwner();
-  for (const body of [undefined, { file: 'x' }, new FormData(), fileForm(await samplePhoto(), 'photo')]) {
+  const two = fileForm(samplePdf());
+  two.append('file', new Blob([samplePdf()]));
+  for (const body of [
+    undefined,
+    { file: 'x' },
+    new FormData(),
+    two,
+    fileForm(await samplePhoto(), 'photo'),
+  ]) {
     assertRefused(await owner.send('POST', '/media', body), 400, 'invalid');
   }
 });

@@ -15,7 +15,12 @@ export const mediaFeature: Feature = {
     const upload = routeOptions(mediaEndpoints.upload, 'anyone');
     app.route({
       ...upload,
-      schema: { ...upload.schema, querystring: uploadQuery, security: [{ session: [] }, {}] },
+      schema: {
+        ...upload.schema,
+        querystring: uploadQuery,
+        consumes: ['multipart/form-data'],
+        security: [{ session: [] }, {}],
+      },
       handler: async (request, reply) => reply.code(201).send(await takeUpload(services, request)),
     });
 

@@ -32,7 +32,8 @@ async function openHeic(file: string): Promise<Sharp> {
     const [pixels] = await once(thread, 'message', { signal });
     return sharp(pixels, { raw: { ...size, channels: 4 } }).flatten({ background: 'white' });
   } finally {
-    await thread.terminate();
+    // An error on its way out would end the process if nobody heard it.
+    await thread.on('error', () => {}).terminate();
   }
 }
 
@@ -52,6 +53,7 @@ export async function redrawPhoto(file: string, type: FileType): Promise<Renditi
   try {
     const photo = await (type === 'image/heic' ? openHeic(file) : openPhoto(file));
     const full = await fitted(photo, 'full').toFormat(format).toBuffer();
+    // For a PNG, these options mean a palette.
     const thumb = await fitted(sharp(full), 'thumb').toFormat(format, { quality: 72, effort: 1 }).toBuffer();
     return { mimeType: `image/${format}`, full, thumb };
   } catch (error) {
