@@ -5,8 +5,9 @@ import path from 'node:path';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { LIMITS } from '@contracts/limits';
+import { drawRoom } from '@dev/demo/pictures';
 import { addJob, assertRefused } from '../support/callers';
-import { drawRoom, fileForm, sampleHeic, samplePdf, samplePhoto, upload } from '../support/files';
+import { fileForm, sampleHeic, samplePdf, samplePhoto, upload } from '../support/files';
 import { serverForTests } from '../support/server';
 
 const server = serverForTests();
@@ -102,6 +103,10 @@ test('a request without one file in the field "file" is refused', async () => {
     fileForm(await samplePhoto(), 'photo'),
   ]) {
     assertRefused(await owner.send('POST', '/media', body), 400, 'invalid');
+  }
+  const cutShort = '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1';
+  for (const type of ['application/pdf', 'multipart/form-data', 'multipart/form-data; boundary=b']) {
+    assertRefused(await owner.send('POST', '/media', cutShort, { 'Content-Type': type }), 400, 'invalid');
   }
 });
 

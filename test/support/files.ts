@@ -1,18 +1,7 @@
 /** Files to upload, all drawn here. */
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import sharp from 'sharp';
-
-/** A room with a window at its top left, so that a test can tell which way up it is. Takes sharp's formats. */
-export function drawRoom({ width = 640, height = 480, wall = '#d9e8f2' } = {}) {
-  return sharp(
-    Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
-      viewBox="0 0 64 48" preserveAspectRatio="none">
-      <rect width="64" height="48" fill="${wall}"/><rect y="36" width="64" height="12" fill="#b08a5e"/>
-      <rect x="4" y="4" width="20" height="18" fill="#2288ee" stroke="#fff" stroke-width="2"/>
-      <rect x="32" y="24" width="26" height="15" rx="3" fill="#3f6f5a"/></svg>`),
-  );
-}
+import { drawRoom } from '@dev/demo/pictures';
 
 export const samplePhoto = (options = {}) => drawRoom(options).jpeg().toBuffer();
 

@@ -10,7 +10,9 @@ import { takeUpload } from './upload';
 export const mediaFeature: Feature = {
   async routes(app, services) {
     const serve = router(app, services);
-    await app.register(multipart, { throwFileSizeLimit: false });
+    await app.register(multipart);
+    // So that a file sent as the bare body is told of multipart, and not of JSON.
+    app.addContentTypeParser('*', (_request, _body, done) => done(null));
 
     const upload = routeOptions(mediaEndpoints.upload, 'anyone');
     app.route({

@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
+import { Mutex } from 'async-mutex';
 import sharp, { type Sharp } from 'sharp';
 import { checkPixels, type FileType } from '@/domain/media/files';
 import type { MediaSize } from '@contracts/media';
@@ -13,6 +14,9 @@ const DECODE_TIMEOUT_MS = 60_000;
 
 // Each photo is read once, so libvips's cache would only hold on to memory and files.
 sharp.cache(false);
+
+/** Decoding a phone's HEIC takes some 200 MB. */
+const heicTurn = new Mutex();
 
 export interface Renditions {
   mimeType: FileType;
@@ -51,8 +55,11 @@ export async function redrawPhoto(file: string, type: FileType): Promise<Renditi
   // A PNG stays one, since a logo needs its transparency.
   const format = type === 'image/png' ? 'png' : 'jpeg';
   try {
-    const photo = await (type === 'image/heic' ? openHeic(file) : openPhoto(file));
-    const full = await fitted(photo, 'full').toFormat(format).toBuffer();
+    const photo = await (type === 'image/heic'
+      ? heicTurn.runExclusive(() => openHeic(file))
+      : openPhoto(file));
+    // Optimising would hold the whole picture in memory, to save about 100 KB.
+    const full = await fitted(photo, 'full').toFormat(format, { optimiseCoding: false }).toBuffer();
     // For a PNG, these options mean a palette.
     const thumb = await fitted(sharp(full), 'thumb').toFormat(format, { quality: 72, effort: 1 }).toBuffer();
     return { mimeType: `image/${format}`, full, thumb };

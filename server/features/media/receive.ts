@@ -1,6 +1,9 @@
 /** Takes a file off the wire. It waits on disk, so that a slow upload costs no memory and holds up no other. */
-import { hash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { hash, randomUUID } from 'node:crypto';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { MultipartFile } from '@fastify/multipart';
 import { Semaphore } from 'async-mutex';
 import type { FastifyRequest } from 'fastify';
 import { checkFile, type FileUse, isPhoto, mostBytes, tooLarge } from '@/domain/media/files';
@@ -21,17 +24,18 @@ export interface Received extends Renditions {
 const malformed = (): Refusal =>
   fieldRefusal('file', 'Send one file as multipart/form-data, in the field "file".');
 
-async function spool(request: FastifyRequest, use: FileUse): Promise<string> {
-  if (!request.isMultipart()) throw malformed();
+async function spool(request: FastifyRequest, use: FileUse, file: string): Promise<void> {
   if (Number(request.headers['content-length']) > mostBytes(use) + ENVELOPE_BYTES) throw tooLarge(use);
   const limits = { fileSize: mostBytes(use), files: 1, fields: 10, fieldSize: ENVELOPE_BYTES };
-  const { files } = await request.saveRequestFiles({ limits }).catch((error: NodeJS.ErrnoException) => {
+  let part: MultipartFile | undefined;
+  try {
+    for await (part of request.files({ limits })) await writeFile(file, part.file, { mode: 0o600 });
+  } catch (error) {
     // A full disk is our fault, and the device must try again.
-    throw error.syscall ? error : malformed();
-  });
-  if (files[0]?.fieldname !== 'file') throw malformed();
-  if (files[0].file.truncated) throw tooLarge(use);
-  return files[0].filepath;
+    if ((error as NodeJS.ErrnoException).syscall) throw error;
+    throw part?.file.truncated ? tooLarge(use) : malformed();
+  }
+  if (part?.fieldname !== 'file') throw malformed();
 }
 
 /** The file is in memory for as long as `keep` runs. */
@@ -40,11 +44,16 @@ export async function receiveFile<T>(
   use: FileUse,
   keep: (file: Received) => Promise<T>,
 ): Promise<T> {
-  const path = await spool(request, use);
-  return inMemory.runExclusive(async () => {
-    const bytes = await readFile(path);
-    const type = checkFile({ head: bytes, sizeBytes: bytes.length }, use);
-    const renditions = isPhoto(type) ? await redrawPhoto(path, type) : { mimeType: type, full: bytes };
-    return keep({ ...renditions, digest: hash('sha256', bytes, 'base64') });
-  });
+  const file = path.join(tmpdir(), `crewlark-upload-${randomUUID()}`);
+  try {
+    await spool(request, use, file);
+    return await inMemory.runExclusive(async () => {
+      const bytes = await readFile(file);
+      const type = checkFile({ head: bytes, sizeBytes: bytes.length }, use);
+      const renditions = isPhoto(type) ? await redrawPhoto(file, type) : { mimeType: type, full: bytes };
+      return keep({ ...renditions, digest: hash('sha256', bytes, 'base64') });
+    });
+  } finally {
+    await rm(file, { force: true });
+  }
 }

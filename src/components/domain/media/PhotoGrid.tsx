@@ -80,7 +80,7 @@ export function PhotoGrid({ keys, onAdd, onRemove, most = LIMITS.jobPhotos }: Ph
                 }}
                 className="absolute top-0 right-0 size-target items-center justify-center rounded-full active:opacity-60"
               >
-                <View className="size-6.5 items-center justify-center rounded-full border border-line bg-white">
+                <View className="rounded-full border border-line bg-white p-0.75">
                   <Icon name="close" ink="ink" size="medium" />
                 </View>
               </Pressable>
