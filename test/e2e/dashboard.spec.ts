@@ -36,6 +36,8 @@ test('a new business opens on the empty Home, with zero counts', async ({ server
   await button(page, 'Add a customer').click();
   await field(page, 'Name').fill('Helen Marsh');
   await button(page, 'Save customer').click();
+  await expect(page).toHaveURL(/customers\/[\da-f-]{36}/);
+  await button(page, 'Back').click();
   await expect(text(page, 'All caught up')).toBeVisible();
   await expect(page.getByRole('img', { name: /^Hours by day/ })).toBeVisible();
   await tab(page, 'Calendar').click();

@@ -109,8 +109,8 @@ export default function CalendarScreen(): ReactNode {
       }
     >
       {gauge}
-      <LoadNotice of={list} />
       {drawView()}
+      <LoadNotice of={list} />
       {moves.last && <MoveNotice move={moves.last} onUndo={moves.undo} onDismiss={moves.forget} />}
     </CalendarFrame>
   );

@@ -10,9 +10,10 @@ import type { Job } from '@contracts/jobs';
 import type { Member } from '@contracts/members';
 import type { Day } from '@contracts/stored';
 import { HEAD_SHARE } from './CrewHeads';
+import { Draggable } from './Draggable';
 import { JobTile, LIFTED, TileWords } from './JobTile';
 import { openNewJob } from './newJob';
-import { Draggable, type Hand, type Held } from './useDrag';
+import type { Hand, Held } from './useDrag';
 
 /** A job, and the cell that it is taken from. */
 export interface Carried extends Cell {

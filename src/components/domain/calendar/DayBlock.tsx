@@ -10,8 +10,9 @@ import type { Span } from '@/domain/schedule/periods';
 import { useFormat, useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import { boxOf, type DayScale } from './dayScale';
+import { Draggable } from './Draggable';
 import { JobTile, LIFTED, TileWords } from './JobTile';
-import { Draggable, type Hand } from './useDrag';
+import type { Hand } from './useDrag';
 import { useCustomerName } from './useCustomerName';
 
 // All in lines of text.

@@ -134,9 +134,9 @@ export function DayGrid({ day, blocks, scale, assigneeId, onMove, onAskMove }: D
               className="absolute inset-x-0 flex-row items-center"
               style={across(target.start)}
             >
-              <View className="rounded-full bg-blue px-1 py-0.5">
+              <View className="items-center rounded-full bg-blue py-0.5" style={{ width: rulerWidth(scale) }}>
                 <Text variant="tag" ink="white">
-                  {format.time(target.start)}
+                  {format.time(target.start).split(' ')[0]}
                 </Text>
               </View>
               <View className="flex-1 border border-dashed border-blue" />

@@ -36,7 +36,7 @@ export function WeekList({ days, selected, jobs, onChoose }: WeekListProps): Rea
     return (
       <View key={day} ref={day === selected ? chosen : undefined} collapsable={false}>
         <DayHeading day={day} count={all.length} />
-        <View className="flex-row flex-wrap gap-2 pb-2">
+        <View className="flex-row flex-wrap gap-2">
           {shown.map((job) => (
             <JobTile key={job.id} job={job} className="grow basis-2/5 p-1">
               <TileWords job={job} day={span} namesCrew />
@@ -57,7 +57,7 @@ export function WeekList({ days, selected, jobs, onChoose }: WeekListProps): Rea
 
   return (
     <ScrollView ref={scroller}>
-      <View ref={content} collapsable={false}>
+      <View ref={content} collapsable={false} className="gap-1">
         {days.map(drawDay)}
       </View>
     </ScrollView>

@@ -1,17 +1,8 @@
 /** Dragging a job in a scroll view. The pointer is followed on the UI thread; React hears only of a new target. */
+import { useFocusEffect } from 'expo-router';
 import equal from 'fast-deep-equal';
-import {
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import { type LayoutRectangle, Platform, type View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { type RefObject, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import type { LayoutRectangle, View } from 'react-native';
 import Animated, {
   type AnimatedRef,
   type SharedValue,
@@ -19,18 +10,14 @@ import Animated, {
   useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { isMovable, slotOf } from '@/domain/schedule/moves';
 import { useTable } from '@/hooks/useRecords';
 import { lengths } from '@/theme/tokens';
 import type { Job } from '@contracts/jobs';
 
-/** Less than a scroll view's own threshold, so that the drag wins. */
-const LIFT_DISTANCE = 5;
-const HOLD_MS = 250;
 /** A pointer that only passes an edge does not scroll. */
 const EDGE_WAIT_MS = 250;
-const SCROLL_PER_MS = 0.6;
+const SCROLL_PER_MS = 0.35;
 
 /** The pointer in the window, now and when it came down. */
 interface Grip {
@@ -106,6 +93,15 @@ export function useDrag<Item extends { job: Job }, Target>({
     return { grip, scrolled, lift, release };
   }, [grip, scrolled]);
 
+  // A browser reports an offset of zero for a view that is covered while it scrolls. Left to disagree with
+  // the view, that offset would drop a job on another cleaner than the one under the pointer.
+  useFocusEffect(
+    useCallback(
+      () => scrollRef.current?.scrollTo({ y: scrolled.get(), animated: false }),
+      [scrollRef, scrolled],
+    ),
+  );
+
   function aim({ item, frame }: Held<Item>): Target | undefined {
     const { x, y, fromY, fromScroll } = grip.get();
     const travelled = y - fromY + scrolled.get() - fromScroll;
@@ -155,42 +151,4 @@ export function useDrag<Item extends { job: Job }, Target>({
   }, [held, outcome, grip, scrolled, scrollRef, targetsBelow]);
 
   return { hand, held, target, scrollRef, frameRef };
-}
-
-interface DraggableProps<Item> {
-  hand: Hand<Item>;
-  item: Item;
-  /** It is a whole tile, not a handle, so a finger that swipes up or down over it still scrolls. */
-  whole?: boolean;
-  children: ReactElement;
-}
-
-/** The part that is taken hold of. */
-export function Draggable<Item>({ hand, item, whole, children }: DraggableProps<Item>): ReactNode {
-  const pan = useMemo(() => {
-    const { grip, scrolled, release } = hand;
-    const lift = (): void => hand.lift(item);
-    const holdFirst = whole && Platform.OS !== 'web';
-    const gesture = Gesture.Pan()
-      .maxPointers(1)
-      .onBegin(({ absoluteX, absoluteY, x, y }) => {
-        grip.set({
-          x: absoluteX,
-          y: absoluteY,
-          fromY: absoluteY,
-          fromScroll: scrolled.get(),
-          insideX: x,
-          insideY: y,
-        });
-      })
-      .onStart(() => scheduleOnRN(lift))
-      .onUpdate(({ absoluteX, absoluteY }) => grip.set({ ...grip.get(), x: absoluteX, y: absoluteY }))
-      .onEnd((_, success) => scheduleOnRN(release, success ? 'dropped' : 'cancelled'));
-    return holdFirst ? gesture.activateAfterLongPress(HOLD_MS) : gesture.minDistance(LIFT_DISTANCE);
-  }, [hand, item, whole]);
-  return (
-    <GestureDetector gesture={pan} touchAction={whole ? 'pan-y' : 'none'}>
-      {children}
-    </GestureDetector>
-  );
 }
