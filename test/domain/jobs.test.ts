@@ -7,7 +7,7 @@ import { boardDates, stepDates } from '@/domain/jobs/board';
 import { jobsDuring } from '@/domain/jobs/kind';
 import { jobOperations } from '@/domain/jobs/operations';
 import { overlapsOf } from '@/domain/jobs/overlaps';
-import { spanOf, timesFrom, timesOf, wallLength } from '@/domain/jobs/times';
+import { proposedSpan, spanOf, timesFrom, timesOf, wallLength } from '@/domain/jobs/times';
 import { emptyTables, runInMemory } from '@/domain/records/memory';
 import { perform } from '@/domain/records/operation';
 import { matcher } from '@/domain/records/query';
@@ -152,6 +152,21 @@ test("lists begin with today, end with the days before it, and offer today's fir
     [[jobs[2], jobs[3]], [jobs[4]], [jobs[1]], [jobs[0]]],
   );
   assert.equal(nextToStart(jobs, '2027-01-14', NEW_YORK), jobs[3]);
+
+  const lasting = { ...jobs[0], end: jobs[4].end };
+  assert.deepEqual(jobsByDay([lasting, jobs[1], jobs[2]], NEW_YORK, '2027-01-14')[0].jobs, [
+    lasting,
+    jobs[2],
+  ]);
+});
+
+test('a new job is proposed for a time within the coming day', () => {
+  holds(
+    fc.property(spans, zones, ({ start: now }, timeZone) => {
+      const { start } = proposedSpan({}, { business: { timeZone }, now });
+      assert.ok(now < start && start < after(now, 96), start);
+    }),
+  );
 });
 
 test("the board's dates step by months or by their own length, and leave no gap", () => {

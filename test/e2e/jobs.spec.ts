@@ -42,7 +42,7 @@ test('an owner schedules a night job for a new customer, warned of an overlap on
   await field(page, 'End').fill('12:30 pm');
   for (const typed of ['', '1', '11', '11 pm']) await field(page, 'Start').fill(typed);
   await expect(field(page, 'End')).toHaveValue('2:30 AM');
-  await tick(page, 'Ana Reyes').click();
+  await tick(page, 'Ana Reyes busy').click();
   await expect(text(page, 'Ana Reyes has an overlap of 30 min')).toBeVisible();
   await expect(text(page, 'Standard clean for Helen Marsh')).toBeVisible();
   await field(page, 'Price').fill('120,50');

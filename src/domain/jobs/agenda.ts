@@ -1,7 +1,7 @@
 /** The order in which lists show jobs, and which of them is to be done next. */
 import type { Job } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
-import { dayOf } from '../calendar/days';
+import { dayOf, startOfDay } from '../calendar/days';
 import { matcher } from '../records/query';
 import { jobsDuring } from './kind';
 
@@ -12,15 +12,17 @@ export interface JobDay {
 
 /**
  * Groups jobs, which are in the order of their starts, by the day on which they begin. The days run on from
- * `first`, and those before it come last, the latest first.
+ * `first`, which also takes the jobs that last into it. Earlier days come last, the latest first.
  */
 export function jobsByDay(jobs: Job[], timeZone: string, first: Day = ''): JobDay[] {
-  const days: JobDay[] = [];
+  const opening = first && startOfDay(first, timeZone);
+  const groups = new Map<Day, JobDay>();
   for (const job of jobs) {
-    const day = dayOf(job.start, timeZone);
-    if (days.at(-1)?.day !== day) days.push({ day, jobs: [] });
-    days.at(-1)!.jobs.push(job);
+    const day = job.start < opening && opening < job.end ? first : dayOf(job.start, timeZone);
+    if (!groups.has(day)) groups.set(day, { day, jobs: [] });
+    groups.get(day)!.jobs.push(job);
   }
+  const days = [...groups.values()].sort((a, b) => (a.day < b.day ? -1 : 1));
   return [...days.filter(({ day }) => day >= first), ...days.filter(({ day }) => day < first).reverse()];
 }
 

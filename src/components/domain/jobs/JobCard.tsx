@@ -38,22 +38,29 @@ function Line({ icon, children }: { icon: IconName; children: string }): ReactNo
 export function JobCard({ job, under, next, lead, actions }: JobCardProps): ReactNode {
   const format = useFormat();
   const today = useToday();
-  const day = dayOf(job.start, useBusiness().timeZone);
+  const { timeZone } = useBusiness();
+  const day = dayOf(job.start, timeZone);
+  // Lists show it under today, which is not the day on which it began.
+  const carriedOver = day < today && dayOf(job.end, timeZone) >= today;
   const showsCrew = useMay('jobs:manage') || job.assigneeIds.length > 1;
   const customer = useTable('customers').get(job.customerId);
   const inColumn = under === 'status';
 
   const when = [
-    under !== 'day' && format.relativeDay(day, today),
+    (under !== 'day' || carriedOver) && format.relativeDay(day, today),
     format.timeRange(job.start, job.end),
     !inColumn && job.title,
   ];
   const name = (
-    <Text variant={lead ? 'heading' : 'strong'} numberOfLines={2} className="min-w-0 shrink">
+    <Text variant={lead ? 'heading' : 'strong'} numberOfLines={2} className="shrink">
       {customerName(customer)}
     </Text>
   );
-  const price = job.priceMinor ? <Text variant="labelFigure">{format.money(job.priceMinor)}</Text> : null;
+  const price = job.priceMinor ? (
+    <Text variant="labelFigure" className="shrink-0">
+      {format.money(job.priceMinor)}
+    </Text>
+  ) : null;
 
   return (
     <Card look={next ? 'next' : 'plain'} onPress={() => router.push(`/jobs/${job.id}`)} actions={actions}>

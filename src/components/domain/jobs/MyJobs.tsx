@@ -14,6 +14,7 @@ import { useNow, useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useBusiness, useFormat, useMe, useWorkspace } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
+import { AccountButton } from '../frame/AccountButton';
 import { useOpenEntry } from '../time/useOpenEntry';
 import { DayHero } from './DayHero';
 import { JobAgenda } from './JobAgenda';
@@ -96,7 +97,7 @@ export function MyJobs(): ReactNode {
   }
 
   return (
-    <Screen title="My Jobs" subtitle={name} fixed>
+    <Screen title="My Jobs" subtitle={name} actions={<AccountButton />} fixed>
       <JobAgenda
         jobs={jobs}
         card={card}

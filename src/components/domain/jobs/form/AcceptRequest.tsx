@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { toast } from '@/components/ui';
 import { proposedSpan } from '@/domain/jobs/times';
 import { jobDefaults } from '@/domain/requests/jobDefaults';
@@ -21,13 +21,13 @@ export function AcceptRequest({ request }: { request: BookingRequest }): ReactNo
   const { customerId: chosenId } = useLocalSearchParams<{ customerId?: string }>();
   const { change } = useWorkspace();
   const occasion = useOccasion();
-  const { timeZone, country } = occasion.business;
-  const [jobId] = useState(newId);
+  const { timeZone } = occasion.business;
   const customers = useTable('customers');
   const match = useCustomerChoice(request).customer;
   const customer = chosenId ? customers.get(chosenId) : match;
 
   const proposed = {
+    id: newId(),
     customerId: customer?.id ?? '',
     ...jobDefaults(request, customer),
     ...proposedSpan({ day: preferredDate, time: usualStart(timeWindow) }, occasion),
@@ -36,7 +36,7 @@ export function AcceptRequest({ request }: { request: BookingRequest }): ReactNo
     initial: valuesOf(proposed, timeZone),
     fieldFor: FIELD_FOR,
     save(values) {
-      const { customerId, ...fields } = fieldsOf(values, timeZone);
+      const { id: jobId, customerId, ...fields } = fieldsOf(values, timeZone);
       return change('acceptRequest', {
         id,
         jobId,
@@ -52,7 +52,6 @@ export function AcceptRequest({ request }: { request: BookingRequest }): ReactNo
   return (
     <JobForm
       form={form}
-      jobId={jobId}
       title="New job"
       subtitle={`Filled in from ${firstName(name)}’s request`}
       back={`/requests/${id}`}

@@ -1,41 +1,66 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChoiceChip, ChoiceRow, FieldFrame, useField } from '@/components/ui';
+import { dayOf } from '@/domain/calendar/days';
+import { overlapsOf } from '@/domain/jobs/overlaps';
+import { useList } from '@/hooks/useFetched';
+import { useBusiness } from '@/hooks/useSession';
+import type { Member } from '@contracts/members';
 import { useTeam } from '../useTeam';
 import { nameOnTeam } from '../wording';
 import type { JobEditor, JobValues } from './jobValues';
+import { OverlapNotice, UncheckedNotice } from './OverlapNotices';
+import { useTimes } from './TimeFields';
 
 const LABEL = 'Assign to';
 
+/** Shows who is busy at the job's time before they are chosen, and with what once they are. */
 export function CrewField({ form }: { form: JobEditor }): ReactNode {
   const {
     value: chosen,
     error,
     set,
   } = useField<string[], JobValues>({ form, name: 'assigneeIds', label: LABEL });
+  const { timeZone } = useBusiness();
+  const team = useTeam(chosen);
+  const { span } = useTimes(form);
+  const { start, end } = span ?? form.getValues('exact');
+  const others = useList('jobs', { from: dayOf(start, timeZone), to: dayOf(end, timeZone) });
+  const wholeTeam = { id: form.getValues('id'), start, end, assigneeIds: team.map(({ id }) => id) };
+  const overlaps = span ? overlapsOf(wholeTeam, others.records) : [];
+
+  function chip(member: Member): ReactNode {
+    const selected = chosen.includes(member.id);
+    const busy = overlaps.some(({ memberId }) => memberId === member.id);
+    return (
+      <View key={member.id} className="min-w-36 grow basis-[40%] desk:grow-0 desk:basis-[32.5%]">
+        <ChoiceChip
+          multiple
+          label={nameOnTeam(member)}
+          count={busy ? 'busy' : undefined}
+          icon={busy ? undefined : selected ? 'checkmark-circle' : 'add'}
+          selected={selected}
+          onPress={() => set(selected ? chosen.filter((id) => id !== member.id) : [...chosen, member.id])}
+        />
+      </View>
+    );
+  }
+
   return (
-    <FieldFrame
-      label={LABEL}
-      aside={chosen.length > 0 ? `${chosen.length} selected` : 'Nobody yet'}
-      error={error}
-    >
-      <ChoiceRow label={LABEL}>
-        {useTeam(chosen).map((member) => {
-          const { id } = member;
-          const selected = chosen.includes(id);
-          return (
-            <View key={id} className="min-w-36 grow basis-[40%] desk:grow-0 desk:basis-[24%]">
-              <ChoiceChip
-                multiple
-                label={nameOnTeam(member)}
-                icon={selected ? 'checkmark-circle' : 'add'}
-                selected={selected}
-                onPress={() => set(selected ? chosen.filter((other) => other !== id) : [...chosen, id])}
-              />
-            </View>
-          );
-        })}
-      </ChoiceRow>
-    </FieldFrame>
+    <>
+      <FieldFrame
+        label={LABEL}
+        aside={chosen.length > 0 ? `${chosen.length} selected` : 'Nobody yet'}
+        error={error}
+      >
+        <ChoiceRow label={LABEL}>{team.map(chip)}</ChoiceRow>
+      </FieldFrame>
+      {team
+        .filter(({ id }) => chosen.includes(id))
+        .map(({ id, name }) => (
+          <OverlapNotice key={id} name={name} overlaps={overlaps.filter(({ memberId }) => memberId === id)} />
+        ))}
+      {chosen.length > 0 && <UncheckedNotice of={others} />}
+    </>
   );
 }

@@ -20,7 +20,7 @@ export function EditJob({ job }: { job: Job }): ReactNode {
       const before = fieldsOf(initial, timeZone);
       const { attachmentKeys, ...fields } = fieldsOf(values, timeZone);
       const patch = patchBetween(before, fields, ['start', 'end']);
-      if (Object.keys(patch.was).length > 0) await change('updateJob', { id, ...patch });
+      if (Object.keys(patch.was).length > 0) await change('updateJob', { ...patch, id });
 
       for (const key of before.attachmentKeys) {
         if (!attachmentKeys.includes(key)) await change('removeJobPhoto', { id, key });
@@ -33,5 +33,5 @@ export function EditJob({ job }: { job: Job }): ReactNode {
       goBack(`/jobs/${id}`);
     },
   });
-  return <JobForm form={form} jobId={id} title="Edit job" back={`/jobs/${id}`} />;
+  return <JobForm form={form} title="Edit job" back={`/jobs/${id}`} />;
 }

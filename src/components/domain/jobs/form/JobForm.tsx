@@ -9,13 +9,10 @@ import { CustomerField } from '../../customers/CustomerField';
 import { PhotoField } from '../../media/PhotoField';
 import { CrewField } from './CrewField';
 import type { JobEditor } from './jobValues';
-import { OverlapNotices } from './OverlapNotices';
 import { TimeFields, useTimes } from './TimeFields';
 
 interface JobFormProps {
   form: JobEditor;
-  /** The job's own, so that it is not found to overlap itself. */
-  jobId: string;
   title: string;
   subtitle?: string;
   back: Href;
@@ -23,17 +20,19 @@ interface JobFormProps {
   newcomer?: string;
 }
 
-export function JobForm({ form, jobId, newcomer, ...screen }: JobFormProps): ReactNode {
+export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode {
   const format = useFormat();
   const { serviceTypes } = useBusiness();
   const customers = useTable('customers');
   const { times, span } = useTimes(form);
-  const [customerId, serviceType, assigneeIds] = useWatch({
+  const [customerId, serviceType] = useWatch({
     control: form.control,
-    name: ['customerId', 'serviceType', 'assigneeIds'],
+    name: ['customerId', 'serviceType'],
   });
   // A job keeps a service that the business no longer offers.
   const services = serviceType ? [...new Set([...serviceTypes, serviceType, ''])] : serviceTypes;
+  // A request's address is where the work was asked for, whoever its customer turns out to be.
+  const suggestedAddress = newcomer ? null : customers.get(customerId)?.address;
 
   /** Fills a field in from a choice, unless it holds something other than what the last choice put there. */
   function suggest(
@@ -53,16 +52,19 @@ export function JobForm({ form, jobId, newcomer, ...screen }: JobFormProps): Rea
         name="customerId"
         optional={Boolean(newcomer)}
         emptyLabel={`${newcomer} (new customer)`}
-        onChosen={({ address }) => suggest('address', customers.get(customerId)?.address, address)}
+        onChosen={({ address }) => suggest('address', suggestedAddress, address)}
       />
-      <SelectField
-        form={form}
-        name="serviceType"
-        label="Service type"
-        options={services.map((name) => ({ value: name, label: name || 'None' }))}
-        onChosen={(chosen) => chosen && suggest('title', serviceType, chosen)}
-      />
-      <TextField form={form} name="title" label="Title" />
+      <FieldRow>
+        <SelectField
+          className="min-w-56 flex-1"
+          form={form}
+          name="serviceType"
+          label="Service type"
+          options={services.map((name) => ({ value: name, label: name || 'None' }))}
+          onChosen={(chosen) => chosen && suggest('title', serviceType, chosen)}
+        />
+        <TextField form={form} name="title" label="Title" className="min-w-56 flex-1" />
+      </FieldRow>
       <FieldRow>
         <DateField
           form={form}
@@ -76,7 +78,6 @@ export function JobForm({ form, jobId, newcomer, ...screen }: JobFormProps): Rea
       <TimeFields form={form} />
       <TextField form={form} name="address" label="Address" />
       <CrewField form={form} />
-      {span && assigneeIds.length > 0 && <OverlapNotices booking={{ id: jobId, ...span, assigneeIds }} />}
       <TextField form={form} name="notes" label="Notes" aside="The crew sees these" multiline />
       <PhotoField form={form} name="attachmentKeys" label="Attachments" most={LIMITS.jobPhotos} />
     </Screen>

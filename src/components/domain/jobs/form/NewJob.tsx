@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { toast } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { parseClockTime } from '@/domain/calendar/typed';
@@ -20,9 +20,9 @@ export function NewJob(): ReactNode {
   const { change } = useWorkspace();
   const occasion = useOccasion();
   const { timeZone } = occasion.business;
-  const [id] = useState(newId);
 
   const proposed = {
+    id: newId(),
     customerId,
     title: '',
     address: useTable('customers').get(customerId)?.address ?? '',
@@ -32,7 +32,7 @@ export function NewJob(): ReactNode {
   const form = useEditor({
     initial: valuesOf(proposed, timeZone),
     fieldFor: FIELD_FOR,
-    save: (values) => change('createJob', { id, ...fieldsOf(values, timeZone) }),
+    save: (values) => change('createJob', fieldsOf(values, timeZone)),
     done({ start }) {
       toast.done('Job saved');
       // The board turns to the new job's week and drops its filters, so that the job is there to see.
@@ -40,5 +40,5 @@ export function NewJob(): ReactNode {
       else goBack('/jobs');
     },
   });
-  return <JobForm form={form} jobId={id} title="New job" back="/jobs" />;
+  return <JobForm form={form} title="New job" back="/jobs" />;
 }

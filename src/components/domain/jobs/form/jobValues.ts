@@ -5,6 +5,7 @@ import type { Editor } from '@/hooks/useEditor';
 import type { JobFields } from '@contracts/jobs';
 
 export interface JobValues extends JobTimes, Omit<Required<JobFields>, 'start' | 'end' | 'priceMinor'> {
+  id: string;
   priceMinor: number | null;
   /** The instants that the form opened with. Its fields show neither seconds nor which of a repeated hour is meant. */
   exact: Span;
@@ -14,7 +15,8 @@ export type JobEditor = Editor<JobValues>;
 
 export const FIELD_FOR = { start: 'day', end: 'endTime', keys: 'attachmentKeys' } as const;
 
-export const valuesOf = (job: JobFields, timeZone: string): JobValues => ({
+export const valuesOf = (job: JobFields & { id: string }, timeZone: string): JobValues => ({
+  id: job.id,
   customerId: job.customerId,
   title: job.title,
   serviceType: job.serviceType ?? '',
@@ -27,7 +29,7 @@ export const valuesOf = (job: JobFields, timeZone: string): JobValues => ({
   exact: { start: job.start, end: job.end },
 });
 
-export function fieldsOf(values: JobValues, timeZone: string): Required<JobFields> {
+export function fieldsOf(values: JobValues, timeZone: string): Required<JobFields> & { id: string } {
   const { day, startTime, endTime, severalDays, endDay, exact, priceMinor, ...rest } = values;
   const span = spanOf({ day, startTime, endTime, severalDays, endDay }, timeZone);
   const unmoved = equal(span, spanOf(timesOf(exact, timeZone), timeZone));
