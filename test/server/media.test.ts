@@ -5,9 +5,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { LIMITS } from '@contracts/limits';
-import { drawRoom } from '@dev/demo/pictures';
 import { addJob, assertRefused } from '../support/callers';
-import { fileForm, sampleHeic, samplePdf, samplePhoto, upload } from '../support/files';
+import { drawRoom, fileForm, sampleHeic, samplePdf, samplePhoto, upload } from '../support/files';
 import { serverForTests } from '../support/server';
 
 const server = serverForTests();

@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { drawRoom } from '@dev/demo/pictures';
 
+export { drawRoom };
+
 export const samplePhoto = (options = {}) => drawRoom(options).jpeg().toBuffer();
 
 export const samplePdf = (words = 'Cleaning agreement') =>
