@@ -3,7 +3,7 @@ import type { Job } from '@contracts/jobs';
 import { MINUTE_MS } from '../calendar/days';
 
 /** A job as it is, or as it would be once saved or moved. */
-export type Booking = Pick<Job, 'start' | 'end' | 'assigneeIds'> & { id?: string };
+type Booking = Pick<Job, 'start' | 'end' | 'assigneeIds'> & { id?: string };
 
 export interface Overlap {
   memberId: string;

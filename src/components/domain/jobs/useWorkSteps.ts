@@ -6,7 +6,7 @@ import { useJobClock } from '../time/useJobClock';
 import { useJobStatus } from './useJobStatus';
 import { useMyJobsToday } from './useMyJobsToday';
 
-export type WorkStep = [label: string, icon: IconName, run: () => Promise<unknown>, outcome: string];
+type WorkStep = [label: string, icon: IconName, run: () => Promise<unknown>, outcome: string];
 
 const TRAVELLING = 'Your travel is on the clock';
 
