@@ -46,6 +46,8 @@ export interface OutboxState {
   unreadable: string[];
   /** How far each running upload has got, from 0 to 1, by media key. */
   uploads: Record<string, number>;
+  /** The latest change that the server refused, but kept for an admin. It needs no fix, only a word. */
+  kept?: Change;
 }
 
 export const operationOf = ({ operation }: Pick<Change, 'operation'>): Operation => OPERATIONS[operation];
@@ -70,7 +72,8 @@ export const recordsOf = ({ input, writes }: Change): string[] => [
   ...writes.map((part) => part.split('.')[0]),
 ];
 
-const names = ({ input }: Change, ids: string[]): boolean => idsIn(input).some((id) => ids.includes(id));
+export const names = ({ input }: Pick<Change, 'input'>, ids: string[]): boolean =>
+  idsIn(input).some((id) => ids.includes(id));
 
 /**
  * A change waits for an earlier one that creates what it names, writes what it writes, or names what it

@@ -17,7 +17,10 @@ export interface Author {
   newId(): string;
 }
 
-/** Runs the change as the server will. Throws its refusal, if the device can already tell. */
+/**
+ * Runs the change as the server will. Throws its refusal, if the device can already tell, unless the server
+ * would keep the work for an admin. A second tap on the clock is no work.
+ */
 export function tryChange(
   tables: Tables,
   change: Pick<Change, 'operation' | 'input' | 'madeAt'>,
@@ -30,7 +33,8 @@ export function tryChange(
     newId,
   };
   const outcome = runInMemory(perform(operationOf(change), change.input, context), tables, context);
-  if (outcome.answer instanceof Refusal) throw outcome.answer;
+  const { answer } = outcome;
+  if (answer instanceof Refusal && (!answer.problem.kept || operationOf(change).clock)) throw answer;
   return outcome;
 }
 

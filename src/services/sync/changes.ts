@@ -5,12 +5,14 @@ import type { OperationName } from '@/domain/operations';
 import type { Outcome, Tables } from '@/domain/records/memory';
 import { readOutbox, savedOutbox } from '@/persistence/savedOutbox';
 import { footprintOf } from '@/stores/footprint';
-import { type Change, idsIn, inOrder, type Input, operationOf, type TypedForm } from '@/stores/outbox';
+import { type Change, idsIn, inOrder, type Input, names, operationOf, type TypedForm } from '@/stores/outbox';
 import { layOver, tryChange, unsentByRecord } from '@/stores/shown';
 import { splitRoute } from '@contracts/endpoint';
-import { parseInput, refusal } from '@contracts/refusal';
+import { parseInput, Refusal, refusal } from '@contracts/refusal';
 import type { Intake } from './intake';
 import type { Parts } from './parts';
+
+const NO_ROOM = 'This could not be saved on your device. Free some space and try again.';
 
 type Note = Partial<Pick<Change, 'delivered' | 'refused' | 'refusedFile' | 'uploaded'>>;
 
@@ -49,6 +51,11 @@ export function createChanges(parts: Parts, intake: Intake): Changes {
   }
   records.subscribe(({ tables }, previous) => tables !== previous.tables && show(queue()));
 
+  const save = (change: Change): Promise<void> =>
+    intake
+      .withRoom(() => saved.write(change.id, change))
+      .catch(() => Promise.reject(refusal('unavailable', NO_ROOM)));
+
   async function checkAndSave(
     place: Pick<Change, 'id' | 'order' | 'madeAt' | 'operation' | 'form'>,
     args: Input,
@@ -56,18 +63,12 @@ export function createChanges(parts: Parts, intake: Intake): Changes {
   ): Promise<[Change, Outcome<unknown>]> {
     const made = { ...place, input: inputOf(place.operation, args) };
     const outcome = tryChange(before, made, parts);
-    const ids = idsIn({ ...made.input, was: undefined });
+    const removes = operationOf(made).endpoint.route.startsWith('DELETE');
+    const ids = removes ? [] : idsIn({ ...made.input, was: undefined });
     const onDevice = await Promise.all(ids.map((id) => vault.has(id).catch(() => false)));
     const files = ids.filter((_, index) => onDevice[index]);
     const change = { ...made, ...footprintOf(made, before, outcome), files, uploaded: [] };
-    await intake
-      .withRoom(() => saved.write(change.id, change))
-      .catch(() => {
-        throw refusal(
-          'unavailable',
-          'This could not be saved on your device. Free some space and try again.',
-        );
-      });
+    await save(change);
     return [change, outcome];
   }
 
@@ -99,6 +100,7 @@ export function createChanges(parts: Parts, intake: Intake): Changes {
         const place = { id: newId(), order, madeAt, operation, ...(form && { form }) };
         const [change, { answer, tables }] = await checkAndSave(place, args, before);
         show([...queue(), change], shown.getState().tables === before ? tables : undefined);
+        if (answer instanceof Refusal) throw answer;
         return answer;
       }),
 
@@ -110,6 +112,13 @@ export function createChanges(parts: Parts, intake: Intake): Changes {
         const sameIds = Object.entries(input).filter(
           ([name, value]) => args[name] !== undefined && creates.includes(value as string),
         );
+        // The fix may name a record that was made for it, such as a job's new customer. That must go first.
+        for (const later of queue().filter(
+          (change) => change.order > order && names({ input: args }, change.creates),
+        )) {
+          await save({ ...later, order: order - 0.5 });
+          show(inOrder(replacing({ ...later, order: order - 0.5 })));
+        }
         const earlier = queue().filter((change) => change.order < order);
         const [change, { answer }] = await checkAndSave(
           { id, order, madeAt, operation, ...(form && { form }) },
@@ -128,7 +137,7 @@ export function createChanges(parts: Parts, intake: Intake): Changes {
         if (!unsent) return;
         const change = { ...unsent, ...note };
         // If the note is lost the change is sent again, which does no harm.
-        await intake.withRoom(() => saved.write(id, change)).catch(() => {});
+        await save(change).catch(() => {});
         show(replacing(change), change.refused || unsent.refused ? undefined : shown.getState().tables);
       }),
 

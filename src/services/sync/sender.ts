@@ -27,6 +27,7 @@ export function createSender(
         if (!equal(problem, change.refused)) await changes.note(change.id, { refused: problem });
         return false;
       }
+      outbox.setState({ kept: { ...change, refused: problem } });
     }
     await changes.note(change.id, { delivered: true, refused: undefined });
     return true;

@@ -10,6 +10,7 @@ import { useWorkspace } from '@/hooks/useSession';
 import { newRelease } from '@/services/device/newRelease';
 import { filesToUpload, unsentIn } from '@/stores/outbox';
 import { TINT_CLASS } from '@/theme/tones';
+import { useKeptToast } from './useKeptToast';
 import { useLingering } from './useLingering';
 import { useWhen } from './useReader';
 
@@ -79,6 +80,7 @@ export function ConnectionStrip(): ReactNode {
   const when = useWhen();
   const releaseReady = useStore(newRelease, ({ ready }) => ready);
   const pathname = usePathname();
+  useKeptToast();
 
   // The queue screen says all this itself.
   if (status && pathname !== '/unsent')
