@@ -100,11 +100,11 @@ test('with no network a cleaner sees today’s photos and documents, and adds ph
     { name: 'oven.heic', mimeType: 'image/heic', buffer: await sampleHeic() },
   ]);
   await expect(text(page, /huge\.jpg.*10 MB/)).toBeVisible();
-  await expect(button(page, 'Photo 3')).toBeVisible();
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
   await page.goto('about:blank');
   await page.context().setOffline(false);
   await page.goto(`/app/jobs/${job.id}`);
-  await expect.poll(() => drawnWidths(button(page, 'Photo 3'))).toEqual([128]);
+  await expect.poll(() => drawnWidths(button(page, 'Photo 1').last())).toEqual([128]);
   expect((await owner.get(`/jobs/${job.id}`)).attachmentKeys).toHaveLength(3);
 
   await ana.post('/auth/sign-out');

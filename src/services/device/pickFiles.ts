@@ -82,7 +82,7 @@ export async function pickPhotos(source: PhotoSource, room: number): Promise<Pic
 
 /** Undefined if nothing was chosen. Rejects with a `Refusal` for a file that cannot be a document. */
 export async function pickDocument(): Promise<PickedDocument | undefined> {
-  const { assets } = await getDocumentAsync({ type: FILE_TYPES, base64: false });
+  const { assets } = await getDocumentAsync({ type: [...FILE_TYPES, 'image/heif'], base64: false });
   const asset = assets?.[0];
   return asset && { ...(await keep(asset.uri, 'document')), name: asset.name };
 }
