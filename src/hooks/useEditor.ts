@@ -45,16 +45,15 @@ export function useEditor<Values extends FieldValues, Result>({
   const dirty = form.formState.isDirty;
   const leaveFreely = useLeaveGuard(guarded && dirty);
 
-  /** Puts messages under the fields that it names, and returns whether the form has any of them. */
-  function showOnFields({ fields = {} }: Pick<Problem, 'fields'>): boolean {
+  function show({ message: whole, fields = {} }: Pick<Problem, 'message' | 'fields'>): void {
     const faults = Object.entries(fields)
       .map(([name, message]) => ({ name: fieldFor?.[name] ?? (name as Path<Values>), message }))
       .filter(({ name }) => form.getValues(name) !== undefined);
     for (const { name, message } of faults) form.setError(name, { message }, { shouldFocus: true });
-    return faults.length > 0;
+    if (faults.length === 0) setProblem(whole);
   }
 
-  const showWhyRefused = useEffectEvent(() => showOnFields(fixable.refused ?? {}));
+  const showWhyRefused = useEffectEvent(() => fixable.refused && show(fixable.refused));
   useEffect(() => void showWhyRefused(), []);
 
   const { run, busy } = useAction(async () => {
@@ -68,7 +67,7 @@ export function useEditor<Values extends FieldValues, Result>({
       leaveFreely();
       done?.(result);
     } catch (error) {
-      if (!(error instanceof Refusal && showOnFields(error.problem))) setProblem((error as Error).message);
+      show(error instanceof Refusal ? error.problem : (error as Error));
     }
   });
 

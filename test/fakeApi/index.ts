@@ -6,7 +6,7 @@ import { receiveCharge } from '@/domain/payments/online';
 import { splitRoute } from '@contracts/endpoint';
 import { parseInput, Refusal, refusal } from '@contracts/refusal';
 import { memberRoutes } from './memberRoutes';
-import { findIn, openRoutes } from './openRoutes';
+import { findIn, membershipOf, openRoutes } from './openRoutes';
 
 const OUTAGES = {
   429: () => refusal('rate_limited', 'Too many requests. Try again in a moment.', { retryAfter: 1 }),
@@ -34,16 +34,21 @@ export function fakeApi({ clock = () => new Date().toISOString() } = {}) {
     return { ...world.sessions.get(token), token };
   }
 
+  /** A session that has been a member's ends with that membership. */
+  function endSessionsOfRemoved() {
+    for (const [token, session] of world.sessions) {
+      const { record } = membershipOf(world.stores, session);
+      if (record) session.wasMember = true;
+      else if (session.wasMember) world.sessions.delete(token);
+    }
+  }
+
   /** What a handler gets after its input. */
   function admit(access, token) {
     if (access === 'anyone') return [];
     const person = personOf(token);
     if (access === 'person') return [person];
-    const { store, record } = findIn(
-      world.stores,
-      'members',
-      ({ userId, active }) => userId === person.userId && active,
-    );
+    const { store, record } = membershipOf(world.stores, person);
     if (!store) throw refusal('forbidden', 'Create a business or join one first.');
     requirePermission(record, access);
     return [store.context(record.id), store];
@@ -72,6 +77,7 @@ export function fakeApi({ clock = () => new Date().toISOString() } = {}) {
       const answer = await (idempotencyKey
         ? onlyOnce(key, JSON.stringify([endpoint.route, input]), work)
         : work());
+      endSessionsOfRemoved();
       if (answer instanceof Refusal) throw answer;
       return overTheWire(answer);
     },

@@ -22,16 +22,15 @@ export function findIn(stores, kind, test) {
   return { store, record: store?.all(kind).find(test) };
 }
 
+export const membershipOf = (stores, person) =>
+  findIn(stores, 'members', ({ userId, active }) => userId === person.userId && active);
+
 export function openRoutes({ stores, sessions, codes, clock }) {
   const userIds = new Map();
   const bookings = [];
 
-  function identityOf({ userId }) {
-    const { store, record } = findIn(
-      stores,
-      'members',
-      (member) => member.userId === userId && member.active,
-    );
+  function identityOf(person) {
+    const { store, record } = membershipOf(stores, person);
     const viewer = store?.context(record.id);
     return {
       member: record ?? null,

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pill } from '@/components/ui';
 import { useUnsentChange } from '@/hooks/useRecords';
@@ -18,5 +19,7 @@ export function UnsentPill({ id }: { id: string }): ReactNode {
 /** On a record's screen: why the server refused a change to it, with Fix and Discard. */
 export function RefusedNotice({ id }: { id: string }): ReactNode {
   const change = useUnsentChange(id);
-  return change?.refused ? <RefusedCard key={change.id} change={change} /> : null;
+  // A form that was opened to fix it says why itself.
+  const { fix } = useLocalSearchParams();
+  return change?.refused && change.id !== fix ? <RefusedCard key={change.id} change={change} /> : null;
 }
