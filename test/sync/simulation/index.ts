@@ -3,12 +3,12 @@ import { hash } from 'node:crypto';
 import { httpApi } from '@/services/api/httpApi';
 import { watchedApi } from '@/services/api/watchedApi';
 import { isRefusal } from '@contracts/refusal';
+import { newSurroundings } from '@dev/surroundings';
 import { openDatabase } from '@server/db/database';
 import { hire, seed as seedBusiness } from '../../fakeApi/seed';
 import { callersOf, eventually } from '../../support/callers';
 import { samplePhoto } from '../../support/files';
 import { startServer } from '../../support/server';
-import { newSurroundings } from '../../support/surroundings';
 import {
   disagreements,
   inFrontOfPerson,
