@@ -72,7 +72,7 @@ test('in the day view a job moves by quarter hours, with or without dragging, an
   await book('Walter Kim', at(0, '16:00'), { assigneeIds });
   const page = await open('/app/calendar', { as: owner, hasTouch: true });
   const handle = button(page, 'Move Rosa Delgado');
-  await handle.scrollIntoViewIfNeeded();
+  await expect(handle).toBeInViewport();
   const { height: hour } = await hourSlot(page, '1:00 PM').boundingBox();
 
   const lift = await touchAndPull(page, await centreOf(handle), 1.58 * hour);
@@ -88,6 +88,7 @@ test('in the day view a job moves by quarter hours, with or without dragging, an
   await saved(owner, job).toMatchObject({ start: job.start, end: job.end });
 
   await page.context().setOffline(true);
+  await expect(text(page, 'Offline')).toBeVisible();
   await handle.tap();
   await field(page, 'Start').fill('soon');
   await button(page, 'Move job').click();

@@ -8,6 +8,7 @@ import { jobsIn, minutesFrom, type Span } from './periods';
 const SHORTEST_BLOCK = 45;
 const USUAL_START = 8 * 60;
 const USUAL_END = 18 * 60;
+const LEAD_IN = 2 * 60;
 
 export interface Block {
   job: Job;
@@ -61,11 +62,12 @@ export function layOutDay(day: Span, jobs: Job[]): Block[] {
   return groups.flatMap(sideBySide);
 }
 
-/** Where the view opens: shortly before the first job, or before now once the day's work is under way. */
+/** Where the view opens: at the first job, or with now in sight once the day's work is near. */
 export function openingMinute(day: Span, blocks: Block[], now: Instant): number {
   const first = blocks[0]?.top ?? USUAL_START;
   const last = Math.max(USUAL_END, ...blocks.map(({ bottom }) => bottom));
   const minute = minutesFrom(day.start, now);
-  const wanted = minute > first && minute < last ? Math.max(first, minute - 120) : first;
+  const atWork = minute > Math.max(0, first - LEAD_IN) && minute < last;
+  const wanted = atWork ? Math.max(Math.min(first, minute), minute - LEAD_IN) : first;
   return Math.floor(wanted / 60) * 60;
 }

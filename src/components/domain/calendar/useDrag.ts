@@ -1,7 +1,7 @@
 /** Dragging a job in a scroll view. The pointer is followed on the UI thread; React hears only of a new target. */
-import { useFocusEffect } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import equal from 'fast-deep-equal';
-import { type RefObject, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { LayoutRectangle, View } from 'react-native';
 import Animated, {
   type AnimatedRef,
@@ -74,6 +74,7 @@ export function useDrag<Item extends { job: Job }, Target>({
   drop,
   targetsBelow,
 }: DragOptions<Item, Target>): Drag<Item, Target> {
+  const navigation = useNavigation();
   const jobs = useTable('jobs');
   const frameRef = useRef<View>(null);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -95,11 +96,12 @@ export function useDrag<Item extends { job: Job }, Target>({
 
   // A browser reports an offset of zero for a view that is covered while it scrolls. Left to disagree with
   // the view, that offset would drop a job on another cleaner than the one under the pointer.
-  useFocusEffect(
-    useCallback(
-      () => scrollRef.current?.scrollTo({ y: scrolled.get(), animated: false }),
-      [scrollRef, scrolled],
-    ),
+  useEffect(
+    () =>
+      navigation.addListener('focus', () =>
+        scrollRef.current?.scrollTo({ y: scrolled.get(), animated: false }),
+      ),
+    [navigation, scrollRef, scrolled],
   );
 
   function aim({ item, frame }: Held<Item>): Target | undefined {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Avatar, LoadNotice, RoundButton, Screen } from '@/components/ui';
+import { LoadNotice, RoundButton, Screen } from '@/components/ui';
 import { clockTimeOf, dayOf, weekOf } from '@/domain/calendar/days';
 import { dayOutlook, greetingAt } from '@/domain/dashboard/today';
 import { firstName } from '@/domain/text/words';
@@ -11,6 +11,7 @@ import { useList } from '@/hooks/useFetched';
 import { useOccasion, useTable } from '@/hooks/useRecords';
 import { useFormat, useMe, useWorkspace } from '@/hooks/useSession';
 import type { Kind } from '@contracts/kinds';
+import { AccountButton } from '../frame/AccountButton';
 import { DayHero } from '../jobs/DayHero';
 import { Counts } from './Counts';
 import { NeedsYou } from './NeedsYou';
@@ -21,22 +22,6 @@ import { HoursChart, WeekHours } from './WeekHours';
 import { NoActivity, SettingUp } from './Welcome';
 
 const ACTIVITY: Kind[] = ['customers', 'requests', 'jobs', 'timeEntries', 'invoices'];
-
-function HeadButtons({ name }: { name: string }): ReactNode {
-  return (
-    <>
-      <RoundButton icon="share-social-outline" label="Share" onPress={() => router.push('/booking-link')} />
-      <Pressable
-        role="button"
-        aria-label="Your account"
-        onPress={() => router.navigate('/more')}
-        className="rounded-full active:opacity-60"
-      >
-        <Avatar name={name} size="target" />
-      </Pressable>
-    </>
-  );
-}
 
 export function Dashboard(): ReactNode {
   const me = useMe();
@@ -62,7 +47,16 @@ export function Dashboard(): ReactNode {
     <Screen
       title={`${greeting}, ${firstName(me.name)}`}
       subtitle={business.name}
-      actions={<HeadButtons name={me.name} />}
+      actions={
+        <>
+          <RoundButton
+            icon="share-social-outline"
+            label="Share"
+            onPress={() => router.push('/booking-link')}
+          />
+          <AccountButton />
+        </>
+      }
       wide
     >
       <LoadNotice of={jobs.state === 'ready' ? entries : jobs} />
