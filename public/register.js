@@ -5,3 +5,6 @@ navigator.serviceWorker?.register('/app/sw.js', { scope: '/app' }).then((registr
     if (!document.hidden) registration?.update().catch(() => {});
   });
 }, console.warn);
+
+// From now on this device may hold the only copy of someone's work, which the browser must not evict.
+addEventListener('offline', () => navigator.storage?.persist(), { once: true });

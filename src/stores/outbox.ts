@@ -96,10 +96,15 @@ function following(first: Change, changes: Change[], follows: typeof waitsOn): C
 /** The changes that wait until this one has been dealt with. */
 export const heldUpBy = (first: Change, changes: Change[]): Change[] => following(first, changes, waitsOn);
 
-/** The changes that mean nothing without this one, because they name a record that it creates. */
-export const goesWith = (first: Change, changes: Change[]): Change[] =>
-  following(
-    first,
-    changes,
-    (change, earlier) => !operationOf(change).clock && names(change, earlier.creates),
-  );
+/** Like a job's Complete after its Start, with nothing else in it. */
+const isNextStep = ({ input: { id, was, status, ...rest } }: Change, { input }: Change): boolean =>
+  Boolean(status && input.status) &&
+  id === input.id &&
+  was?.status === input.status &&
+  Object.keys(rest).length === 0;
+
+const needs = (change: Change, earlier: Change): boolean =>
+  !operationOf(change).clock && (names(change, earlier.creates) || isNextStep(change, earlier));
+
+/** The changes that mean nothing without this one. */
+export const goesWith = (first: Change, changes: Change[]): Change[] => following(first, changes, needs);

@@ -1,5 +1,5 @@
 import { addJob } from '../support/callers';
-import { button, expect, field, test, text } from './fixtures';
+import { button, choose, expect, field, test, text } from './fixtures';
 
 const strip = (page, words) => page.getByRole('button', { name: words });
 const namesOf = async (owner) => (await owner.get('/customers')).items.map(({ name }) => name).sort();
@@ -60,6 +60,73 @@ test('for the same field a person sees both values and chooses, and other fields
     notes: 'Dog',
     email: 'ruth@example.com',
   });
+});
+
+test('a refusal shows on its record, and Fix opens the form as it was typed', async ({ server, open }) => {
+  const owner = await server.newOwner();
+  const gone = await owner.post('/customers', { name: 'Ruth Adler' });
+  const ben = await owner.post('/customers', { name: 'Ben Ortiz' });
+  const page = await open(`/app/customers/${gone.id}/edit`, { as: owner });
+  await field(page, 'Notes').fill('Key under the mat');
+  await goOffline(page);
+  await button(page, 'Save customer').click();
+  await expect(strip(page, /1 change waiting/)).toBeVisible();
+  await visit(page, `/jobs/new?customerId=${gone.id}`);
+  await field(page, 'Title').fill('Window clean');
+  await button(page, 'Save job').click();
+  await page.getByRole('button', { name: /Window clean/ }).click();
+  await page.getByRole('button', { name: /^Start job/ }).click();
+  await expect(strip(page, /3 changes waiting/)).toBeVisible();
+  await owner.delete(`/customers/${gone.id}`);
+
+  await page.context().setOffline(false);
+  await expect(text(page, '1 later change waits for this one.')).toBeVisible();
+  await button(page, 'Fix').click();
+  await expect(field(page, 'Title')).toHaveValue('Window clean');
+  await expect(text(page, 'That customer does not exist, or has been deleted.')).toBeVisible();
+  await choose(page, 'Customer', 'Ben Ortiz');
+  await button(page, 'Save job').click();
+  await expect
+    .poll(async () => (await owner.get('/jobs')).items)
+    .toMatchObject([{ title: 'Window clean', customerId: ben.id, status: 'in_progress' }]);
+
+  await strip(page, '1 change needs a fix').click();
+  await expect(text(page, 'Notes: Key under the mat')).toBeVisible();
+  await button(page, 'Discard').click();
+  await button(page, 'Discard change').click();
+  await expect(text(page, 'Everything has been sent')).toBeVisible();
+});
+
+test('someone removed from the team can read and share the hours that they never sent', async ({
+  server,
+  open,
+}) => {
+  const owner = await server.newOwner();
+  const ana = await server.newMember(owner);
+  const page = await open('/app/clock', { as: ana, permissions: ['clipboard-read', 'clipboard-write'] });
+  await expect(button(page, 'Clock in')).toBeEnabled();
+  await goOffline(page);
+  for (const [time, tap] of [
+    ['14:00', 'Clock in'],
+    ['16:30', 'Clock out'],
+  ]) {
+    await page.clock.setFixedTime(`2027-01-14T${time}Z`);
+    await button(page, tap).click();
+    await expect(button(page, tap)).toBeHidden();
+  }
+  await visit(page, '/more');
+  await button(page, 'Sign out').click();
+  await expect(text(page, '2 changes have not been sent')).toBeVisible();
+  await button(page, 'Stay').click();
+  await owner.delete(`/members/${ana.member.id}`);
+
+  await page.context().setOffline(false);
+  await signInAgain(page, server, ana);
+  await expect(text(page, '9:00 – 11:30 AM · 2.50 h')).toBeVisible();
+  await button(page, 'Share these hours').click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/Ana Reyes.*Harbor Shine Cleaning:\nJan 14, 2027.*2\.50 h/);
 });
 
 test('an expired token leads to Sign-in, and the queue is sent afterwards', async ({ server, open }) => {

@@ -42,6 +42,9 @@ for (const [fate, operation, fields] of [
     );
     assert.equal((await owner.read('timeEntries', entry.id)).minutes, 120);
     assert.ok(JSON.stringify([await owner.list('jobs'), await owner.list('documents')]).includes(key));
+
+    await app.workspace.discard(app.queue()[0]);
+    assert.deepEqual(app.queue(), []);
   });
 }
 

@@ -1,11 +1,4 @@
 import { createStore } from 'zustand';
 
-/** Whether a newer release than this page has been installed. Phones have no service worker: stores update them. */
+/** On a phone a new release comes from the app store, which restarts the app itself. */
 export const newRelease = createStore(() => ({ ready: false }));
-
-const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
-let installed = Boolean(workers?.controller);
-workers?.addEventListener('controllerchange', () => {
-  newRelease.setState({ ready: installed });
-  installed = true;
-});

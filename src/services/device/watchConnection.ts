@@ -11,9 +11,9 @@ export function watchConnection(connection: StoreApi<ConnectionState>): () => vo
   const stopNetwork = NetInfo.addEventListener(({ isConnected }) =>
     connection.setState({ online: isConnected !== false }),
   );
-  const appState = AppState.addEventListener('change', (state) =>
-    connection.setState({ inFront: state !== 'background' }),
-  );
+  const noteAppState = (state: string): void => connection.setState({ inFront: state !== 'background' });
+  noteAppState(AppState.currentState);
+  const appState = AppState.addEventListener('change', noteAppState);
   return () => {
     stopNetwork();
     appState.remove();

@@ -16,6 +16,7 @@ export function createUploader(
     const onProgress = (fraction: number): void =>
       outbox.setState(({ uploads }) => ({ uploads: { ...uploads, [key]: fraction } }));
     try {
+      onProgress(0);
       // Without its file the change is sent all the same, and the server says what is missing.
       const file = await vault.open(key);
       if (file) await api.upload(key, file, { onProgress });

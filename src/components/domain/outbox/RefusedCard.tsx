@@ -50,8 +50,8 @@ export function RefusedCard({ change }: { change: Change }): ReactNode {
       {operationOf(change).clock ? (
         <Text>Your time stays on this device and will be offered again. Tell your admin about it.</Text>
       ) : (
-        <View className="flex-row flex-wrap items-start gap-2.5 pt-1">
-          <Button kind="destructive" label="Discard" onPress={discard.run} className="grow pt-0.5" />
+        <View className="flex-row flex-wrap items-baseline gap-2.5 pt-1">
+          <Button kind="destructive" label="Discard" onPress={discard.run} className="grow" />
           {isConflict ? (
             <SaveChoicesButton change={change} choices={choices} />
           ) : (
