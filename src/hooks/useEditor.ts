@@ -6,6 +6,7 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
+import { toast } from '@/components/ui/toast';
 import { type Problem, Refusal } from '@contracts/refusal';
 import { useAction } from './useAction';
 import { useFixable } from './useFixable';
@@ -66,6 +67,7 @@ export function useEditor<Values extends FieldValues, Result>({
       form.reset(values);
       leaveFreely();
       done?.(result);
+      if (fixable.clashed(values)) toast.failed('Someone else has changed this too. Choose which to keep.');
     } catch (error) {
       show(error instanceof Refusal ? error.problem : (error as Error));
     }

@@ -13,6 +13,8 @@ interface Typed<Values> {
 interface Fixable<Values> extends Typed<Values> {
   refused?: Problem;
   remembering<T>(typed: Typed<Values>, save: () => Promise<T>): Promise<T>;
+  /** Whether the change that these values made has been refused already. */
+  clashed(values: Values): boolean;
 }
 
 const sameFields = (one: object, other: object): boolean => Object.keys(one).every((name) => name in other);
@@ -41,5 +43,9 @@ export function useFixable<Values extends object>(blank: Values, enabled: boolea
       setFixes(undefined);
       return result;
     },
+    clashed: (values) =>
+      Boolean(
+        active?.outbox.getState().changes.some(({ form, refused }) => refused && form?.values === values),
+      ),
   };
 }

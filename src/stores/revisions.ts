@@ -1,5 +1,8 @@
 /** The inputs with which a refused change can be sent again. */
+import type { Tables } from '@/domain/records/memory';
+import { isRefusal, type Problem } from '@contracts/refusal';
 import { type Change, type Input, operationOf } from './outbox';
+import { type Author, tryChange } from './shown';
 
 /** Fields that the server counts as one. */
 const TOGETHER = ['start', 'end'];
@@ -22,6 +25,31 @@ export function afterChoosing(change: Change, givenUp: string[]): Input | undefi
   );
   const was = without({ ...change.input.was, ...Object.fromEntries(nowSeen) }, givenUp);
   return Object.keys(was).length > 0 ? { ...without(change.input, givenUp), was } : undefined;
+}
+
+function problemWith(change: Change, tables: Tables, author: Author): Problem | undefined {
+  try {
+    tryChange(tables, change, author);
+  } catch (error) {
+    if (isRefusal(error)) return error.problem;
+  }
+}
+
+/** A conflict as it stands now, since the other person may have gone on changing the record. */
+export function withLatestClash(change: Change, tables: Tables, author: Author): Change {
+  const { refused } = change;
+  const current = tables[operationOf(change).kind].get(refused?.current?.id as string);
+  if (!refused || !current) return change;
+  const latest = problemWith(change, tables, author);
+  return { ...change, refused: latest?.code === 'conflict' ? latest : { ...refused, current } };
+}
+
+/** Why a conflict leaves nothing to choose, as with a Start on a job that has been cancelled. */
+export function whyNoChoice(change: Change, tables: Tables, author: Author): string | undefined {
+  const clashes = clashesOf(change);
+  if (clashes.length !== 1 || afterChoosing(change, clashes[0])) return undefined;
+  const problem = problemWith({ ...change, input: afterChoosing(change, [])! }, tables, author);
+  return problem?.code === 'wrong_status' ? problem.message : undefined;
 }
 
 /** The optional links, such as a document's job, whose records have gone. */

@@ -2,7 +2,7 @@
 import { type Outcome, runInMemory, type Tables } from '@/domain/records/memory';
 import { perform } from '@/domain/records/operation';
 import type { Member } from '@contracts/members';
-import { Refusal } from '@contracts/refusal';
+import { isRefusal, type Problem, Refusal } from '@contracts/refusal';
 import type { BaseRecord } from '@contracts/stored';
 import { type Change, operationOf, recordsOf, unsentIn } from './outbox';
 
@@ -11,6 +11,8 @@ export interface ShownState {
   /** For each record with unsent changes, the id of the first that was refused, or else of the first. */
   unsent: ReadonlyMap<string, string>;
 }
+
+type Made = Pick<Change, 'operation' | 'input' | 'madeAt'>;
 
 export interface Author {
   member: Pick<Member, 'id' | 'businessId'>;
@@ -21,11 +23,7 @@ export interface Author {
  * Runs the change as the server will. Throws its refusal, if the device can already tell, unless the server
  * would keep the work for an admin. A second tap on the clock is no work.
  */
-export function tryChange(
-  tables: Tables,
-  change: Pick<Change, 'operation' | 'input' | 'madeAt'>,
-  { member, newId }: Author,
-): Outcome<unknown> {
+export function tryChange(tables: Tables, change: Made, { member, newId }: Author): Outcome<unknown> {
   const context = {
     actor: tables.members.get(member.id)!,
     business: tables.businesses.get(member.businessId)!,
@@ -36,6 +34,21 @@ export function tryChange(
   const { answer } = outcome;
   if (answer instanceof Refusal && (!answer.problem.kept || operationOf(change).clock)) throw answer;
   return outcome;
+}
+
+/** The same, except that a conflict is no reason to turn a change away: it is kept for the person to choose. */
+export function checkChange(
+  tables: Tables,
+  change: Made,
+  author: Author,
+): { outcome: Outcome<unknown>; refused?: Problem } {
+  try {
+    return { outcome: tryChange(tables, change, author) };
+  } catch (error) {
+    if (!isRefusal(error, 'conflict')) throw error;
+    const insisting = { ...change, input: { ...change.input, was: undefined } };
+    return { outcome: tryChange(tables, insisting, author), refused: error.problem };
+  }
 }
 
 function withDraft(tables: Tables, change: Change): Tables {

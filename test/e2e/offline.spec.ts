@@ -60,6 +60,22 @@ test('for the same field a person sees both values and chooses, and other fields
     notes: 'Dog',
     email: 'ruth@example.com',
   });
+
+  // Online too, when theirs arrives while the form is open, and again while the choice is.
+  await visit(page, `/customers/${id}`);
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await field(page, 'Name').fill('Ruth Kim');
+  await Promise.all([
+    page.waitForResponse(/\/sync\?/),
+    owner.patch(`/customers/${id}`, { name: 'R. Adler' }),
+  ]);
+  await button(page, 'Save customer').click();
+  await expect(page.getByRole('radio', { name: 'Keep theirs: R. Adler' })).toBeVisible();
+  await owner.patch(`/customers/${id}`, { name: 'Mrs Adler' });
+  await expect(page.getByRole('radio', { name: 'Keep theirs: Mrs Adler' })).toBeVisible();
+  await page.getByRole('radio', { name: 'Keep mine: Ruth Kim' }).click();
+  await button(page, 'Save choice').click();
+  await expect.poll(() => namesOf(owner)).toEqual(['Ruth Kim']);
 });
 
 test('a refusal shows on its record, and Fix opens the form as it was typed', async ({ server, open }) => {

@@ -6,7 +6,7 @@ import type { Outcome, Tables } from '@/domain/records/memory';
 import { readOutbox, savedOutbox } from '@/persistence/savedOutbox';
 import { footprintOf } from '@/stores/footprint';
 import { type Change, idsIn, inOrder, type Input, names, operationOf, type TypedForm } from '@/stores/outbox';
-import { layOver, tryChange, unsentByRecord } from '@/stores/shown';
+import { checkChange, layOver, unsentByRecord } from '@/stores/shown';
 import { splitRoute } from '@contracts/endpoint';
 import { parseInput, Refusal, refusal } from '@contracts/refusal';
 import type { Intake } from './intake';
@@ -62,12 +62,18 @@ export function createChanges(parts: Parts, intake: Intake): Changes {
     before: Tables,
   ): Promise<[Change, Outcome<unknown>]> {
     const made = { ...place, input: inputOf(place.operation, args) };
-    const outcome = tryChange(before, made, parts);
+    const { outcome, refused } = checkChange(before, made, parts);
     const removes = operationOf(made).endpoint.route.startsWith('DELETE');
     const ids = removes ? [] : idsIn({ ...made.input, was: undefined });
     const onDevice = await Promise.all(ids.map((id) => vault.has(id).catch(() => false)));
     const files = ids.filter((_, index) => onDevice[index]);
-    const change = { ...made, ...footprintOf(made, before, outcome), files, uploaded: [] };
+    const change = {
+      ...made,
+      ...footprintOf(made, before, outcome),
+      files,
+      uploaded: [],
+      ...(refused && { refused }),
+    };
     await save(change);
     return [change, outcome];
   }
@@ -99,7 +105,10 @@ export function createChanges(parts: Parts, intake: Intake): Changes {
         const before = shown.getState().tables;
         const place = { id: newId(), order, madeAt, operation, ...(form && { form }) };
         const [change, { answer, tables }] = await checkAndSave(place, args, before);
-        show([...queue(), change], shown.getState().tables === before ? tables : undefined);
+        show(
+          [...queue(), change],
+          shown.getState().tables === before && !change.refused ? tables : undefined,
+        );
         if (answer instanceof Refusal) throw answer;
         return answer;
       }),

@@ -46,11 +46,16 @@ export async function notExactlyOnce({ query, made, discarded, count }, players)
   return { faults, applied: [...made.values()].filter(({ id }) => runs.has(id)) };
 }
 
-/** Whatever became of their jobs and entries, the admin can still read every clocked time. */
-export async function vanishedTimes(admin, applied) {
+/** Whatever became of their jobs and entries, every clocked time is in an entry, its edits or a claim. */
+export async function vanishedTimes({ query }, admin, applied) {
+  // No list shows the edits of an entry that an admin has corrected and then removed.
+  const removed = await query(
+    'select id, edits from time_entries where business_id = $1 and deleted_at is not null',
+    [admin.business.id],
+  );
   const claims = await admin.list('timeClaims');
   const about = new Map();
-  for (const record of [...(await admin.list('timeEntries')), ...claims]) {
+  for (const record of [...(await admin.list('timeEntries')), ...claims, ...removed]) {
     for (const id of [record.id, record.entryId])
       if (id) about.set(id, about.get(id) + JSON.stringify(record));
   }

@@ -92,7 +92,7 @@ export async function openSimulation() {
       const [admin] = team;
       const { faults, applied } = await notExactlyOnce(world, players);
       const more = await Promise.all([
-        vanishedTimes(admin, applied),
+        vanishedTimes(world, admin, applied),
         vanishedFiles(world, admin.business.id, applied),
         ...players.map(disagreements),
       ]);

@@ -1,8 +1,9 @@
 /** One person, their device, and all that goes wrong with it. */
-import { Unreachable } from '@/services/api/api';
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@/domain/calendar/days';
+import { Unreachable } from '@/services/api/api';
 import { goesWith, operationOf } from '@/stores/outbox';
-import { afterChoosing, clashesOf } from '@/stores/revisions';
+import { afterChoosing, clashesOf, withLatestClash } from '@/stores/revisions';
 import { invoiceEndpoints } from '@contracts/invoices';
 import { Refusal, refusal } from '@contracts/refusal';
 import { intercepted, newDevice } from '../device';
@@ -81,8 +82,9 @@ export function newPlayer(person, seed, world) {
     }
   }
 
-  async function decide(change, moves) {
-    const { revise, discard } = app.workspace;
+  async function decide(refused, moves) {
+    const { revise, discard, shown } = app.workspace;
+    const change = withLatestClash(refused, shown.getState().tables, { ...person, newId: randomUUID });
     const clashes = clashesOf(change);
     let input;
     if (clashes.length > 0) input = afterChoosing(change, clashes.filter(() => chance(0.5)).flat());

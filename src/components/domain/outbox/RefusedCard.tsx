@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, Card, Text } from '@/components/ui';
 import { plural } from '@/domain/text/words';
-import { useWorkspace } from '@/hooks/useSession';
+import { useMe, useWorkspace } from '@/hooks/useSession';
+import { newId } from '@/services/device/newId';
 import { type Change, heldUpBy, operationOf } from '@/stores/outbox';
-import { clashesOf } from '@/stores/revisions';
+import { clashesOf, whyNoChoice, withLatestClash } from '@/stores/revisions';
 import { ChangeRow } from './ChangeRow';
 import { type Choices, ConflictChoices, SaveChoicesButton } from './Conflict';
 import { labelOf, valueInWords } from './describe';
@@ -30,11 +31,16 @@ function WhatWasTyped({ change: { input } }: { change: Change }): ReactNode {
 }
 
 /** A change that the server refused: why, and what a person can do about it. */
-export function RefusedCard({ change }: { change: Change }): ReactNode {
-  const heldUp = useStore(useWorkspace().outbox, ({ changes }) => heldUpBy(change, changes).length);
+export function RefusedCard({ change: saved }: { change: Change }): ReactNode {
+  const { outbox } = useWorkspace();
+  const { tables } = useReader();
+  const author = { member: useMe(), newId };
+  const change = withLatestClash(saved, tables, author);
+  const noChoice = whyNoChoice(change, tables, author);
+  const heldUp = useStore(outbox, ({ changes }) => heldUpBy(change, changes).length);
   const discard = useDiscard(change);
   const [choices, setChoices] = useState<Choices>({});
-  const isConflict = clashesOf(change).length > 0;
+  const isConflict = clashesOf(change).length > 0 && !noChoice;
 
   return (
     <Card look="refused">
@@ -42,7 +48,7 @@ export function RefusedCard({ change }: { change: Change }): ReactNode {
         <ChangeRow change={change} />
       </View>
       <Text role="alert" variant="strong" ink="red">
-        {change.refused?.message}
+        {noChoice ?? change.refused?.message}
       </Text>
       {isConflict && <ConflictChoices change={change} choices={choices} onChange={setChoices} />}
       {isBeyondFixing(change) && <WhatWasTyped change={change} />}
@@ -55,7 +61,7 @@ export function RefusedCard({ change }: { change: Change }): ReactNode {
           {isConflict ? (
             <SaveChoicesButton change={change} choices={choices} />
           ) : (
-            <FixButton change={change} editable={!isBeyondFixing(change)} />
+            !noChoice && <FixButton change={change} editable={!isBeyondFixing(change)} />
           )}
         </View>
       )}

@@ -3,6 +3,8 @@ import { toast } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useSession';
 import { operationOf } from '@/stores/outbox';
 
+const TIME_KEPT = 'Your time clashes with what the office has, so it is kept for your admin to settle.';
+
 /** Says so when work arrives, but goes to the admin instead of where it was meant to. */
 export function useKeptToast(): void {
   const { outbox } = useWorkspace();
@@ -10,8 +12,7 @@ export function useKeptToast(): void {
     () =>
       outbox.subscribe(({ kept }, before) => {
         if (!kept || kept === before.kept) return;
-        const sequel = operationOf(kept).clock ? ' Your time is kept for your admin to settle.' : '';
-        toast.failed(kept.refused?.message + sequel);
+        toast.failed(operationOf(kept).clock ? TIME_KEPT : kept.refused!.message);
       }),
     [outbox],
   );
