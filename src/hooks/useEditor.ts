@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -41,21 +41,22 @@ export function useEditor<Values extends FieldValues, Result>({
 }: EditorOptions<Values, Result>): Editor<Values> {
   const fixable = useFixable(options.initial, guarded);
   const [initial, setInitial] = useState(fixable.initial);
-  const [problem, setProblem] = useState<string>();
   const form = useForm<Values>({ defaultValues: fixable.values as DefaultValues<Values> });
   const dirty = form.formState.isDirty;
   const leaveFreely = useLeaveGuard(guarded && dirty);
 
-  function show({ message: whole, fields = {} }: Pick<Problem, 'message' | 'fields'>): void {
-    const faults = Object.entries(fields)
+  const faultsIn = (refused?: Problem): { name: Path<Values>; message: string }[] =>
+    Object.entries(refused?.fields ?? {})
       .map(([name, message]) => ({ name: fieldFor?.[name] ?? (name as Path<Values>), message }))
       .filter(({ name }) => form.getValues(name) !== undefined);
-    for (const { name, message } of faults) form.setError(name, { message }, { shouldFocus: true });
-    if (faults.length === 0) setProblem(whole);
-  }
 
-  const showWhyRefused = useEffectEvent(() => fixable.refused && show(fixable.refused));
-  useEffect(() => void showWhyRefused(), []);
+  const [faultsToFix] = useState(() => faultsIn(fixable.refused));
+  const [problem, setProblem] = useState(faultsToFix.length === 0 ? fixable.refused?.message : undefined);
+  const { setError } = form;
+  useEffect(
+    () => faultsToFix.forEach(({ name, message }) => setError(name, { message })),
+    [faultsToFix, setError],
+  );
 
   const { run, busy } = useAction(async () => {
     const values = form.getValues();
@@ -69,7 +70,9 @@ export function useEditor<Values extends FieldValues, Result>({
       done?.(result);
       if (fixable.clashed(values)) toast.failed('Someone else has changed this too. Choose which to keep.');
     } catch (error) {
-      show(error instanceof Refusal ? error.problem : (error as Error));
+      const faults = faultsIn(error instanceof Refusal ? error.problem : undefined);
+      for (const { name, message } of faults) setError(name, { message }, { shouldFocus: true });
+      if (faults.length === 0) setProblem((error as Error).message);
     }
   });
 
