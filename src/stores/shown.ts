@@ -12,7 +12,7 @@ export interface ShownState {
   unsent: ReadonlyMap<string, string>;
 }
 
-type Made = Pick<Change, 'operation' | 'input' | 'madeAt'>;
+type Made = Pick<Change, 'operation' | 'input' | 'madeAt' | 'form'>;
 
 export interface Author {
   member: Pick<Member, 'id' | 'businessId'>;
@@ -36,7 +36,7 @@ export function tryChange(tables: Tables, change: Made, { member, newId }: Autho
   return outcome;
 }
 
-/** The same, except that a conflict is no reason to turn a change away: it is kept for the person to choose. */
+/** The same, except that what was typed in a form is kept through a conflict, for the person to choose. */
 export function checkChange(
   tables: Tables,
   change: Made,
@@ -45,7 +45,7 @@ export function checkChange(
   try {
     return { outcome: tryChange(tables, change, author) };
   } catch (error) {
-    if (!isRefusal(error, 'conflict')) throw error;
+    if (!change.form || !isRefusal(error, 'conflict')) throw error;
     const insisting = { ...change, input: { ...change.input, was: undefined } };
     return { outcome: tryChange(tables, insisting, author), refused: error.problem };
   }
