@@ -15,7 +15,10 @@ async function centreOf(locator) {
 /** Puts a finger down and draws it down the screen. Returns the way to lift it. */
 async function touchAndPull(page, { x, y }, distance) {
   const session = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  // Stamped as a slow movement, since Chromium swallows the tap that follows a flick.
+  let seconds = Date.now() / 1000 - 5;
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (seconds += 0.5) });
   await touch('touchStart', { x, y });
   for (let step = 1; step <= 5; step++) await touch('touchMove', { x, y: y + (distance * step) / 5 });
   return () => touch('touchEnd');
