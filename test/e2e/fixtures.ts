@@ -66,3 +66,7 @@ export async function choose(page, label, option) {
   await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click();
   await page.getByRole('radio', { name: option }).click();
 }
+
+/** Waits until the service worker holds the app's files. Open the page with `serviceWorkers: 'allow'`. */
+export const keptForOffline = (page) =>
+  expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');

@@ -1,11 +1,16 @@
 import { addDays, dayOf, instantAt } from '@/domain/calendar/days';
 import { addJob } from './callers';
 
+/** A zone in which it is between 12 and 1 PM. */
+export function middayZone(now = new Date()) {
+  const hoursWest = now.getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+}
+
 /** A business in which it is between 12 and 1 PM on the fourth day of the week, whenever the test runs. */
 export async function middayBusiness(server) {
   const now = new Date();
-  const hoursWest = now.getUTCHours() - 12;
-  const timeZone = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+  const timeZone = middayZone(now);
   const today = dayOf(now.toISOString(), timeZone);
   const founder = await server.newOwner();
   const weekStartsOn = new Date(addDays(today, -3)).getUTCDay();
