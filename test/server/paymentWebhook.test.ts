@@ -156,6 +156,15 @@ test('money for an invoice that was marked paid meanwhile is flagged, and its re
   assert.deepEqual([status, paidMinor, balanceMinor], ['paid', 10338, 0]);
 });
 
+test('a refund leaves an invoice paid, also where the money had come after an edit', async () => {
+  const { owner, stripe, invoice } = await payableInvoice(server);
+  const events = eventsOf(await stripe.checkout(invoice));
+  await owner.patch(`/invoices/${invoice.id}`, { taxRate: 0 });
+  await stripe.tell(events.paid());
+  await stripe.tell(events.refunded(invoice.totalMinor));
+  assert.equal((await owner.get(`/invoices/${invoice.id}`)).status, 'paid');
+});
+
 test('a failed refund is noted on its payment until another makes up for it', async () => {
   const { owner, stripe, invoice } = await payableInvoice(server);
   const events = eventsOf(await stripe.checkout(invoice));

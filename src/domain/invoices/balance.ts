@@ -29,7 +29,7 @@ export const amend = (
 ): Steps<Invoice> =>
   update('invoices', invoice, { ...changes, ...standing({ ...invoice, ...changes }, occasion) });
 
-/** A refund does not reopen an invoice. But money that it never asked for counts only while it is held. */
+/** Money that an invoice never asked for counts only while it is held. */
 function received({ status, amountMinor, needsRefund, refundedMinor }: Payment): number {
   if (status === 'pending' || status === 'failed') return 0;
   return needsRefund ? amountMinor - refundedMinor : amountMinor;
@@ -38,7 +38,9 @@ function received({ status, amountMinor, needsRefund, refundedMinor }: Payment):
 /** Brings an invoice into line with its payments. Only for the server, since a device may not hold them all. */
 export function* settle(invoice: Invoice, occasion: Occasion): Steps<Invoice> {
   const payments = yield* find('payments', { invoiceId: invoice.id });
-  return yield* amend(invoice, { paidMinor: sum(payments.map(received)) }, occasion);
+  // No refund reopens an invoice.
+  const least = invoice.status === 'paid' ? invoice.totalMinor - invoice.writtenOffMinor : 0;
+  return yield* amend(invoice, { paidMinor: Math.max(least, sum(payments.map(received))) }, occasion);
 }
 
 /** What a payment or a write-off takes off an unpaid invoice: by default, all of the balance. */
