@@ -1,4 +1,6 @@
 import { hash } from 'node:crypto';
+import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { plural } from '@/domain/text/words';
 import { refusal } from '@contracts/refusal';
@@ -28,4 +30,10 @@ export function hourlyLimit(points: number, what: string): HourlyLimit {
       });
     });
   };
+}
+
+/** What limits count as one IP address. An IPv6 caller has a whole /64 to choose from. */
+export function networkOf({ ip }: Pick<FastifyRequest, 'ip'>): string {
+  if (!ipaddr.IPv6.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }

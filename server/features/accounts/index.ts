@@ -10,7 +10,7 @@ import { fieldRefusal, type Refusal, refusal } from '@contracts/refusal';
 import type { Instant } from '@contracts/stored';
 import type { Db } from '../../db/database';
 import { rateLimits } from '../../db/tables';
-import { hourlyLimit } from '../../http/hourlyLimit';
+import { hourlyLimit, networkOf } from '../../http/hourlyLimit';
 import { router } from '../../http/serve';
 import type { Feature } from '../../services';
 import { claimSlug } from '../business/slugs';
@@ -52,7 +52,7 @@ export const accountsFeature: Feature = {
 
     serve(accountEndpoints.signIn, 'anyone', async ({ email, code }, { request, reply, now }) => {
       if (code === undefined) {
-        await mailCode(services, email, request.ip);
+        await mailCode(services, email, networkOf(request));
         reply.code(202);
         return {};
       }

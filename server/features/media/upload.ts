@@ -6,7 +6,7 @@ import { mediaEndpoints, type uploadQuery } from '@contracts/media';
 import type { Member } from '@contracts/members';
 import { refusal } from '@contracts/refusal';
 import type { Db } from '../../db/database';
-import { hourlyLimit } from '../../http/hourlyLimit';
+import { hourlyLimit, networkOf } from '../../http/hourlyLimit';
 import { receiptOf } from '../../http/serve';
 import type { Transaction } from '../../records/writer';
 import type { Services } from '../../services';
@@ -27,7 +27,7 @@ async function uploaderOf(
 ): Promise<{ businessId: string; actor?: Member; userId?: string }> {
   if (slug !== undefined) {
     const business = await needBusinessAt(db, slug);
-    await spendPublicUpload(db, ip);
+    await spendPublicUpload(db, networkOf({ ip }));
     return { businessId: business.id };
   }
   if (!caller) throw signedOut();

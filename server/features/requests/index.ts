@@ -4,7 +4,7 @@ import { addRequest } from '@/domain/requests/operations';
 import { isRefusal } from '@contracts/refusal';
 import { bookingEndpoints } from '@contracts/requests';
 import { bookingPage, inactivePage } from '@web/booking/BookingPage';
-import { hourlyLimit } from '../../http/hourlyLimit';
+import { hourlyLimit, networkOf } from '../../http/hourlyLimit';
 import { sendPage } from '../../http/page';
 import { routeOptions, router } from '../../http/serve';
 import type { Feature } from '../../services';
@@ -31,7 +31,7 @@ export const requestsFeature: Feature = {
     serve(bookingEndpoints.submit, 'anyone', async ({ slug, ...input }, call) => {
       const business = await needBusinessAt(db, slug);
       return writer.inBusiness(business.id, call, async (tx, context) => {
-        await limitRequests(tx.db, `${business.slug} ${call.request.ip}`);
+        await limitRequests(tx.db, `${business.slug} ${networkOf(call.request)}`);
         const { id } = await tx.run(addRequest(input, context));
         return { id };
       });
