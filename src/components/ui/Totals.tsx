@@ -30,7 +30,7 @@ export function TotalLine({ label, value, detail }: SumProps & { detail?: string
           </Text>
         ) : null}
       </View>
-      <Text variant="total" ink="green">
+      <Text variant="total" ink="green" className="shrink-0">
         {value}
       </Text>
     </View>

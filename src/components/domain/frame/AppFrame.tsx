@@ -1,15 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/ui/confirm';
+import { splitOff } from '@/components/ui/splitOff';
 import { useDesk } from '@/hooks/useDesk';
 import { FilesAhead } from '../media/FilesAhead';
 import { ConnectionStrip } from '../outbox/ConnectionStrip';
 import { Sidebar } from './Sidebar';
 
 // Its library brings ten icon sets, which the first screen need not wait for.
-const ToastHost = lazy(() => import('@/components/ui/ToastHost'));
+const ToastHost = splitOff(
+  () => import('@/components/ui/ToastHost'),
+  () => null,
+);
 
 /** What surrounds every screen. */
 export function AppFrame({ signedIn, children }: { signedIn: boolean; children: ReactNode }): ReactNode {
@@ -29,9 +33,7 @@ export function AppFrame({ signedIn, children }: { signedIn: boolean; children: 
       </View>
       {signedIn && <FilesAhead />}
       <ConfirmHost />
-      <Suspense>
-        <ToastHost />
-      </Suspense>
+      <ToastHost />
     </KeyboardAvoidingView>
   );
 }
