@@ -1,7 +1,11 @@
 import * as z from 'zod';
+import { billingSettingsSchema } from './billing';
 import { type Endpoints, noAnswer, noInput } from './endpoint';
 import * as field from './fields';
 import { LIMITS } from './limits';
+import { messageSettingsSchema } from './messages';
+import { payrollSettingsSchema } from './payroll';
+import { exportSettingsSchema } from './reports';
 import { baseRecord, stored } from './stored';
 
 export const businessSchema = baseRecord.extend({
@@ -22,12 +26,13 @@ export const businessSchema = baseRecord.extend({
   paymentTermsDays: z.int().optional(),
   paymentInstructions: z.string().optional(),
   paymentMode: z.enum(['test', 'live']).nullable().optional().describe('Null until Stripe is connected.'),
+  messaging: messageSettingsSchema.nullable().optional(),
+  billing: billingSettingsSchema.nullable().optional(),
+  payroll: payrollSettingsSchema.nullable().optional(),
+  exporting: exportSettingsSchema.nullable().optional(),
   inviteCode: z.string().optional(),
 });
 export type Business = z.infer<typeof businessSchema>;
-
-export const serviceSchema = baseRecord.extend({ name: z.string() });
-export type Service = z.infer<typeof serviceSchema>;
 
 const TERMS = 'Enter a number of days from 0 to 365.';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { type Endpoints, noAnswer, noInput } from './endpoint';
 import * as field from './fields';
-import { baseRecord, stored } from './stored';
+import { baseRecord } from './stored';
 
 export const customerSchema = baseRecord.extend({
   name: z.string(),
@@ -12,9 +12,6 @@ export const customerSchema = baseRecord.extend({
   notes: z.string().optional(),
 });
 export type Customer = z.infer<typeof customerSchema>;
-
-export const placeSchema = baseRecord.extend({ customerId: stored.id, address: z.string() });
-export type Place = z.infer<typeof placeSchema>;
 
 export const customerFilters = z.object({ q: field.shortText }).partial();
 

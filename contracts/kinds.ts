@@ -4,15 +4,23 @@
  */
 import type * as z from 'zod';
 import { assistantMessageSchema } from './assistant';
-import { businessSchema, serviceSchema } from './business';
-import { customerFilters, customerSchema, placeSchema } from './customers';
+import { cashReportFilters, cashReportSchema } from './billing';
+import { businessSchema } from './business';
+import { absenceFilters, absenceSchema, scheduleNoticeFilters, scheduleNoticeSchema } from './crew';
+import { customerFilters, customerSchema } from './customers';
 import { documentFilters, documentSchema } from './documents';
 import { noInput } from './endpoint';
+import { importFilters, importSchema } from './imports';
 import { invoiceFilters, invoiceSchema } from './invoices';
 import { jobFilters, jobSchema } from './jobs';
 import { memberSchema, wageRateSchema } from './members';
+import { messageFilters, messageSchema } from './messages';
 import { paymentFilters, paymentSchema } from './payments';
+import { payRunFilters, payRunSchema, payslipFilters, payslipSchema } from './payroll';
+import { placeFilters, placeSchema } from './places';
 import { requestFilters, requestSchema } from './requests';
+import { seriesFilters, seriesSchema } from './series';
+import { serviceSchema } from './services';
 import type { Tombstone } from './stored';
 import { timeClaimFilters, timeClaimSchema, timeEntryFilters, timeEntrySchema } from './time';
 
@@ -23,7 +31,7 @@ export const KINDS = {
   wageRates: { noun: 'wage rate', path: '/wage-rates', schema: wageRateSchema, filters: noInput },
   services: { noun: 'service', path: '/services', schema: serviceSchema, filters: noInput },
   customers: { noun: 'customer', path: '/customers', schema: customerSchema, filters: customerFilters },
-  places: { noun: 'place', path: '/places', schema: placeSchema, filters: noInput },
+  places: { noun: 'place', path: '/places', schema: placeSchema, filters: placeFilters },
   requests: { noun: 'request', path: '/requests', schema: requestSchema, filters: requestFilters },
   jobs: { noun: 'job', path: '/jobs', schema: jobSchema, filters: jobFilters },
   timeEntries: { noun: 'entry', path: '/time-entries', schema: timeEntrySchema, filters: timeEntryFilters },
@@ -37,6 +45,24 @@ export const KINDS = {
     schema: assistantMessageSchema,
     filters: noInput,
   },
+  series: { noun: 'series', path: '/series', schema: seriesSchema, filters: seriesFilters },
+  absences: { noun: 'absence', path: '/absences', schema: absenceSchema, filters: absenceFilters },
+  scheduleNotices: {
+    noun: 'notice',
+    path: '/schedule-notices',
+    schema: scheduleNoticeSchema,
+    filters: scheduleNoticeFilters,
+  },
+  messages: { noun: 'mail', path: '/messages', schema: messageSchema, filters: messageFilters },
+  imports: { noun: 'import', path: '/imports', schema: importSchema, filters: importFilters },
+  cashReports: {
+    noun: 'report of money',
+    path: '/cash-reports',
+    schema: cashReportSchema,
+    filters: cashReportFilters,
+  },
+  payRuns: { noun: 'pay period', path: '/pay-runs', schema: payRunSchema, filters: payRunFilters },
+  payslips: { noun: 'payslip', path: '/payslips', schema: payslipSchema, filters: payslipFilters },
 } as const;
 
 export type Kind = keyof typeof KINDS;

@@ -1,12 +1,20 @@
 import type { Feature } from '../services';
 import { accountsFeature } from './accounts';
 import { assistantFeature } from './assistant';
+import { billingFeature } from './billing';
 import { businessFeature } from './business';
+import { crewFeature } from './crew';
+import { importsFeature } from './imports';
 import { invoicesFeature } from './invoices';
+import { jobsFeature } from './jobs';
 import { mediaFeature } from './media';
+import { messagesFeature } from './messages';
 import { paymentsFeature } from './payments';
+import { payrollFeature } from './payroll';
 import { recordsFeature } from './records';
+import { reportsFeature } from './reports';
 import { requestsFeature } from './requests';
+import { seriesFeature } from './series';
 import { siteFeature } from './site';
 import { syncFeature } from './sync';
 import { timeFeature } from './time';
@@ -19,8 +27,16 @@ export const FEATURES: Feature[] = [
   syncFeature,
   mediaFeature,
   requestsFeature,
+  jobsFeature,
   timeFeature,
   invoicesFeature,
   paymentsFeature,
   assistantFeature,
+  seriesFeature,
+  crewFeature,
+  messagesFeature,
+  importsFeature,
+  billingFeature,
+  payrollFeature,
+  reportsFeature,
 ];

@@ -5,16 +5,22 @@ import type { Instant } from '@contracts/stored';
 import type { recordColumns } from '../db/columns';
 import type { Db } from '../db/database';
 import { assistantMessages } from '../features/assistant/tables';
+import { cashReports } from '../features/billing/tables';
 import { businesses, services } from '../features/business/tables';
+import { absences, scheduleNotices } from '../features/crew/tables';
 import { customers, places } from '../features/customers/tables';
 import { documents } from '../features/documents/tables';
+import { imports } from '../features/imports/tables';
 import { invoices } from '../features/invoices/tables';
 import { saveJobLinks } from '../features/jobs/links';
 import { jobs } from '../features/jobs/tables';
 import { endSessionsOnRemoval } from '../features/members/removal';
 import { members, wageRates } from '../features/members/tables';
+import { messages } from '../features/messages/tables';
 import { payments } from '../features/payments/tables';
+import { payRuns, payslips } from '../features/payroll/tables';
 import { requests } from '../features/requests/tables';
+import { series } from '../features/series/tables';
 import { timeClaims, timeEntries } from '../features/time/tables';
 
 /** The business that a query is confined to. */
@@ -55,6 +61,14 @@ export const STORAGE: { [K in Kind]: Storage<K> } = {
   payments: { table: payments },
   documents: { table: documents },
   assistantMessages: { table: assistantMessages },
+  series: { table: series },
+  absences: { table: absences },
+  scheduleNotices: { table: scheduleNotices },
+  messages: { table: messages },
+  imports: { table: imports },
+  cashReports: { table: cashReports },
+  payRuns: { table: payRuns },
+  payslips: { table: payslips },
 };
 
 export const columnOf = (kind: Kind, field: string): AnyPgColumn => STORAGE[kind].table[field as 'id'];

@@ -1,12 +1,18 @@
 import type { FiltersOf, Kind, RecordOf } from '@contracts/kinds';
+import { cashReportRules } from './billing/kind';
+import { absenceRules, scheduleNoticeRules } from './crew/kind';
 import { customerRules } from './customers/kind';
+import { importRules } from './imports/kind';
 import { invoiceRules } from './invoices/kind';
 import { jobRules } from './jobs/kind';
+import { messageRules } from './messages/kind';
 import { paymentRules } from './payments/kind';
+import { payRunRules, payslipRules } from './payroll/kind';
 import type { KindRules } from './records/kindRules';
 import type { Occasion } from './records/operation';
 import type { Order, Where } from './records/query';
 import { requestRules } from './requests/kind';
+import { seriesRules } from './series/kind';
 import { timeClaimRules, timeEntryRules } from './time/kind';
 
 export const KIND_RULES: { [K in Kind]: KindRules<K> } = {
@@ -24,6 +30,14 @@ export const KIND_RULES: { [K in Kind]: KindRules<K> } = {
   payments: paymentRules,
   documents: { files: { keys: ({ fileKey }) => [fileKey], photosOnly: false } },
   assistantMessages: { workingSet: ({ since }) => [{ createdAt: { gte: since } }] },
+  series: seriesRules,
+  absences: absenceRules,
+  scheduleNotices: scheduleNoticeRules,
+  messages: messageRules,
+  imports: importRules,
+  cashReports: cashReportRules,
+  payRuns: payRunRules,
+  payslips: payslipRules,
 };
 
 export interface Listing<K extends Kind> {

@@ -3,14 +3,20 @@
  * Unsent changes on devices hold these names, so renaming one needs a migration of the outbox.
  */
 import type { AnswerOf, ArgsOf } from '@contracts/endpoint';
+import { billingOperations } from './billing/operations';
 import { businessOperations } from './business/operations';
+import { crewOperations } from './crew/operations';
 import { customerOperations } from './customers/operations';
 import { documentOperations } from './documents/operations';
+import { importsOperations } from './imports/operations';
 import { invoiceOperations } from './invoices/operations';
 import { jobOperations } from './jobs/operations';
 import { memberOperations } from './members/operations';
+import { messagesOperations } from './messages/operations';
 import { paymentOperations } from './payments/operations';
+import { payrollOperations } from './payroll/operations';
 import { requestOperations } from './requests/operations';
+import { seriesOperations } from './series/operations';
 import { timeOperations } from './time/operations';
 
 export const OPERATIONS = {
@@ -23,6 +29,12 @@ export const OPERATIONS = {
   ...invoiceOperations,
   ...paymentOperations,
   ...documentOperations,
+  ...seriesOperations,
+  ...crewOperations,
+  ...messagesOperations,
+  ...importsOperations,
+  ...billingOperations,
+  ...payrollOperations,
 };
 
 export type OperationName = keyof typeof OPERATIONS;

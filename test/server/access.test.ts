@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { addJob } from '../support/callers';
 import { samplePhoto, upload } from '../support/files';
 import { serverForTests } from '../support/server';
-import { ROUTE_RULES } from './routeRules';
 
 const server = serverForTests();
 
-const routes = Object.entries(ROUTE_RULES).flatMap(([rule, entries]) =>
+/** Each file holds an area's rules, and may add the records that its routes need. */
+const areas = readdirSync(`${__dirname}/routeRules`).map((file) => module.require(`./routeRules/${file}`));
+const rules = areas.flatMap((area) => Object.entries(area.default));
+
+const routes = rules.flatMap(([rule, entries]) =>
   Object.entries(entries).flatMap(([entry, body]) => {
     const [methods, path] = entry.split(' ');
     return methods.split(',').map((method) => ({ rule, method, path, body, name: `${method} ${path}` }));
@@ -42,6 +46,8 @@ async function fullBusiness() {
   await owner.post(`/invoices/${invoice.id}/payment-link`);
   await owner.post(`/invoices/${invoice.id}/payments`, { amountMinor: 100, note: 'HIDDEN' });
   await owner.post('/assistant', { prompt: 'HIDDEN' });
+  for (const { addRecords } of areas)
+    await addRecords?.({ server, owner, colleague, customerId, job, invoice });
 
   /** Calls a route with this business's records in its path. */
   async function call(caller, { method, path, body }) {

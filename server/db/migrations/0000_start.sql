@@ -68,6 +68,16 @@ CREATE TABLE "assistant_messages" (
 	CONSTRAINT "assistant_messages_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "cash_reports" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "cash_reports_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "businesses" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -91,6 +101,10 @@ CREATE TABLE "businesses" (
 	"payment_terms_days" integer NOT NULL,
 	"payment_instructions" text NOT NULL,
 	"payment_mode" text,
+	"messaging" jsonb,
+	"billing" jsonb,
+	"payroll" jsonb,
+	"exporting" jsonb,
 	"invite_code" text NOT NULL,
 	CONSTRAINT "businesses_pk" PRIMARY KEY("business_id","id"),
 	CONSTRAINT "businesses_slug_unique" UNIQUE("slug"),
@@ -109,6 +123,26 @@ CREATE TABLE "services" (
 --> statement-breakpoint
 CREATE TABLE "slugs" (
 	"slug" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "absences" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "absences_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_notices" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "schedule_notices_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "customers" (
@@ -151,8 +185,18 @@ CREATE TABLE "documents" (
 	"job_id" uuid,
 	"customer_id" uuid,
 	"show_to_crew" boolean NOT NULL,
+	"shown_on_job_ids" uuid[] NOT NULL,
 	"uploaded_by" uuid NOT NULL,
 	CONSTRAINT "documents_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "imports_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "invoiced_jobs" (
@@ -173,6 +217,7 @@ CREATE TABLE "invoices" (
 	"public_token" text NOT NULL,
 	"customer_id" uuid NOT NULL,
 	"job_id" uuid,
+	"visit" jsonb,
 	"lines" jsonb NOT NULL,
 	"tax_rate" numeric(6, 3) NOT NULL,
 	"subtotal_minor" bigint NOT NULL,
@@ -188,6 +233,9 @@ CREATE TABLE "invoices" (
 	"notes" text NOT NULL,
 	"payment_link_id" text,
 	"paid_at" timestamp (3) with time zone,
+	"voided_at" timestamp (3) with time zone,
+	"mail" jsonb,
+	"search_text" text NOT NULL,
 	CONSTRAINT "invoices_pk" PRIMARY KEY("business_id","id"),
 	CONSTRAINT "invoices_public_token_unique" UNIQUE("public_token")
 );
@@ -220,6 +268,7 @@ CREATE TABLE "jobs" (
 	"status" text NOT NULL,
 	"notes" text NOT NULL,
 	"attachment_keys" uuid[] NOT NULL,
+	"attached_by" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"request_id" uuid,
 	"invoice_id" uuid,
 	CONSTRAINT "jobs_pk" PRIMARY KEY("business_id","id")
@@ -238,8 +287,11 @@ CREATE TABLE "media" (
 	"id" uuid NOT NULL,
 	"mime_type" text NOT NULL,
 	"size_bytes" integer NOT NULL,
+	"digest" text NOT NULL,
+	"stored_as" uuid NOT NULL,
 	"uploaded_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"released_at" timestamp (3) with time zone,
 	CONSTRAINT "media_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -270,6 +322,36 @@ CREATE TABLE "wage_rates" (
 	CONSTRAINT "wage_rates_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "messages_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "checkouts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"status" text NOT NULL,
+	"session_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "checkouts_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_adjustments" (
+	"business_id" uuid NOT NULL,
+	"provider_ref" text NOT NULL,
+	"event_id" text NOT NULL,
+	"adjustment" jsonb NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payment_adjustments_pk" PRIMARY KEY("business_id","provider_ref","event_id")
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -291,6 +373,31 @@ CREATE TABLE "payments" (
 	"disputed" boolean NOT NULL,
 	"needs_refund" boolean NOT NULL,
 	CONSTRAINT "payments_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stripe_keys" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"secret_key" text,
+	"webhook_secret" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pay_runs" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "pay_runs_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "payslips" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "payslips_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "requests" (
@@ -315,6 +422,15 @@ CREATE TABLE "requests" (
 	CONSTRAINT "requests_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "series" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "series_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "time_claims" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -322,13 +438,17 @@ CREATE TABLE "time_claims" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"member_id" uuid NOT NULL,
-	"entry_id" uuid,
 	"job_id" uuid,
-	"clock_in" timestamp (3) with time zone,
+	"travel" boolean NOT NULL,
+	"clock_in" timestamp (3) with time zone NOT NULL,
 	"clock_out" timestamp (3) with time zone,
+	"day" date NOT NULL,
+	"entry_id" uuid,
 	"source" text NOT NULL,
 	"reason" text NOT NULL,
 	"status" text NOT NULL,
+	"decided_by" uuid,
+	"decline_reason" text,
 	CONSTRAINT "time_claims_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -340,6 +460,7 @@ CREATE TABLE "time_entries" (
 	"deleted_at" timestamp (3) with time zone,
 	"member_id" uuid NOT NULL,
 	"job_id" uuid,
+	"travel" boolean NOT NULL,
 	"clock_in" timestamp (3) with time zone NOT NULL,
 	"clock_out" timestamp (3) with time zone,
 	"day" date NOT NULL,
@@ -359,13 +480,17 @@ ALTER TABLE "counters" ADD CONSTRAINT "counters_business" FOREIGN KEY ("business
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assistant_messages" ADD CONSTRAINT "assistant_messages_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_reports" ADD CONSTRAINT "cash_reports_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "businesses" ADD CONSTRAINT "businesses_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_notices" ADD CONSTRAINT "schedule_notices_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_member" FOREIGN KEY ("business_id","uploaded_by") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoiced_jobs" ADD CONSTRAINT "invoiced_jobs_invoice" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoiced_jobs" ADD CONSTRAINT "invoiced_jobs_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -381,9 +506,16 @@ ALTER TABLE "media" ADD CONSTRAINT "media_business" FOREIGN KEY ("business_id") 
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wage_rates" ADD CONSTRAINT "wage_rates_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_invoice" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_adjustments" ADD CONSTRAINT "payment_adjustments_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stripe_keys" ADD CONSTRAINT "stripe_keys_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_runs" ADD CONSTRAINT "pay_runs_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_claims" ADD CONSTRAINT "time_claims_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_claims" ADD CONSTRAINT "time_claims_entry" FOREIGN KEY ("business_id","entry_id") REFERENCES "public"."time_entries"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_claims" ADD CONSTRAINT "time_claims_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -393,8 +525,11 @@ CREATE INDEX "receipts_by_business" ON "receipts" USING btree ("business_id");--
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "assistant_messages_changes" ON "assistant_messages" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "assistant_messages_by_member" ON "assistant_messages" USING btree ("business_id","member_id","created_at");--> statement-breakpoint
+CREATE INDEX "cash_reports_changes" ON "cash_reports" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "businesses_changes" ON "businesses" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "services_changes" ON "services" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "absences_changes" ON "absences" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "schedule_notices_changes" ON "schedule_notices" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "customers_changes" ON "customers" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","name","id");--> statement-breakpoint
 CREATE INDEX "customers_by_email" ON "customers" USING btree ("business_id","email");--> statement-breakpoint
@@ -405,11 +540,13 @@ CREATE INDEX "documents_changes" ON "documents" USING btree ("business_id","upda
 CREATE INDEX "documents_by_age" ON "documents" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_by_job" ON "documents" USING btree ("business_id","job_id");--> statement-breakpoint
 CREATE INDEX "documents_by_customer" ON "documents" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE INDEX "imports_changes" ON "imports" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoiced_jobs_billed_once" ON "invoiced_jobs" USING btree ("business_id","job_id") WHERE not released;--> statement-breakpoint
 CREATE INDEX "invoices_changes" ON "invoices" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_number_once" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "invoices_by_age" ON "invoices" USING btree ("business_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("business_id","status","created_at");--> statement-breakpoint
+CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("business_id","status","created_at","id","total_minor");--> statement-breakpoint
+CREATE INDEX "invoices_falling_due" ON "invoices" USING btree ("due_date","business_id") WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("business_id","customer_id","created_at");--> statement-breakpoint
 CREATE INDEX "job_assignments_by_member" ON "job_assignments" USING btree ("business_id","member_id","customer_id");--> statement-breakpoint
 CREATE INDEX "jobs_changes" ON "jobs" USING btree ("business_id","updated_at","id");--> statement-breakpoint
@@ -421,16 +558,24 @@ CREATE INDEX "members_changes" ON "members" USING btree ("business_id","updated_
 CREATE UNIQUE INDEX "members_one_business_at_a_time" ON "members" USING btree ("user_id") WHERE active;--> statement-breakpoint
 CREATE INDEX "wage_rates_changes" ON "wage_rates" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "wage_rates_by_member" ON "wage_rates" USING btree ("business_id","member_id");--> statement-breakpoint
+CREATE INDEX "messages_changes" ON "messages" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "checkouts_one_unsettled" ON "checkouts" USING btree ("business_id","invoice_id") WHERE status in ('open', 'submitted');--> statement-breakpoint
+CREATE INDEX "checkouts_by_invoice" ON "checkouts" USING btree ("business_id","invoice_id","created_at");--> statement-breakpoint
+CREATE INDEX "checkouts_by_session" ON "checkouts" USING btree ("business_id","session_id");--> statement-breakpoint
 CREATE INDEX "payments_changes" ON "payments" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_provider_ref_once" ON "payments" USING btree ("business_id","provider_ref");--> statement-breakpoint
 CREATE INDEX "payments_by_age" ON "payments" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_invoice" ON "payments" USING btree ("business_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE INDEX "pay_runs_changes" ON "pay_runs" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "payslips_changes" ON "payslips" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "requests_changes" ON "requests" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "requests_by_age" ON "requests" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_by_status" ON "requests" USING btree ("business_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "requests_by_customer" ON "requests" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE INDEX "series_changes" ON "series" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "time_claims_changes" ON "time_claims" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "time_claims_by_day" ON "time_claims" USING btree ("business_id","day");--> statement-breakpoint
 CREATE INDEX "time_entries_changes" ON "time_entries" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("business_id","member_id") WHERE clock_out is null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "time_entries_by_start" ON "time_entries" USING btree ("business_id","clock_in","id");--> statement-breakpoint

@@ -1,4 +1,5 @@
-import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Business } from '@contracts/business';
 import { percentage, recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
 
@@ -23,6 +24,10 @@ export const businesses = pgTable(
     paymentTermsDays: integer().notNull(),
     paymentInstructions: text().notNull(),
     paymentMode: text({ enum: ['test', 'live'] }),
+    messaging: jsonb().$type<Business['messaging']>(),
+    billing: jsonb().$type<Business['billing']>(),
+    payroll: jsonb().$type<Business['payroll']>(),
+    exporting: jsonb().$type<Business['exporting']>(),
     inviteCode: text().notNull().unique('businesses_invite_code_unique'),
   },
   (t) => [...recordKeys('businesses', t), ownedByBusiness('businesses', t.businessId)],

@@ -20,6 +20,9 @@ const MAY = {
   'invoices:manage': ADMINS,
   'payments:manage': ADMINS,
   'documents:manage': ADMINS,
+  'imports:run': ADMINS,
+  'payroll:manage': ADMINS,
+  'reports:read': ADMINS,
   'assistant:ask': ADMINS,
 } satisfies Record<string, Role[]>;
 
@@ -58,6 +61,7 @@ const SEES: { [K in Kind]: Partial<Record<Role, Sight<K>>> } = {
         'address',
         'phone',
         'replyToEmail',
+        'payroll',
       ],
     },
   },
@@ -101,6 +105,14 @@ const SEES: { [K in Kind]: Partial<Record<Role, Sight<K>>> } = {
     },
   },
   assistantMessages: { admin: { own: 'memberId' } },
+  series: { admin: {} },
+  absences: { admin: {}, staff: { own: 'memberId' } },
+  scheduleNotices: { admin: {}, staff: { own: 'memberId' } },
+  messages: { admin: {} },
+  imports: { admin: {} },
+  cashReports: { admin: {}, staff: { own: 'memberId' } },
+  payRuns: { admin: {} },
+  payslips: { admin: {}, staff: { own: 'memberId' } },
 };
 
 export const sightOf = <K extends Kind>(kind: K, role: Role): Sight<K> | undefined => SEES[kind][role];

@@ -39,6 +39,10 @@ export function* foundBusiness(
     paymentTermsDays: USUAL_TERMS_DAYS,
     paymentInstructions: '',
     paymentMode: null,
+    messaging: null,
+    billing: null,
+    payroll: null,
+    exporting: null,
     inviteCode: inviteCodeFrom(newId()),
   });
   yield* offerServices(business.serviceTypes, { newId });

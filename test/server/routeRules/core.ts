@@ -4,7 +4,7 @@
  */
 const times = { clockIn: '2027-01-04T14:00:00Z', clockOut: '2027-01-04T15:00:00Z' };
 
-export const ROUTE_RULES = {
+export default {
   anyone: {
     'GET /health': {},
     'GET /openapi.json': {},

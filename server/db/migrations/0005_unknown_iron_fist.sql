@@ -1,1 +1,0 @@
-ALTER TABLE "documents" ADD COLUMN "shown_on_job_ids" uuid[] NOT NULL;

@@ -1,1 +1,0 @@
-ALTER TABLE "jobs" ADD COLUMN "attached_by" jsonb DEFAULT '{}'::jsonb NOT NULL;

@@ -1,0 +1,3 @@
+import type { KindRules } from '../records/kindRules';
+
+export const cashReportRules: KindRules<'cashReports'> = {};

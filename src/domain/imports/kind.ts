@@ -1,0 +1,3 @@
+import type { KindRules } from '../records/kindRules';
+
+export const importRules: KindRules<'imports'> = {};

@@ -1,0 +1,3 @@
+import type { KindRules } from '../records/kindRules';
+
+export const messageRules: KindRules<'messages'> = {};

@@ -1,0 +1,5 @@
+import type { KindRules } from '../records/kindRules';
+
+export const payRunRules: KindRules<'payRuns'> = {};
+
+export const payslipRules: KindRules<'payslips'> = {};
