@@ -38,7 +38,7 @@ test('installed, the web app takes a cleaner through a day of restarts with no n
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add photo').click()]);
   await chooser.setFiles({ name: 'oven.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });
   await page.clock.setFixedTime(at(0, '11:30'));
-  await button(page, 'Complete and clock out').click();
+  await button(page, 'Complete job and clock out').click();
   await expect(text(page, '5 changes waiting')).toBeVisible();
   await page.goto('/app/unsent');
   await expect(text(page, '1 photo added')).toBeVisible();

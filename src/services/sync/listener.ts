@@ -8,7 +8,7 @@ import { persistentTask, type Task } from './persistentTask';
 const WAIT_TIMEOUT_MS = (WAIT_SECONDS + 10) * 1_000;
 
 export function keepListening(
-  { api, records, connection, clock, closed }: Parts,
+  { api, records, outbox, connection, clock, closed }: Parts,
   intake: Intake,
   receive: Task,
 ): void {
@@ -34,7 +34,9 @@ export function keepListening(
   // It begins afresh after each break, since a request from before one may be dead without knowing it.
   function review(): void {
     const { online, ailing, inFront } = connection.getState();
-    if (!online || ailing || !inFront || closed.aborted || !records.getState().progress.days) {
+    // Sending ends with a sync. Without this, a long queue would set one off with each of its changes.
+    const sending = outbox.getState().changes.some(({ delivered }) => delivered);
+    if (!online || ailing || !inFront || sending || closed.aborted || !records.getState().progress.days) {
       listening?.abort();
       listening = undefined;
     } else if (!listening) {
@@ -43,6 +45,7 @@ export function keepListening(
     }
   }
   records.subscribe(review);
+  outbox.subscribe(review);
   closed.addEventListener('abort', connection.subscribe(review));
   closed.addEventListener('abort', review);
 }
