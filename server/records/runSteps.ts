@@ -6,20 +6,20 @@ import type { Step, Steps } from '@/domain/records/steps';
 import type { Kind, RecordOf } from '@contracts/kinds';
 import type { BaseRecord } from '@contracts/stored';
 import { type Database, prepared } from '../db/database';
-import { counters, type LoggedChange } from '../db/tables';
+import { counters } from '../db/tables';
 import { needUpload } from '../features/media/read';
-import { saveRecord } from './save';
+import { saveRecords } from './save';
 import { findRecords, getRecord } from './select';
-import type { WriteScope } from './storage';
+import type { Versions, WriteScope, Written } from './storage';
 
-/** Adds what it writes to `log`. */
-export async function runSteps<T>(scope: WriteScope, steps: Steps<T>, log: LoggedChange[]): Promise<T> {
+/** Adds what it writes to `written`. */
+export async function runSteps<T>(scope: WriteScope, steps: Steps<T>, written: Written[]): Promise<T> {
   const { db, businessId, stamp } = scope;
 
-  async function save(change: LoggedChange, before?: BaseRecord, after?: BaseRecord): Promise<unknown> {
-    await saveRecord(scope, change.kind, before as RecordOf<Kind>, after as RecordOf<Kind>);
-    log.push(change);
-    return after;
+  async function save(kind: Kind, versions: Versions<BaseRecord>[]): Promise<void> {
+    if (versions.length === 0) return;
+    await saveRecords(scope, kind, versions as Versions<RecordOf<Kind>>[]);
+    for (const pair of versions) written.push({ kind, ...pair } as Written);
   }
 
   async function answer(step: Step): Promise<unknown> {
@@ -29,33 +29,35 @@ export async function runSteps<T>(scope: WriteScope, steps: Steps<T>, log: Logge
       case 'find':
         return findRecords(scope, step.kind, step.query);
       case 'insert': {
-        const { type, kind, id, fields } = step;
-        return save({ type, kind, id }, undefined, {
-          id,
-          businessId,
-          createdAt: stamp,
-          updatedAt: stamp,
-          ...fields,
-        });
+        const records = step.rows.map((row) => ({ ...row, businessId, createdAt: stamp, updatedAt: stamp }));
+        await save(
+          step.kind,
+          records.map((after) => ({ after })),
+        );
+        return records;
       }
       case 'update': {
-        const { type, kind, record } = step;
-        const changed = Object.entries(step.fields)
-          .map(([field, value]): [string, [unknown, unknown]] => [field, [record[field as 'id'], value]])
-          .filter(([, [before, after]]) => !equal(before, after));
-        if (changed.length === 0) return record;
-        const change = { type, kind, id: record.id, fields: Object.fromEntries(changed) };
-        return save(change, record, { ...record, ...step.fields, updatedAt: stamp });
+        const versions = step.edits.map(([before, fields]) => {
+          const unchanged = Object.entries(fields).every(([name, value]) =>
+            equal(before[name as 'id'], value),
+          );
+          return { before, after: unchanged ? before : { ...before, ...fields, updatedAt: stamp } };
+        });
+        await save(
+          step.kind,
+          versions.filter(({ before, after }) => after !== before),
+        );
+        return versions.map(({ after }) => after);
       }
       case 'remove':
-        return save({ type: step.type, kind: step.kind, id: step.record.id }, step.record);
+        return save(step.kind, [{ before: step.record }]);
       case 'file':
         return needUpload(scope, step.key);
       case 'count': {
         const [{ value }] = await prepared<{ value: number }>(
           db,
-          sql`insert into ${counters} (business_id, name, value) values (${businessId}, ${step.counter}, 1)
-            on conflict (business_id, name) do update set value = ${counters.value} + 1 returning value`,
+          sql`insert into ${counters} (business_id, name, value) values (${businessId}, ${step.counter}, ${step.howMany})
+            on conflict (business_id, name) do update set value = ${counters.value} + excluded.value returning value`,
         );
         return value;
       }

@@ -1,4 +1,4 @@
-/** Writes one record of any kind, with all that must stay in step with it. */
+/** Writes records of any kind, with all that must stay in step with them. */
 import { type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { KIND_RULES } from '@/domain/kinds';
@@ -7,52 +7,58 @@ import { byKind, type Kind, type RecordOf } from '@contracts/kinds';
 import { prepared } from '../db/database';
 import { saveAttachments } from '../features/media/attachments';
 import { FIELDS, rendered } from './select';
-import { columnOf, STORAGE, type WriteScope } from './storage';
+import { columnOf, STORAGE, type Versions, type WriteScope } from './storage';
 import { restampSeenThrough } from './visible';
 
-const WRITTEN = byKind((kind) => [
-  ...FIELDS[kind].filter((field) => field !== 'businessId' && field !== 'id'),
-  ...(KIND_RULES[kind].searchText ? ['searchText'] : []),
-]);
+const LISTS = byKind((kind) => {
+  const fields = [
+    ...FIELDS[kind].filter((field) => field !== 'businessId' && field !== 'id'),
+    ...(KIND_RULES[kind].searchText ? ['searchText'] : []),
+  ];
+  const list = (write: (field: string) => SQL): SQL => rendered(fields.map(write));
+  return {
+    columns: list((field) => sql`${sql.identifier(toSnakeCase(field))}`),
+    values: list((field) => sql`given.${sql.identifier(field)}`),
+    types: list((field) => sql`${sql.identifier(field)} ${sql.raw(columnOf(kind, field).getSQLType())}`),
+  };
+});
 
-const COLUMNS = byKind((kind) =>
-  rendered(WRITTEN[kind].map((field) => sql`${sql.identifier(toSnakeCase(field))}`)),
-);
-
-function valuesOf<K extends Kind>(kind: K, record: RecordOf<K>): SQL {
-  const row: Record<string, unknown> = { ...record, searchText: KIND_RULES[kind].searchText?.(record) };
-  return sql.join(
-    WRITTEN[kind].map((field) => sql.param(row[field], columnOf(kind, field))),
-    sql`, `,
-  );
+/** The records travel as one JSON value, so that one prepared statement serves for any number of them. */
+function asRows<K extends Kind>(kind: K, versions: Versions<RecordOf<K>>[]): SQL {
+  const rows = versions.map(({ after }) => ({ ...after, searchText: KIND_RULES[kind].searchText?.(after!) }));
+  return sql`json_to_recordset(${JSON.stringify(rows)}) as given(id uuid, ${LISTS[kind].types})`;
 }
 
-/** There is no `before` for a new record, and no `after` for one that is deleted. */
-export async function saveRecord<K extends Kind>(
+/** They are all new, all changed, or all deleted. */
+export async function saveRecords<K extends Kind>(
   scope: WriteScope,
   kind: K,
-  before?: RecordOf<K>,
-  after?: RecordOf<K>,
+  versions: Versions<RecordOf<K>>[],
 ): Promise<void> {
   const { db, businessId, stamp } = scope;
   const { table, saved } = STORAGE[kind];
-  const { id } = (after ?? before)!;
+  const { columns, values } = LISTS[kind];
 
-  if (before) {
-    const changes = after
-      ? sql`(${COLUMNS[kind]}) = (${valuesOf(kind, after)})`
-      : sql`deleted_at = ${stamp}, updated_at = ${stamp}`;
-    await prepared(db, sql`update ${table} set ${changes} where business_id = ${businessId} and id = ${id}`);
+  if (versions[0].before) {
+    const these = sql`business_id = ${businessId} and ${table.id} = any(${sql.param(versions.map(({ before }) => before!.id))})`;
+    await prepared(
+      db,
+      versions[0].after
+        ? sql`update ${table} set (${columns}) = (${values}) from ${asRows(kind, versions)}
+            where ${these} and ${table.id} = given.id`
+        : sql`update ${table} set deleted_at = ${stamp}, updated_at = ${stamp} where ${these}`,
+    );
   } else {
     const inserted = await prepared(
       db,
-      sql`insert into ${table} (business_id, id, ${COLUMNS[kind]}) values (${businessId}, ${id}, ${valuesOf(kind, after!)})
+      sql`insert into ${table} (business_id, id, ${columns})
+        select ${businessId}, given.id, ${values} from ${asRows(kind, versions)}
         on conflict (business_id, id) do nothing returning 1`,
     );
-    if (inserted.length === 0) throw alreadyExists(kind);
+    if (inserted.length < versions.length) throw alreadyExists(kind);
   }
 
-  await saveAttachments(scope, kind, before, after);
-  const reassigned = await saved?.(scope, before, after);
+  for (const { before, after } of versions) await saveAttachments(scope, kind, before, after);
+  const reassigned = await saved?.(scope, versions);
   if (reassigned) await restampSeenThrough(scope, reassigned);
 }

@@ -35,14 +35,22 @@ export interface WriteScope extends Scope {
   actor?: Member;
 }
 
+/** There is no `before` for a new record, and no `after` for a deleted one. */
+export interface Versions<R> {
+  before?: R;
+  after?: R;
+}
+
+export type Written = { [K in Kind]: { kind: K } & Versions<RecordOf<K>> }[Kind];
+
 /** The jobs and customers whose crew a write has changed. */
 export type Reassigned = Record<'jobId' | 'customerId', string[]>;
 
 export interface Storage<K extends Kind> {
   /** Has a column for each field of the record, and `searchText` if the kind can be searched. */
   table: PgTable & Record<keyof RecordOf<K> | keyof typeof recordColumns, AnyPgColumn>;
-  /** Keeps other tables in step. There is no `before` for a new record, and no `after` for a deleted one. */
-  saved?(scope: WriteScope, before?: RecordOf<K>, after?: RecordOf<K>): Promise<Reassigned | void>;
+  /** Keeps other tables in step. */
+  saved?(scope: WriteScope, versions: Versions<RecordOf<K>>[]): Promise<Reassigned | void>;
 }
 
 /** Where each kind of record is kept. */

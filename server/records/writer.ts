@@ -10,13 +10,15 @@ import { Refusal } from '@contracts/refusal';
 import type { Instant } from '@contracts/stored';
 import type { Clock } from '../adapters';
 import { type Database, prepared } from '../db/database';
-import { activity, type LoggedChange, stamps } from '../db/tables';
+import { stamps } from '../db/tables';
 import { signedOut } from '../features/accounts/sessions';
+import { afterWrite } from '../features/messages/afterWrite';
+import { logActivity } from './activity';
 import type { ChangeFeed } from './changeFeed';
 import { onlyOnce, type Receipt } from './receipts';
 import { runSteps } from './runSteps';
 import { getRecord } from './select';
-import type { WriteScope } from './storage';
+import type { WriteScope, Written } from './storage';
 
 /** What brought a write about. A route's `call` is one. */
 export interface Cause {
@@ -32,6 +34,8 @@ export interface MemberCause extends Cause {
 
 export interface Transaction extends WriteScope {
   run<T>(steps: Steps<T>): Promise<T>;
+  /** As it was before the work. The write that creates a business has none. */
+  context?: Context;
 }
 
 /** Work that returns a refusal is committed, and the refusal is then thrown. */
@@ -69,7 +73,7 @@ export function createWriter(
     cause: Cause | MemberCause,
     work: (tx: Transaction) => Promise<T | Refusal>,
   ): Promise<T> {
-    const log: LoggedChange[] = [];
+    const written: Written[] = [];
     const result = await inTurn(businessId, () =>
       database.transaction(async (db) => {
         // The stamp is taken before anything is read: its row lock is what keeps checks true until the commit.
@@ -79,7 +83,7 @@ export function createWriter(
             on conflict (business_id) do update
             set stamp = greatest(excluded.stamp, ${stamps.stamp} + interval '1 millisecond') returning stamp`,
         );
-        const tx: Transaction = { db, businessId, stamp, run: (steps) => runSteps(tx, steps, log) };
+        const tx: Transaction = { db, businessId, stamp, run: (steps) => runSteps(tx, steps, written) };
 
         if ('actor' in cause) {
           tx.actor = await getRecord(tx, 'members', cause.actor.id);
@@ -87,26 +91,26 @@ export function createWriter(
           requirePermission(tx.actor, cause.permission);
         }
         const answer = await (cause.receipt ? onlyOnce(tx, cause.receipt, () => work(tx)) : work(tx));
-        if (log.length > 0) {
-          await prepared(
-            db,
-            sql`insert into ${activity} (business_id, at, member_id, action, changes)
-              values (${businessId}, ${stamp}, ${tx.actor?.id ?? null}, ${cause.action}, ${JSON.stringify(log)})`,
-          );
+        if (written.length > 0) {
+          await afterWrite(tx, [...written], cause);
+          await logActivity(tx, cause.action, written);
         }
         return answer;
       }),
     );
-    if (log.length > 0) changes.announce(businessId);
+    if (written.length > 0) changes.announce(businessId);
     if (result instanceof Refusal) throw result;
     return result;
   }
 
-  const contextOf = async (tx: Transaction): Promise<Context> => ({
-    business: await tx.run(need('businesses', tx.businessId)),
-    now: clock(),
-    newId: randomUUID,
-  });
+  async function contextOf(tx: Transaction): Promise<Context> {
+    tx.context = {
+      business: await tx.run(need('businesses', tx.businessId)),
+      now: clock(),
+      newId: randomUUID,
+    };
+    return tx.context;
+  }
 
   return {
     asMember: (cause, work) =>

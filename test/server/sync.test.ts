@@ -24,7 +24,7 @@ function syncing(person) {
 test('a first sync brings the working set, and later ones every change', async () => {
   const owner = await server.newOwner();
   const [old, near, far] = await Promise.all(
-    [-20, 3, 60].map((days) => addJob(owner, { start: daysFromNow(days) })),
+    [-200, 3, 60].map((days) => addJob(owner, { start: daysFromNow(days) })),
   );
   const sync = syncing(owner);
   assert.deepEqual((await sync()).jobs, [near]);

@@ -22,7 +22,7 @@ export const businessFeature: Feature = {
     serve(businessEndpoints.remove, 'business:manage', async (_input, call) => {
       await writer.asMember(call, async (tx, { actor }) => {
         await tx.run(requireUnused(actor));
-        await endSessionsOnRemoval(tx, actor);
+        await endSessionsOnRemoval(tx, [{ before: actor }]);
         await tx.db.delete(stamps).where(eq(stamps.businessId, tx.businessId));
       });
       await services.media.remove(call.business.id);

@@ -1,46 +1,64 @@
 /** Mirrors a job's assignees and its invoice in the tables that hold their history and their constraints. */
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import equal from 'fast-deep-equal';
 import type { Job } from '@contracts/jobs';
 import { prepared } from '../../db/database';
-import type { Reassigned, WriteScope } from '../../records/storage';
+import type { Reassigned, Versions, WriteScope } from '../../records/storage';
 import { invoicedJobs } from '../invoices/tables';
 import { jobAssignments } from './tables';
 
 const crewOf = (job?: Job): string[] => job?.assigneeIds.map((id) => `${id} ${job.customerId}`).sort() ?? [];
 
-async function saveAssignments(
-  { db, businessId, stamp }: WriteScope,
-  { id, customerId }: Job,
-  memberIds: string[],
-): Promise<void> {
-  const crew = sql`${sql.param(memberIds)}::uuid[]`;
+const asRows = (jobs: Job[]): SQL => {
+  const links = jobs.map(({ id, customerId, assigneeIds, invoiceId }) => ({
+    id,
+    customerId,
+    assigneeIds,
+    invoiceId,
+  }));
+  return sql`json_to_recordset(${JSON.stringify(links)})
+    as job(id uuid, "customerId" uuid, "assigneeIds" uuid[], "invoiceId" uuid)`;
+};
+
+const idsOf = (jobs: Job[]): string[] => jobs.map(({ id }) => id);
+
+async function saveAssignments({ db, businessId, stamp }: WriteScope, jobs: Job[]): Promise<void> {
   await prepared(
     db,
-    sql`with ended as (
+    sql`with wanted as (select id, "customerId", unnest("assigneeIds") from ${asRows(jobs)}),
+      ended as (
         update ${jobAssignments} set ended_at = ${stamp}
-        where business_id = ${businessId} and job_id = ${id} and ended_at is null
-          and not (customer_id = ${customerId} and member_id = any(${crew})))
+        where business_id = ${businessId} and job_id = any(${sql.param(idsOf(jobs))}) and ended_at is null
+          and (job_id, customer_id, member_id) not in (table wanted))
       insert into ${jobAssignments} (business_id, job_id, customer_id, member_id)
-      select ${businessId}, ${id}, ${customerId}, unnest(${crew})
+      select ${businessId}, * from wanted
       on conflict on constraint job_assignments_pk do update set ended_at = null`,
   );
 }
 
-async function saveInvoiceLink({ db, businessId }: WriteScope, { id, invoiceId }: Job): Promise<void> {
+async function saveInvoiceLinks({ db, businessId }: WriteScope, jobs: Job[]): Promise<void> {
+  const freed = idsOf(jobs.filter(({ invoiceId }) => !invoiceId));
   await prepared(
     db,
-    invoiceId
-      ? sql`insert into ${invoicedJobs} (business_id, invoice_id, job_id) values (${businessId}, ${invoiceId}, ${id})
-          on conflict on constraint invoiced_jobs_pk do update set released = false`
-      : sql`update ${invoicedJobs} set released = true where business_id = ${businessId} and job_id = ${id} and not released`,
+    sql`with freed as (
+        update ${invoicedJobs} set released = true
+        where business_id = ${businessId} and job_id = any(${sql.param(freed)}) and not released)
+      insert into ${invoicedJobs} (business_id, invoice_id, job_id)
+      select ${businessId}, "invoiceId", id from ${asRows(jobs)} where "invoiceId" is not null
+      on conflict on constraint invoiced_jobs_pk do update set released = false`,
   );
 }
 
-export async function saveJobLinks(scope: WriteScope, before?: Job, after?: Job): Promise<Reassigned | void> {
-  if (after && after.invoiceId !== (before?.invoiceId ?? null)) await saveInvoiceLink(scope, after);
-  if (equal(crewOf(before), crewOf(after))) return;
-  const job = (after ?? before)!;
-  await saveAssignments(scope, job, after?.assigneeIds ?? []);
-  return { jobId: [job.id], customerId: [job.customerId, (before ?? job).customerId] };
+export async function saveJobLinks(scope: WriteScope, versions: Versions<Job>[]): Promise<Reassigned | void> {
+  const rebilled = versions.flatMap(({ before, after }) =>
+    after && after.invoiceId !== (before?.invoiceId ?? null) ? after : [],
+  );
+  if (rebilled.length > 0) await saveInvoiceLinks(scope, rebilled);
+
+  const recrewed = versions.filter(({ before, after }) => !equal(crewOf(before), crewOf(after)));
+  if (recrewed.length === 0) return;
+  const jobs = recrewed.map(({ before, after }) => after ?? { ...before!, assigneeIds: [] });
+  await saveAssignments(scope, jobs);
+  const formerly = recrewed.flatMap(({ before }) => before ?? []);
+  return { jobId: idsOf(jobs), customerId: [...jobs, ...formerly].map(({ customerId }) => customerId) };
 }

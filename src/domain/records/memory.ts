@@ -27,7 +27,7 @@ export function runInMemory<T>(
   steps: Steps<T>,
   before: Tables,
   { business, now }: Occasion,
-  count: (counter: string) => number | null = () => null,
+  count: (counter: string, howMany: number) => number | null = () => null,
 ): Outcome<T> {
   const tables: Record<Kind, ReadonlyMap<string, BaseRecord>> = { ...before };
   const written: Written[] = [];
@@ -47,17 +47,24 @@ export function runInMemory<T>(
         return tables[step.kind].get(step.id);
       case 'find':
         return runQuery((tables as Tables)[step.kind].values(), step.query);
-      case 'insert': {
-        if (tables[step.kind].has(step.id)) throw alreadyExists(step.kind);
-        const base = { id: step.id, businessId: business.id, createdAt: now, updatedAt: now };
-        return write(step.type, step.kind, { ...step.fields, ...base });
-      }
+      case 'insert':
+        return step.rows.map((row) => {
+          if (tables[step.kind].has(row.id)) throw alreadyExists(step.kind);
+          return write(step.type, step.kind, {
+            ...row,
+            businessId: business.id,
+            createdAt: now,
+            updatedAt: now,
+          });
+        });
       case 'update':
-        return write(step.type, step.kind, { ...step.record, ...step.fields, updatedAt: now });
+        return step.edits.map(([record, fields]) =>
+          write(step.type, step.kind, { ...record, ...fields, updatedAt: now }),
+        );
       case 'remove':
         return write(step.type, step.kind, step.record);
       case 'count':
-        return count(step.counter);
+        return count(step.counter, step.howMany);
       case 'file':
       case 'later':
         return null;

@@ -12,11 +12,11 @@ export type Fields<K extends Kind> = Omit<RecordOf<K>, keyof BaseRecord>;
 export type Step =
   | { type: 'get'; kind: Kind; id: string }
   | { type: 'find'; kind: Kind; query: Query<Kind> }
-  | { type: 'insert'; kind: Kind; id: string; fields: object }
-  | { type: 'update'; kind: Kind; record: BaseRecord; fields: object }
+  | { type: 'insert'; kind: Kind; rows: { id: string }[] }
+  | { type: 'update'; kind: Kind; edits: [record: BaseRecord, fields: object][] }
   | { type: 'remove'; kind: Kind; record: BaseRecord }
   | { type: 'file'; key: string }
-  | { type: 'count'; counter: string }
+  | { type: 'count'; counter: string; howMany: number }
   | { type: 'later'; task: string; payload: object };
 
 export type Steps<T> = Generator<Step, T, unknown>;
@@ -56,21 +56,40 @@ export function* exists<K extends Kind>(kind: K, where: Where<K>): Steps<boolean
   return (yield* find(kind, where, { limit: 1 })).length > 0;
 }
 
+/** One statement on the server, however many there are. */
+export function* insertMany<K extends Kind>(
+  kind: K,
+  rows: (Required<Fields<K>> & { id: string })[],
+): Steps<RecordOf<K>[]> {
+  return (yield { type: 'insert', kind, rows }) as RecordOf<K>[];
+}
+
 export function* insert<K extends Kind>(
   kind: K,
   id: string,
   fields: Required<Fields<K>>,
 ): Steps<RecordOf<K>> {
-  return (yield { type: 'insert', kind, id, fields }) as RecordOf<K>;
+  return (yield* insertMany(kind, [{ ...fields, id }]))[0];
 }
 
-/** `record` must be the latest version that this operation has read or written. */
+/** Each record comes once, in the latest version that this operation has read or written. */
+export function* updateMany<K extends Kind>(
+  kind: K,
+  changes: [record: RecordOf<K>, fields: Partial<Fields<K>>][],
+): Steps<RecordOf<K>[]> {
+  return (yield {
+    type: 'update',
+    kind,
+    edits: changes.map(([record, fields]) => [record, given(fields)]),
+  }) as RecordOf<K>[];
+}
+
 export function* update<K extends Kind>(
   kind: K,
   record: RecordOf<K>,
   fields: Partial<Fields<K>>,
 ): Steps<RecordOf<K>> {
-  return (yield { type: 'update', kind, record, fields: given(fields) }) as RecordOf<K>;
+  return (yield* updateMany(kind, [[record, fields]]))[0];
 }
 
 export function* remove<K extends Kind>(kind: K, record: RecordOf<K>): Steps<null> {
@@ -78,9 +97,9 @@ export function* remove<K extends Kind>(kind: K, record: RecordOf<K>): Steps<nul
   return null;
 }
 
-/** The next number of one of the business's counters. Null on a device, which cannot know it. */
-export function* nextNumber(counter: string): Steps<number | null> {
-  return (yield { type: 'count', counter }) as number | null;
+/** Takes the next numbers of one of the business's counters, and gives the last. Null on a device, which cannot know it. */
+export function* nextNumber(counter: string, howMany = 1): Steps<number | null> {
+  return (yield { type: 'count', counter, howMany }) as number | null;
 }
 
 /** Has the server run a background task once this change is committed. The payload gains `businessId`. */
