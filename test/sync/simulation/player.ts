@@ -8,7 +8,7 @@ import { invoiceEndpoints } from '@contracts/invoices';
 import { Refusal, refusal } from '@contracts/refusal';
 import { intercepted, newDevice } from '../device';
 import { diceFrom } from './dice';
-import { movesOf, NothingToDo } from './moves';
+import { movesOf, NothingToDo } from './repertoire';
 
 const TRANSIENT = ['unavailable', 'rate_limited', 'server_error'];
 

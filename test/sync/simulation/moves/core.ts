@@ -1,13 +1,7 @@
-/** What people do: for each operation, how often, and its input from what their device shows. */
 import { randomUUID as newId } from 'node:crypto';
-import { may } from '@/domain/access/roles';
-import { addDays, addMs, HOUR_MS, MINUTE_MS } from '@/domain/calendar/days';
-import { OPERATIONS } from '@/domain/operations';
+import { addDays, addMs, MINUTE_MS } from '@/domain/calendar/days';
 import { patchBetween } from '@/domain/records/patch';
-import { runQuery } from '@/domain/records/query';
 
-/** People work on a few old records and a few new ones, so that they get in each other's way. */
-const IN_PLAY = 4;
 const NEXT_STATUS = {
   scheduled: 'in_progress',
   in_progress: 'completed',
@@ -17,38 +11,8 @@ const NEXT_STATUS = {
 const OPEN = { status: { in: ['draft', 'sent', 'overdue'] } };
 const UNPAID = { status: { in: ['sent', 'overdue'] } };
 
-export class NothingToDo extends Error {}
-
-export function movesOf({ app, device, dice, member, photo }) {
+export function moves({ member, dice, now, word, edit, photos, any, idOf, withAny, crew, span }) {
   const { between, chance, pick } = dice;
-  const now = () => new Date(Date.now() + device.clockErrorMs).toISOString();
-  const word = (what) => `${what} ${between(1, 1e6)}`;
-  const edit = (record, fields) => ({ id: record.id, ...patchBetween(record, fields, ['start', 'end']) });
-  const photos = (most) => Array.from({ length: between(1, most) }, () => device.pick(photo));
-
-  function some(items) {
-    if (items.length === 0) throw new NothingToDo();
-    return pick(items);
-  }
-  const any = (kind, where = {}) =>
-    some(
-      runQuery(app.shown(kind), {
-        where,
-        order: { by: 'createdAt', descending: chance(0.4) },
-        limit: IN_PLAY,
-      }),
-    );
-  const idOf = (kind, where = {}) => ({ id: any(kind, where).id });
-  const crew = () =>
-    app
-      .shown('members')
-      .filter(({ active, userId }) => active && chance(userId ? 0.6 : 0.2))
-      .map(({ id }) => id);
-
-  function span(first, last, fromHours, toHours) {
-    const begins = addMs(new Date().toISOString(), between(fromHours, toHours) * HOUR_MS);
-    return { [first]: begins, [last]: addMs(begins, between(30, 240) * MINUTE_MS) };
-  }
   const slot = () => span('start', 'end', -24, 240);
   const shift = () => span('clockIn', 'clockOut', -240, -5);
   const lines = () => [
@@ -67,9 +31,8 @@ export function movesOf({ app, device, dice, member, photo }) {
       { notes: word('Note') },
     ]);
   }
-  const withAny = (kind, where, make) => () => make(any(kind, where));
 
-  const moves = {
+  return {
     updateBusiness: [
       1,
       withAny('businesses', {}, (business) => patchBetween(business, { address: word('Street') })),
@@ -183,10 +146,4 @@ export function movesOf({ app, device, dice, member, photo }) {
     ],
     deleteDocument: [1, () => idOf('documents')],
   };
-
-  const allowed = Object.keys(OPERATIONS).flatMap((name) => {
-    if (!moves[name]) throw new Error(`The simulation has no move for ${name}. Add one.`);
-    return may(member, OPERATIONS[name].permission) ? Array(moves[name][0]).fill(name) : [];
-  });
-  return { any, nextName: () => pick(allowed), inputFor: (name) => moves[name][1]() };
 }
