@@ -1,3 +1,3 @@
 import type { KindRules } from '../records/kindRules';
 
-export const messageRules: KindRules<'messages'> = {};
+export const messageRules: KindRules<'messages'> = { workingSet: () => [{ state: 'failed' }] };
