@@ -1,14 +1,35 @@
-import { pgTable, uuid } from 'drizzle-orm/pg-core';
-import { recordColumns, recordKeys } from '../../db/columns';
-import { ownedByBusiness } from '../../db/tables';
+import { boolean, date, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { link, recordColumns, recordKeys } from '../../db/columns';
+import { jobs } from '../jobs/tables';
+import { members } from '../members/tables';
 
-export const absences = pgTable('absences', { ...recordColumns, memberId: uuid().notNull() }, (t) => [
-  ...recordKeys('absences', t),
-  ownedByBusiness('absences', t.businessId),
-]);
+export const absences = pgTable(
+  'absences',
+  {
+    ...recordColumns,
+    memberId: uuid().notNull(),
+    from: date().notNull(),
+    to: date().notNull(),
+    note: text().notNull(),
+  },
+  (t) => [...recordKeys('absences', t), link('absences_member', [t.businessId, t.memberId], members)],
+);
 
 export const scheduleNotices = pgTable(
   'schedule_notices',
-  { ...recordColumns, memberId: uuid().notNull() },
-  (t) => [...recordKeys('schedule_notices', t), ownedByBusiness('schedule_notices', t.businessId)],
+  {
+    ...recordColumns,
+    memberId: uuid().notNull(),
+    jobId: uuid().notNull(),
+    latest: jsonb(),
+    seen: jsonb(),
+    mailed: jsonb(),
+    opened: boolean().notNull(),
+  },
+  (t) => [
+    ...recordKeys('schedule_notices', t),
+    link('schedule_notices_member', [t.businessId, t.memberId], members),
+    link('schedule_notices_job', [t.businessId, t.jobId], jobs),
+    uniqueIndex('schedule_notices_one_each').on(t.businessId, t.jobId, t.memberId),
+  ],
 );
