@@ -6,9 +6,9 @@ import type { recordColumns } from '../db/columns';
 import type { Db } from '../db/database';
 import { assistantMessages } from '../features/assistant/tables';
 import { cashReports } from '../features/billing/tables';
-import { businesses, services } from '../features/business/tables';
+import { businesses } from '../features/business/tables';
 import { absences, scheduleNotices } from '../features/crew/tables';
-import { customers, places } from '../features/customers/tables';
+import { customers } from '../features/customers/tables';
 import { documents } from '../features/documents/tables';
 import { imports } from '../features/imports/tables';
 import { invoices } from '../features/invoices/tables';
@@ -19,8 +19,10 @@ import { members, wageRates } from '../features/members/tables';
 import { messages } from '../features/messages/tables';
 import { payments } from '../features/payments/tables';
 import { payRuns, payslips } from '../features/payroll/tables';
+import { places } from '../features/places/tables';
 import { requests } from '../features/requests/tables';
 import { series } from '../features/series/tables';
+import { services } from '../features/services/tables';
 import { timeClaims, timeEntries } from '../features/time/tables';
 
 /** The business that a query is confined to. */

@@ -33,10 +33,5 @@ export const businesses = pgTable(
   (t) => [...recordKeys('businesses', t), ownedByBusiness('businesses', t.businessId)],
 );
 
-export const services = pgTable('services', { ...recordColumns, name: text().notNull() }, (t) => [
-  ...recordKeys('services', t),
-  ownedByBusiness('services', t.businessId),
-]);
-
 /** Every slug ever given out. It outlives its business, so that an old link never leads to a stranger. */
 export const slugs = pgTable('slugs', { slug: text().primaryKey() });

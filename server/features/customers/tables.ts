@@ -1,5 +1,5 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { link, recordColumns, recordKeys } from '../../db/columns';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
 
 export const customers = pgTable(
@@ -20,15 +20,5 @@ export const customers = pgTable(
     index('customers_by_name').on(t.businessId, t.name, t.id),
     index('customers_by_email').on(t.businessId, t.email),
     index('customers_by_phone').on(t.businessId, t.phoneKey),
-  ],
-);
-
-export const places = pgTable(
-  'places',
-  { ...recordColumns, customerId: uuid().notNull(), address: text().notNull() },
-  (t) => [
-    ...recordKeys('places', t),
-    link('places_customer', [t.businessId, t.customerId], customers),
-    index('places_by_customer').on(t.businessId, t.customerId),
   ],
 );

@@ -1,11 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { JobStatus } from '@contracts/jobs';
 import { instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
-import { services } from '../business/tables';
-import { customers, places } from '../customers/tables';
+import { customers } from '../customers/tables';
 import { members } from '../members/tables';
+import { places } from '../places/tables';
 import { requests } from '../requests/tables';
+import { series } from '../series/tables';
+import { services } from '../services/tables';
 
 /** A row holds the job whole, so a list is one scan. Its lists of ids are mirrored in tables that have the foreign keys. */
 export const jobs = pgTable(
@@ -22,12 +24,21 @@ export const jobs = pgTable(
     placeId: uuid(),
     assigneeIds: uuid().array().notNull(),
     priceMinor: minorUnits().notNull(),
+    hourly: boolean().notNull().default(false),
+    unbillable: boolean().notNull().default(false),
+    cancellationFeeMinor: minorUnits().notNull().default(0),
     status: text().$type<JobStatus>().notNull(),
     notes: text().notNull(),
+    checklist: text().array().notNull().default([]),
+    ticks: jsonb().notNull().default([]),
     attachmentKeys: uuid().array().notNull(),
     attachedBy: jsonb().notNull().default({}),
+    photoStages: jsonb().notNull().default({}),
     requestId: uuid(),
     invoiceId: uuid(),
+    seriesId: uuid(),
+    slot: text(),
+    handSet: text().array().notNull().default([]),
   },
   (t) => [
     ...recordKeys('jobs', t),
@@ -35,11 +46,19 @@ export const jobs = pgTable(
     link('jobs_service', [t.businessId, t.serviceId], services),
     link('jobs_place', [t.businessId, t.placeId], places),
     link('jobs_request', [t.businessId, t.requestId], requests),
+    link('jobs_series', [t.businessId, t.seriesId], series),
+    // Deleted rows count, so that a deleted visit never returns.
+    uniqueIndex('jobs_one_per_slot')
+      .on(t.businessId, t.seriesId, t.slot)
+      .where(sql`series_id is not null`),
     uniqueIndex('jobs_one_per_request')
       .on(t.businessId, t.requestId)
       .where(sql`request_id is not null`),
     index('jobs_by_start').on(t.businessId, t.start, t.id, t.end),
     index('jobs_by_status').on(t.businessId, t.status, t.start),
+    index('jobs_by_series')
+      .on(t.businessId, t.seriesId, t.start)
+      .where(sql`series_id is not null`),
     index('jobs_by_customer').on(t.businessId, t.customerId, t.start),
   ],
 );
@@ -59,5 +78,23 @@ export const jobAssignments = pgTable(
     link('job_assignments_job', [t.businessId, t.jobId], jobs),
     link('job_assignments_member', [t.businessId, t.memberId], members),
     index('job_assignments_by_member').on(t.businessId, t.memberId, t.customerId),
+  ],
+);
+
+export const officeNotes = pgTable(
+  'office_notes',
+  {
+    ...recordColumns,
+    memberId: uuid().notNull(),
+    jobId: uuid(),
+    about: text().notNull(),
+    text: text().notNull(),
+    readAt: instant(),
+  },
+  (t) => [
+    ...recordKeys('office_notes', t),
+    link('office_notes_member', [t.businessId, t.memberId], members),
+    link('office_notes_job', [t.businessId, t.jobId], jobs),
+    index('office_notes_by_job').on(t.businessId, t.jobId),
   ],
 );

@@ -1,6 +1,8 @@
 import type { Context } from '../records/operation';
 import { find, insert, remove, type Steps, update } from '../records/steps';
 
+export const NO_DEFAULTS = { priceMinor: null, hourly: false, durationMinutes: null, checklist: [] };
+
 const sameName = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
 
 export const distinctNames = (names: string[]): string[] =>
@@ -14,7 +16,7 @@ export function* offerServices(names: string[], { newId }: Pick<Context, 'newId'
   }
   for (const name of names) {
     const service = services.find((known) => sameName(known.name, name));
-    if (!service) yield* insert('services', newId(), { name });
+    if (!service) yield* insert('services', newId(), { name, ...NO_DEFAULTS });
     else if (service.name !== name) yield* update('services', service, { name });
   }
 }

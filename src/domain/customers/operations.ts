@@ -2,10 +2,11 @@ import { type Customer, customerEndpoints } from '@contracts/customers';
 import type { InputOf } from '@contracts/endpoint';
 import { refusal } from '@contracts/refusal';
 import { UNPAID } from '../invoices/status';
+import { keepFirstPlace } from '../places/firstPlace';
 import { type Context, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
 import type { Where } from '../records/query';
-import { exists, find, get, insert, need, remove, type Steps, update } from '../records/steps';
+import { exists, find, insert, need, remove, type Steps, update } from '../records/steps';
 import { phoneKeyOf } from './matching';
 
 /** The invoices that keep a customer from being deleted. */
@@ -13,13 +14,6 @@ export const openInvoicesOf = (customerId: string): Where<'invoices'> => ({
   customerId,
   status: { in: ['draft', ...UNPAID] },
 });
-
-/** A customer's `address` is their first place, which shares their id. */
-function* keepFirstPlace({ id, address }: Customer): Steps<void> {
-  const place = yield* get('places', id);
-  if (place) yield* update('places', place, { address: address ?? '' });
-  else if (address) yield* insert('places', id, { customerId: id, address });
-}
 
 export function* addCustomer(
   {

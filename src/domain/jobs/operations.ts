@@ -8,6 +8,10 @@ import { addMs, DAY_MS } from '../calendar/days';
 import { type Context, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
 import { find, get, given, insert, need, notFound, remove, type Steps, update } from '../records/steps';
+import { ticksAfter } from './checklist';
+import { handSetAfter } from './handSet';
+import { linksOf } from './links';
+import { newJob } from './newJob';
 import { addPhotos, keepAsDocuments, removePhoto } from './photos';
 import { checkMove, meantStatus } from './status';
 
@@ -21,31 +25,17 @@ export function* needOwnJob(id: string, actor: Member): Steps<Job> {
   return job;
 }
 
-function checkTimes({ start, end }: Pick<Job, 'start' | 'end'>): void {
+export function checkTimes({ start, end }: Pick<Job, 'start' | 'end'>): void {
   if (end <= start) throw fieldRefusal('end', 'The end must be after the start.');
   if (end > addMs(start, LIMITS.jobDays * DAY_MS)) {
     throw fieldRefusal('end', `A job lasts at most ${LIMITS.jobDays} days.`);
   }
 }
 
-function* checkAssignees(ids: string[]): Steps<void> {
+export function* checkAssignees(ids: string[]): Steps<void> {
   if (ids.length === 0) return;
   const members = yield* find('members', { id: { in: ids }, active: true });
   if (members.length < ids.length) throw notFound('members', 'assigneeIds');
-}
-
-/** A job keeps its own copy of the service's name and the place's address, and links to them where they match. */
-function* linksOf({
-  customerId,
-  serviceType,
-  address,
-}: Pick<Job, 'customerId' | 'serviceType' | 'address'>): Steps<{
-  serviceId: string | null;
-  placeId: string | null;
-}> {
-  const [service] = serviceType ? yield* find('services', { name: serviceType }) : [];
-  const [place] = address ? yield* find('places', { customerId, address }) : [];
-  return { serviceId: service?.id ?? null, placeId: place?.id ?? null };
 }
 
 export function* scheduleJob(
@@ -54,20 +44,9 @@ export function* scheduleJob(
 ): Steps<Job> {
   checkTimes(input);
   const customer = yield* need('customers', input.customerId, 'customerId');
-  const fields = {
-    serviceType: '',
-    address: customer.address ?? '',
-    assigneeIds: [],
-    priceMinor: 0,
-    notes: '',
-    attachmentKeys: [],
-    attachedBy: {},
-    requestId: null,
-    ...given(input),
-  };
+  const fields = newJob({ ...input, address: input.address ?? customer.address ?? '' });
   yield* checkAssignees(fields.assigneeIds);
-  const links = yield* linksOf(fields);
-  return yield* insert('jobs', id ?? newId(), { ...fields, ...links, status: 'scheduled', invoiceId: null });
+  return yield* insert('jobs', id ?? newId(), { ...fields, ...(yield* linksOf(fields)) });
 }
 
 export const jobOperations = {
@@ -106,8 +85,9 @@ export const jobOperations = {
           );
         }
       }
-      const relinks = 'customerId' in fields || 'serviceType' in fields || 'address' in fields;
-      return yield* update('jobs', job, { ...fields, ...(relinks ? yield* linksOf(edited) : {}), status });
+      const links = yield* linksOf(edited, job);
+      const handSet = handSetAfter(job, { ...fields, status });
+      return yield* update('jobs', job, { ...fields, ...links, status, handSet });
     },
   }),
 
@@ -120,13 +100,23 @@ export const jobOperations = {
     },
   }),
 
+  tickTask: operation(jobEndpoints.tick, {
+    kind: 'jobs',
+    permission: 'jobs:work',
+    label: 'Checklist ticked',
+    *run({ id, task, done }, { actor }) {
+      const job = yield* needOwnJob(id, actor);
+      return yield* update('jobs', job, { ticks: ticksAfter(job, task, done, actor.id) });
+    },
+  }),
+
   addJobPhotos: operation(jobEndpoints.addPhotos, {
     kind: 'jobs',
     permission: 'jobs:work',
     label: 'Photos added',
-    *run({ id, keys }, context) {
+    *run({ id, keys, stage }, context) {
       const job = yield* get('jobs', id);
-      if (job && mayWorkOn(job, context.actor)) return yield* addPhotos(job, keys, context.actor);
+      if (job && mayWorkOn(job, context.actor)) return yield* addPhotos(job, keys, context.actor, stage);
       return yield* keepAsDocuments(keys, job, context);
     },
   }),

@@ -1,5 +1,5 @@
 /** A job's photos are added and removed one by one, never as a whole list, so that two people's merge. */
-import type { Job } from '@contracts/jobs';
+import type { Job, PhotoStage } from '@contracts/jobs';
 import { LIMITS } from '@contracts/limits';
 import type { Member } from '@contracts/members';
 import { fieldRefusal, type Refusal, refusal } from '@contracts/refusal';
@@ -12,14 +12,18 @@ import { firstName } from '../text/words';
 export const mayRemovePhoto = (job: Job, key: string, actor: Member): boolean =>
   may(actor, 'jobs:manage') || job.attachedBy[key] === actor.id;
 
-export function* addPhotos(job: Job, keys: string[], actor: Member): Steps<Job> {
+export function* addPhotos(job: Job, keys: string[], actor: Member, stage?: PhotoStage): Steps<Job> {
   const added = keys.filter((key) => !job.attachmentKeys.includes(key));
   const attachmentKeys = [...job.attachmentKeys, ...added];
   if (attachmentKeys.length > LIMITS.jobPhotos) {
     throw fieldRefusal('keys', `A job holds up to ${LIMITS.jobPhotos} photos.`);
   }
   const attachedBy = { ...job.attachedBy, ...Object.fromEntries(added.map((key) => [key, actor.id])) };
-  return yield* update('jobs', job, { attachmentKeys, attachedBy });
+  const photoStages = stage && {
+    ...job.photoStages,
+    ...Object.fromEntries(added.map((key) => [key, stage])),
+  };
+  return yield* update('jobs', job, { attachmentKeys, attachedBy, photoStages });
 }
 
 export function* removePhoto(job: Job, key: string, actor: Member): Steps<null> {
@@ -29,7 +33,8 @@ export function* removePhoto(job: Job, key: string, actor: Member): Steps<null> 
   }
   const attachmentKeys = job.attachmentKeys.filter((other) => other !== key);
   const { [key]: _removed, ...attachedBy } = job.attachedBy;
-  yield* update('jobs', job, { attachmentKeys, attachedBy });
+  const { [key]: _stage, ...photoStages } = job.photoStages;
+  yield* update('jobs', job, { attachmentKeys, attachedBy, photoStages });
   return null;
 }
 

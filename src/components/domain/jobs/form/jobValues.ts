@@ -23,6 +23,8 @@ export const valuesOf = (job: JobFields & { id: string }, timeZone: string): Job
   address: job.address ?? '',
   assigneeIds: job.assigneeIds ?? [],
   priceMinor: job.priceMinor || null,
+  hourly: job.hourly ?? false,
+  checklist: job.checklist ?? [],
   notes: job.notes ?? '',
   attachmentKeys: job.attachmentKeys ?? [],
   ...timesOf(job, timeZone),

@@ -1,0 +1,40 @@
+/** What a visit costs its customer. */
+import type { InvoiceLine } from '@contracts/invoices';
+import type { Job } from '@contracts/jobs';
+import { LIMITS } from '@contracts/limits';
+import type { TimeEntry } from '@contracts/time';
+import { MINUTE_MS } from '../calendar/days';
+import { lengthInWords } from './times';
+
+/** The remark is left off where a long title leaves no room for it. */
+function described(title: string, remark: string): string {
+  const description = `${title} (${remark})`;
+  return description.length > LIMITS.nameLength ? title : description;
+}
+
+const bookedMinutes = ({ start, end, assigneeIds }: Job): number =>
+  Math.ceil((Date.parse(end) - Date.parse(start)) / MINUTE_MS) * Math.max(assigneeIds.length, 1);
+
+/**
+ * A job's line on an invoice: its price, its fee if it was cancelled, or by the hour all that its crew clocked.
+ * If nobody clocked, the booked time stands in and the line says so. Entries of other jobs are passed over.
+ */
+export function billableLine(job: Job, entries: Pick<TimeEntry, 'jobId' | 'minutes'>[]): InvoiceLine {
+  const { title, priceMinor = 0, cancellationFeeMinor = 0 } = job;
+  if (job.status === 'cancelled') {
+    return {
+      description: described(title, 'cancellation fee'),
+      qty: 1,
+      unitPriceMinor: cancellationFeeMinor,
+    };
+  }
+  if (!job.hourly) return { description: title, qty: 1, unitPriceMinor: priceMinor };
+
+  const clocked = entries.reduce((sum, { jobId, minutes }) => (jobId === job.id ? sum + minutes : sum), 0);
+  const minutes = clocked || bookedMinutes(job);
+  return {
+    description: described(title, `${lengthInWords(minutes)} ${clocked ? 'worked' : 'booked'}`),
+    qty: Math.round((minutes * 1_000) / 60) / 1_000,
+    unitPriceMinor: priceMinor,
+  };
+}

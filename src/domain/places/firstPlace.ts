@@ -1,0 +1,15 @@
+/** A customer's `address` is their first place, which shares their id. */
+import type { Customer } from '@contracts/customers';
+import { type Fields, get, insert, type Steps, update } from '../records/steps';
+
+export const firstPlaceOf = (
+  { id, address }: Pick<Customer, 'id' | 'address'>,
+  crewNotes = '',
+): Required<Fields<'places'>> & { id: string } => ({ id, customerId: id, address: address ?? '', crewNotes });
+
+export function* keepFirstPlace(customer: Customer): Steps<void> {
+  const { id, ...fields } = firstPlaceOf(customer);
+  const place = yield* get('places', id);
+  if (place) yield* update('places', place, { address: fields.address });
+  else if (fields.address) yield* insert('places', id, fields);
+}
