@@ -20,6 +20,13 @@ const partiesSchema = z.object({
 });
 export type Parties = z.infer<typeof partiesSchema>;
 
+export const invoiceLineSchema = z.object({
+  description: z.string(),
+  qty: z.number(),
+  unitPriceMinor: z.int(),
+  jobId: stored.id.optional().describe('The visit that it bills, on an invoice for several.'),
+});
+
 export const invoiceSchema = baseRecord.extend({
   number: z.string().nullable().describe('Null only on a device, until the server has numbered it.'),
   publicToken: z.string().nullable().describe('Null only on a device, like the number.'),
@@ -29,7 +36,7 @@ export const invoiceSchema = baseRecord.extend({
     .object({ title: z.string(), day: stored.day })
     .nullable()
     .describe('The linked job as the invoice names it. Fixed by Send.'),
-  lines: z.array(z.object({ description: z.string(), qty: z.number(), unitPriceMinor: z.int() })),
+  lines: z.array(invoiceLineSchema),
   taxRate: z.number(),
   subtotalMinor: z.int(),
   taxMinor: z.int(),
@@ -54,6 +61,12 @@ export const invoiceSchema = baseRecord.extend({
     })
     .nullable()
     .describe('The last mail of it to the customer.'),
+  undelivered: z
+    .enum(['no_email', 'refused'])
+    .nullable()
+    .describe('Why it has not reached its customer, until it is mailed or handed over.'),
+  importId: stored.id.nullable().describe('The import that brought it, if it was issued elsewhere.'),
+  exportedAt: stored.instant.nullable().describe('When it last went into a file for the accountant.'),
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
 export type InvoiceLine = Invoice['lines'][number];
@@ -74,6 +87,7 @@ const lineFields = z.object(
       .positive('Enter a quantity above zero.')
       .max(1_000_000, 'A quantity is at most 1,000,000.'),
     unitPriceMinor: field.signedAmount,
+    jobId: field.idOf('a job').optional(),
   },
   'Give a description, a quantity and a unit price.',
 );
@@ -109,7 +123,6 @@ const invoiceSummarySchema = invoiceSchema
     status: true,
     issueDate: true,
     dueDate: true,
-    lines: true,
     taxRate: true,
     subtotalMinor: true,
     taxMinor: true,
@@ -121,6 +134,7 @@ const invoiceSummarySchema = invoiceSchema
     paidAt: true,
   })
   .extend({
+    lines: z.array(invoiceLineSchema.omit({ jobId: true })),
     businessName: z.string(),
     customerName: z.string(),
     currency: z.string(),
@@ -175,6 +189,12 @@ export const invoiceEndpoints = {
   email: {
     route: 'POST /invoices/:id/email',
     summary: 'Mail the invoice to its customer, with the PDF. A draft becomes sent',
+    input: noInput,
+    answer: invoiceSchema,
+  },
+  handOver: {
+    route: 'POST /invoices/:id/delivered',
+    summary: 'Note that an undelivered invoice has reached its customer another way',
     input: noInput,
     answer: invoiceSchema,
   },

@@ -41,6 +41,9 @@ export const invoices = pgTable(
     paidAt: instant(),
     voidedAt: instant(),
     mail: jsonb().$type<Invoice['mail']>(),
+    undelivered: text().$type<Invoice['undelivered']>(),
+    importId: uuid(),
+    exportedAt: instant(),
     searchText: text().notNull(),
   },
   (t) => [
@@ -54,6 +57,7 @@ export const invoices = pgTable(
     index('invoices_falling_due')
       .on(t.dueDate, t.businessId)
       .where(sql`status = 'sent'`),
+    index('invoices_by_issue').on(t.businessId, t.issueDate),
     index('invoices_by_customer').on(t.businessId, t.customerId, t.createdAt),
   ],
 );

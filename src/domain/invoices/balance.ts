@@ -9,8 +9,8 @@ import { type Fields, find, type Steps, update } from '../records/steps';
 import { formatFor } from '../text/format';
 import { isUnpaid, unpaidStatus } from './status';
 
-function standing(
-  invoice: Invoice,
+export function standing(
+  invoice: Fields<'invoices'>,
   { business, now }: Occasion,
 ): Pick<Invoice, 'balanceMinor' | 'status' | 'paidAt'> {
   const { status, totalMinor, paidMinor, writtenOffMinor, dueDate } = invoice;

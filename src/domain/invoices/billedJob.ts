@@ -4,29 +4,38 @@ import type { Invoice } from '@contracts/invoices';
 import type { Job } from '@contracts/jobs';
 import { fieldRefusal } from '@contracts/refusal';
 import { dayOf } from '../calendar/days';
-import { get, need, type Steps, update } from '../records/steps';
+import { find, notFound, type Steps, updateMany } from '../records/steps';
 
 export const visitOf = ({ title, start }: Job, { timeZone }: Business): Invoice['visit'] => ({
   title,
   day: dayOf(start, timeZone),
 });
 
-/** The job that an invoice names, if it is free for that invoice to bill. */
-export function* jobToBill({
-  id,
-  jobId,
-  customerId,
-}: Pick<Invoice, 'id' | 'jobId' | 'customerId'>): Steps<Job | null> {
-  if (!jobId) return null;
-  const job = yield* need('jobs', jobId, 'jobId');
-  if (job.customerId !== customerId) throw fieldRefusal('jobId', 'That job is for another customer.');
-  if (job.invoiceId && job.invoiceId !== id) {
+/** The invoice's linked job, and those that its lines name. */
+export const billedJobIds = ({ jobId, lines }: Pick<Invoice, 'jobId' | 'lines'>): string[] => [
+  ...new Set([jobId, ...lines.map((line) => line.jobId)].filter((id) => id != null)),
+];
+
+/** These jobs, if all are free for an invoice to this customer. */
+export function* jobsToBill(ids: string[], customerId: string): Steps<Job[]> {
+  if (ids.length === 0) return [];
+  const jobs = yield* find('jobs', { id: { in: ids } });
+  if (jobs.length < ids.length) throw notFound('jobs', 'jobId');
+  if (jobs.some((job) => job.customerId !== customerId)) {
+    throw fieldRefusal('jobId', 'That job is for another customer.');
+  }
+  if (jobs.some((job) => job.invoiceId)) {
     throw fieldRefusal('jobId', 'That job is on another invoice. Void that one first.', 'already_invoiced');
   }
-  return job;
+  return jobs;
 }
 
-export function* releaseJob({ jobId }: Invoice): Steps<void> {
-  const job = jobId && (yield* get('jobs', jobId));
-  if (job) yield* update('jobs', job, { invoiceId: null });
+export const linkJobs = (jobs: Job[], invoiceId: string | null): Steps<unknown> =>
+  updateMany(
+    'jobs',
+    jobs.map((job) => [job, { invoiceId }]),
+  );
+
+export function* releaseJobs(ids: string[]): Steps<void> {
+  if (ids.length > 0) yield* linkJobs(yield* find('jobs', { id: { in: ids } }), null);
 }

@@ -1,50 +1,50 @@
 import type { InputOf } from '@contracts/endpoint';
 import { type Invoice, invoiceEndpoints } from '@contracts/invoices';
 import { fieldRefusal } from '@contracts/refusal';
+import { dueDateFor, taxRateFor } from '../billing/terms';
 import { closeCheckout } from '../payments/checkouts';
 import { type Context, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
-import { given, insert, need, nextNumber, type Steps, update } from '../records/steps';
+import { given, insert, need, type Steps, update } from '../records/steps';
 import { amend, partOfBalance } from './balance';
-import { jobToBill, releaseJob, visitOf } from './billedJob';
-import { editRefusal, usualDueDate, voidRefusal } from './status';
+import { billedJobIds, jobsToBill, linkJobs, releaseJobs, visitOf } from './billedJob';
+import { newDraft } from './draft';
+import { takeNumbers } from './numbers';
+import { editRefusal, voidRefusal } from './status';
 import { checkedTotals } from './totals';
 
-function* draftInvoice(
-  input: InputOf<typeof invoiceEndpoints.create>,
-  { business, newId }: Context,
-): Steps<Invoice> {
-  const { id = newId(), jobId = null, taxRate = business.defaultTaxRate!, notes = '' } = input;
-  const { customerId, lines, dueDate } = input;
-  const totals = checkedTotals(lines, taxRate);
-  yield* need('customers', customerId, 'customerId');
-  const job = yield* jobToBill({ id, jobId, customerId });
-  const place = yield* nextNumber('invoices');
-  const invoice = yield* insert('invoices', id, {
-    number: place ? `INV-${String(place).padStart(4, '0')}` : null,
-    // A UUID's 122 random bits, which only the server ever draws.
-    publicToken: place ? newId().replace(/-/g, '') : null,
-    customerId,
-    jobId,
-    visit: job && visitOf(job, business),
-    lines,
-    taxRate,
-    ...totals,
-    paidMinor: 0,
-    writtenOffMinor: 0,
-    balanceMinor: totals.totalMinor,
-    dueDate,
-    issueDate: null,
-    parties: null,
-    status: 'draft',
-    notes,
-    paymentLinkId: null,
-    paidAt: null,
-    voidedAt: null,
-    mail: null,
-  });
-  if (job) yield* update('jobs', job, { invoiceId: id });
+function* draftInvoice(input: InputOf<typeof invoiceEndpoints.create>, context: Context): Steps<Invoice> {
+  const { business, newId } = context;
+  const { id = newId(), jobId = null, notes = '', customerId, lines, dueDate } = input;
+  const customer = yield* need('customers', customerId, 'customerId');
+  const taxRate = input.taxRate ?? taxRateFor(customer, business);
+  const jobs = yield* jobsToBill(billedJobIds({ jobId, lines }), customerId);
+  const linked = jobs.find((job) => job.id === jobId);
+  const visit = linked ? visitOf(linked, business) : null;
+  const [number] = yield* takeNumbers(1);
+  const content = { number, customerId, jobId, visit, lines, taxRate, dueDate, notes };
+  const invoice = yield* insert('invoices', id, newDraft(content, context));
+  yield* linkJobs(jobs, id);
   return invoice;
+}
+
+/** Frees the visits that an edit takes off, and bills those that it adds. Answers with the linked job as named. */
+function* relink(before: Invoice, after: Invoice, { business }: Context): Steps<Invoice['visit']> {
+  const [had, has] = [before, after].map(billedJobIds);
+  const changes = (id: string): boolean =>
+    before.customerId !== after.customerId || !had.includes(id) || !has.includes(id);
+  yield* releaseJobs(had.filter(changes));
+  yield* linkJobs(yield* jobsToBill(has.filter(changes), after.customerId), after.id);
+  if (after.jobId === before.jobId) return before.visit;
+  return after.jobId ? visitOf(yield* need('jobs', after.jobId, 'jobId'), business) : null;
+}
+
+export function* voidInvoice(invoice: Invoice, context: Context): Steps<Invoice> {
+  const refused = voidRefusal(invoice);
+  if (refused) throw refused;
+  yield* releaseJobs(billedJobIds(invoice));
+  yield* closeCheckout(invoice);
+  return yield* amend(invoice, { status: 'void', voidedAt: context.now, writtenOffMinor: 0 }, context);
 }
 
 const ON_INVOICES = { kind: 'invoices', permission: 'invoices:manage' } as const;
@@ -76,13 +76,7 @@ export const invoiceOperations = {
         }
       }
 
-      let { visit } = invoice;
-      if (edited.jobId !== invoice.jobId || edited.customerId !== invoice.customerId) {
-        const job = yield* jobToBill(edited);
-        yield* releaseJob(invoice);
-        if (job) yield* update('jobs', job, { invoiceId: id });
-        visit = job && visitOf(job, context.business);
-      }
+      const visit = yield* relink(invoice, edited, context);
       yield* closeCheckout(invoice);
       return yield* amend(invoice, { ...given(input), ...totals, visit }, context);
     },
@@ -92,8 +86,9 @@ export const invoiceOperations = {
     ...ON_INVOICES,
     label: 'Invoice duplicated',
     *run({ id, copyId }, context) {
-      const { customerId, lines, taxRate, notes } = yield* need('invoices', id);
-      const dueDate = usualDueDate(context);
+      const { customerId, lines: billed, taxRate, notes } = yield* need('invoices', id);
+      const lines = billed.map(({ jobId: _jobId, ...line }) => line);
+      const dueDate = dueDateFor(yield* need('customers', customerId, 'customerId'), context);
       return yield* draftInvoice({ id: copyId, customerId, lines, taxRate, notes, dueDate }, context);
     },
   }),
@@ -102,12 +97,15 @@ export const invoiceOperations = {
     ...ON_INVOICES,
     label: 'Invoice voided',
     *run({ id }, context) {
-      const invoice = yield* need('invoices', id);
-      const refused = voidRefusal(invoice);
-      if (refused) throw refused;
-      yield* releaseJob(invoice);
-      yield* closeCheckout(invoice);
-      return yield* amend(invoice, { status: 'void', voidedAt: context.now, writtenOffMinor: 0 }, context);
+      return yield* voidInvoice(yield* need('invoices', id), context);
+    },
+  }),
+
+  handOverInvoice: operation(invoiceEndpoints.handOver, {
+    ...ON_INVOICES,
+    label: 'Invoice marked as delivered',
+    *run({ id }) {
+      return yield* update('invoices', yield* need('invoices', id), { undelivered: null });
     },
   }),
 

@@ -1,8 +1,6 @@
 import type { Invoice, InvoiceStatus, StatusFilter } from '@contracts/invoices';
 import { type Refusal, refusal } from '@contracts/refusal';
 import type { Day } from '@contracts/stored';
-import { addDays, dayOf } from '../calendar/days';
-import type { Occasion } from '../records/operation';
 
 export const UNPAID: readonly InvoiceStatus[] = ['sent', 'overdue'];
 
@@ -12,9 +10,6 @@ export const isClosed = (status: StatusFilter): boolean => status === 'paid' || 
 
 export const unpaidStatus = (dueDate: Day, today: Day): InvoiceStatus =>
   today > dueDate ? 'overdue' : 'sent';
-
-export const usualDueDate = ({ business, now }: Occasion): Day =>
-  addDays(dayOf(now, business.timeZone), business.paymentTermsDays!);
 
 /** Why an invoice cannot be changed or voided, if it cannot. Buttons give the same reason as the operation. */
 const refusalToBe =

@@ -1,5 +1,6 @@
+import { PAYMENTS_TO_REVIEW } from '../billing/attention';
 import type { KindRules } from '../records/kindRules';
 
 export const paymentRules: KindRules<'payments'> = {
-  workingSet: ({ since }) => [{ needsRefund: true }, { updatedAt: { gte: since } }],
+  workingSet: ({ since }) => [PAYMENTS_TO_REVIEW, { updatedAt: { gte: since } }],
 };

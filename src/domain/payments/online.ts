@@ -53,6 +53,7 @@ export function* receiveCharge(
     amountMinor,
     status: counts ? 'succeeded' : 'pending',
     needsRefund: Boolean(unwanted),
+    toReview: unwanted ? 'unwanted' : null,
     note: sentences(unwanted, !charge.live && TEST_NOTE),
   } as const;
   yield* known
@@ -69,6 +70,7 @@ export function* receiveCharge(
         reversalReason: null,
         refundedMinor: 0,
         disputed: false,
+        spreadId: null,
       });
   yield* settle(invoice, context);
 }
@@ -76,6 +78,13 @@ export function* receiveCharge(
 function statusAfter(payment: Payment, refundedMinor: number): Payment['status'] {
   if (payment.status === 'pending') return 'pending';
   return refundedMinor === payment.amountMinor ? 'refunded' : 'succeeded';
+}
+
+/** The admin decides how much of unwanted money to give back, so any refund settles it, unless that refund fails. */
+function reviewAfter(payment: Payment, refundedMinor: number, disputed: boolean): Payment['toReview'] {
+  if (disputed && (!payment.disputed || payment.toReview === 'disputed')) return 'disputed';
+  if (!payment.needsRefund || refundedMinor === payment.refundedMinor) return payment.toReview;
+  return refundedMinor === 0 ? 'unwanted' : null;
 }
 
 /** Brings a payment, if it has arrived, into line with all the refunds and disputes that were reported for it. */
@@ -88,10 +97,12 @@ export function* adjustPayment(
   if (!payment) return;
   const refunds = refundsOf(adjustments);
   const refundedMinor = Math.min(refunds.totalMinor, payment.amountMinor);
+  const disputed = adjustments.some(({ type }) => type === 'disputed');
   yield* update('payments', payment, {
     refundedMinor,
     status: statusAfter(payment, refundedMinor),
-    disputed: adjustments.some(({ type }) => type === 'disputed'),
+    disputed,
+    toReview: reviewAfter(payment, refundedMinor, disputed),
     note: sentences(
       payment.note.replace(FAILED_REFUND_NOTE, '').trim(),
       refunds.fellShort && FAILED_REFUND_NOTE,

@@ -37,6 +37,8 @@ export const paymentOperations = {
         refundedMinor: 0,
         disputed: false,
         needsRefund: false,
+        toReview: null,
+        spreadId: null,
       });
     },
   }),

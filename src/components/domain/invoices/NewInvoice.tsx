@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { usualDueDate } from '@/domain/invoices/status';
+import { dueDateFor } from '@/domain/billing/terms';
 import { useOccasion } from '@/hooks/useRecords';
 import type { Job } from '@contracts/jobs';
 import { DraftEditor } from './DraftEditor';
@@ -18,7 +18,7 @@ export function NewInvoice({ job, customerId = '' }: { job?: Job; customerId?: s
         jobId: job?.id ?? '',
         lines: [job ? lineFor(job) : BLANK_LINE],
         taxRate: occasion.business.defaultTaxRate!,
-        dueDate: usualDueDate(occasion),
+        dueDate: dueDateFor(undefined, occasion),
         notes: '',
       }}
     />
