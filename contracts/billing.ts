@@ -126,6 +126,7 @@ export const billingEndpoints = {
     input: z.object({
       id: field.id.optional(),
       jobId: field.idOf('a job'),
+      customerId: field.id.optional().describe('Whose money it is, in case the job is gone.'),
       amountMinor: field.signedAmount.positive('Enter an amount above zero.'),
       kind: leftAs,
       receivedOn: field.day.optional(),

@@ -11,13 +11,14 @@ export interface PdfFile {
   content: Buffer;
 }
 
+export async function viewAsPdf(services: Services, business: Business, view: InvoiceView): Promise<Buffer> {
+  const logo = business.logoKey ? await readMedia(services, business.id, business.logoKey, 'thumb') : undefined;
+  return renderPdf(view, logo && `data:${logo.mimeType};base64,${logo.bytes.toString('base64')}`);
+}
+
 export async function pdfFile(services: Services, invoice: Invoice, business: Business): Promise<PdfFile> {
   const scope = { db: services.database.db, businessId: business.id };
-  const [customer, logo] = await Promise.all([
-    invoice.parties ? undefined : getRecord(scope, 'customers', invoice.customerId),
-    business.logoKey ? readMedia(services, business.id, business.logoKey, 'thumb') : undefined,
-  ]);
+  const customer = invoice.parties ? undefined : await getRecord(scope, 'customers', invoice.customerId);
   const view = invoiceView({ invoice, business, customer, publicUrl: services.publicUrl });
-  const logoUrl = logo && `data:${logo.mimeType};base64,${logo.bytes.toString('base64')}`;
-  return { view, content: await renderPdf(view, logoUrl) };
+  return { view, content: await viewAsPdf(services, business, view) };
 }

@@ -9,7 +9,7 @@ import { newDraft } from './draft';
 import { partiesOf } from './sending';
 
 export interface CarriedOver {
-  /** No other invoice of the business may hold it, void or not. */
+  /** No other invoice of the business may hold it, but for an imported one that is void. */
   number: string;
   customer: Customer;
   issueDate: Day;

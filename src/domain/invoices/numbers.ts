@@ -4,14 +4,16 @@ import { exists, find, nextNumber, type Steps } from '../records/steps';
 
 export const INVOICE_COUNTER = 'invoices';
 
+const IMPORTED = { importId: { not: null } };
+
 export const writtenNumber = (place: number): string => `INV-${String(place).padStart(4, '0')}`;
 
 /** The first `howMany` places past `used` that no invoice holds. */
 export function* freePlaces(used: number, howMany: number): Steps<number[]> {
   const run = Array.from({ length: howMany }, (_, index) => used + index + 1);
-  if (!(yield* exists('invoices', { number: { in: run.map(writtenNumber) } }))) return run;
+  if (!(yield* exists('invoices', { ...IMPORTED, number: { in: run.map(writtenNumber) } }))) return run;
 
-  const imported = yield* find('invoices', { importId: { not: null } });
+  const imported = yield* find('invoices', IMPORTED);
   const taken = new Set(imported.map(({ number }) => number));
   const places = [];
   for (let place = used + 1; places.length < howMany; place++) {

@@ -2,10 +2,11 @@ import type { Business } from '@contracts/business';
 import type { Customer } from '@contracts/customers';
 import type { Invoice, Parties } from '@contracts/invoices';
 import { refusal } from '@contracts/refusal';
+import { cashWith, RECORD_CASH_FIRST } from '../billing/cash';
 import { dayOf } from '../calendar/days';
 import { customerName } from '../customers/names';
 import type { Context, Occasion } from '../records/operation';
-import { get, later, need, type Steps, update } from '../records/steps';
+import { exists, get, later, need, type Steps, update } from '../records/steps';
 import { amend } from './balance';
 import { visitOf } from './billedJob';
 
@@ -30,9 +31,7 @@ export const payUrl = (publicUrl: string, { publicToken }: Pick<Invoice, 'public
   `${publicUrl}/pay/${publicToken}`;
 
 /** Fixes a draft's date and parties. An invoice that has been sent stays as it is. */
-export function* sendInvoice(id: string, occasion: Occasion): Steps<Invoice> {
-  const invoice = yield* need('invoices', id);
-  if (invoice.status === 'void') throw refusal('wrong_status', 'This invoice is void, so it cannot be sent.');
+export function* issue(invoice: Invoice, occasion: Occasion): Steps<Invoice> {
   if (invoice.status !== 'draft') return invoice;
   const { business, now } = occasion;
   const job = invoice.jobId && (yield* get('jobs', invoice.jobId));
@@ -44,12 +43,23 @@ export function* sendInvoice(id: string, occasion: Occasion): Steps<Invoice> {
   return yield* amend(invoice, { ...fixed, status: 'sent' }, occasion);
 }
 
+export function* sendInvoice(id: string, occasion: Occasion): Steps<Invoice> {
+  const invoice = yield* need('invoices', id);
+  if (invoice.status === 'void') throw refusal('wrong_status', 'This invoice is void, so it cannot be sent.');
+  if (invoice.balanceMinor > 0 && (yield* exists('cashReports', cashWith(invoice)))) {
+    throw refusal('payment_pending', RECORD_CASH_FIRST);
+  }
+  return yield* issue(invoice, occasion);
+}
+
+export const queuedMail = (to: string, { newId, now }: Context): Invoice['mail'] => ({ id: newId(), to, at: now, state: 'queued' });
+
 /** To the address that the customer has now, so that a mistyped one can be corrected after Send. */
 export function* emailInvoice(id: string, context: Context): Steps<Invoice> {
   const invoice = yield* sendInvoice(id, context);
   const to = (yield* get('customers', invoice.customerId))?.email;
   if (!to) throw refusal('no_email', 'This customer has no email address. Add one, or share the link.');
-  const mail = { id: context.newId(), to, at: context.now, state: 'queued' } as const;
+  const mail = queuedMail(to, context);
   yield* later('mailInvoice', { invoiceId: id, mail });
-  return yield* update('invoices', invoice, { mail });
+  return yield* update('invoices', invoice, { mail, undelivered: null });
 }

@@ -1,7 +1,7 @@
 /** An invoice in words, as the PDF, the printed page, the public page and the app all show it. */
 import type { Business } from '@contracts/business';
 import type { Customer } from '@contracts/customers';
-import type { Invoice, InvoiceStatus } from '@contracts/invoices';
+import type { Invoice, InvoiceStatus, Parties } from '@contracts/invoices';
 import { dayOf } from '../calendar/days';
 import { customerName } from '../customers/names';
 import { formatFor } from '../text/format';
@@ -21,6 +21,7 @@ export interface PartyView {
 }
 
 export interface InvoiceView {
+  title: string;
   number: string;
   /** Said beside the number when the invoice asks for nothing: Draft, Paid or Void. */
   stamp: { label: string; tone: 'green' | 'grey' } | null;
@@ -29,6 +30,8 @@ export interface InvoiceView {
   /** Standard clean on Jan 11, 2027 */
   visit: string | null;
   dates: Labelled[];
+  /** Over the four columns of the lines. */
+  headings: string[];
   lines: { description: string; qty: string; unitPrice: string; amount: string }[];
   /** Subtotal and tax; then the total and what has come off it, if anything has. */
   sums: Labelled[];
@@ -66,25 +69,27 @@ export const billedName = ({ parties }: Invoice, customer: Customer | undefined)
 
 const filled = <T>(items: (T | false | null | '')[]): T[] => items.filter(Boolean) as T[];
 
+export const partyViews = ({ from, to }: Parties): Pick<InvoiceView, 'from' | 'to'> => ({
+  from: {
+    name: from.name,
+    details: filled([from.address, from.phone, from.email, from.taxNumber && `${from.taxName} number: ${from.taxNumber}`]),
+  },
+  to: { name: to.name, details: filled([to.address, to.email]) },
+});
+
+export const paperOf = (country: string): InvoiceView['paper'] => (LETTER_COUNTRIES.has(country) ? 'LETTER' : 'A4');
+
 export function invoiceView({ invoice, business, customer, publicUrl }: Sources): InvoiceView {
   const { money, date, number } = formatFor(business);
-  const { from, to } = invoice.parties ?? partiesOf(business, customer);
+  const parties = invoice.parties ?? partiesOf(business, customer);
   const { visit, issueDate, dueDate, paidAt, totalMinor, paidMinor, writtenOffMinor, balanceMinor } = invoice;
   const reduced = balanceMinor !== totalMinor;
 
   return {
+    title: 'Invoice',
     number: invoiceNumber(invoice),
     stamp: STAMPS[invoice.status] ?? null,
-    from: {
-      name: from.name,
-      details: filled([
-        from.address,
-        from.phone,
-        from.email,
-        from.taxNumber && `${from.taxName} number: ${from.taxNumber}`,
-      ]),
-    },
-    to: { name: to.name, details: filled([to.address, to.email]) },
+    ...partyViews(parties),
     visit: visit && `${visit.title} on ${date(visit.day)}`,
     dates: filled([
       visit && { label: 'Job date', value: date(visit.day) },
@@ -92,6 +97,7 @@ export function invoiceView({ invoice, business, customer, publicUrl }: Sources)
       { label: 'Due', value: date(dueDate) },
       paidAt && paidMinor > 0 && { label: 'Paid', value: date(dayOf(paidAt, business.timeZone)) },
     ]),
+    headings: ['Description', 'Qty', 'Unit price', 'Amount'],
     lines: invoice.lines.map((line) => ({
       description: line.description,
       qty: number(line.qty),
@@ -100,7 +106,7 @@ export function invoiceView({ invoice, business, customer, publicUrl }: Sources)
     })),
     sums: filled([
       { label: 'Subtotal', value: money(invoice.subtotalMinor) },
-      { label: `${from.taxName} (${number(invoice.taxRate)}%)`, value: money(invoice.taxMinor) },
+      { label: `${parties.from.taxName} (${number(invoice.taxRate)}%)`, value: money(invoice.taxMinor) },
       reduced && { label: 'Total', value: money(totalMinor) },
       paidMinor > 0 && { label: 'Paid', value: money(-paidMinor) },
       writtenOffMinor > 0 && { label: 'Written off', value: money(-writtenOffMinor) },
@@ -116,7 +122,8 @@ export function invoiceView({ invoice, business, customer, publicUrl }: Sources)
           url: payUrl(publicUrl, invoice),
         }
       : null,
-    paper: LETTER_COUNTRIES.has(business.country) ? 'LETTER' : 'A4',
-    fileName: `${invoice.number ?? 'Draft-invoice'}.pdf`,
+    paper: paperOf(business.country),
+    // An imported number can hold any character, and this goes into a header.
+    fileName: `${invoice.number?.replace(/[^\w-]+/g, '-') ?? 'Draft-invoice'}.pdf`,
   };
 }

@@ -74,13 +74,13 @@ export function invoiceHtml(view: InvoiceView, { logo, margin }: { logo?: string
   const { number, stamp, from, due, link } = view;
   return markup`<!doctype html>
 <html lang="en">
-<head><meta charset="utf-8"><title>Invoice ${number}</title><style>${styles(margin)}</style></head>
+<head><meta charset="utf-8"><title>${view.title} ${number}</title><style>${styles(margin)}</style></head>
 <body>
   <header class="row">
     ${logo ? markup`<img alt="" src="${logo}">` : markup`<b class="monogram">${initials(from.name)}</b>`}
     <div class="grow">${party(from)}</div>
     <div class="end">
-      <h1>Invoice</h1><h3>${number}</h3>
+      <h1>${view.title}</h1><h3>${number}</h3>
       ${stamp && markup`<h3 style="color: ${palette[stamp.tone]}">${stamp.label.toUpperCase()}</h3>`}
     </div>
   </header>
@@ -89,7 +89,7 @@ export function invoiceHtml(view: InvoiceView, { logo, margin }: { logo?: string
     <div class="dates">${view.dates.map(pair)}</div>
   </section>
   <table>
-    <thead><tr><th>Description</th><th>Qty</th><th>Unit price</th><th>Amount</th></tr></thead>
+    <thead><tr>${view.headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>
     <tbody>${view.lines.map(line)}</tbody>
   </table>
   <section class="sums">

@@ -1,0 +1,27 @@
+/** Money that the crew found at a visit. It is only a report until an admin has it in hand. */
+import type { CashReport } from '@contracts/billing';
+import type { Invoice } from '@contracts/invoices';
+import { billedJobIds } from '../invoices/billedJob';
+import { isUnpaid, UNPAID } from '../invoices/status';
+import { oldestFirst } from '../payments/spread';
+import type { Where } from '../records/query';
+import { CASH_TO_RECORD } from './attention';
+
+export const cashWith = (invoice: Invoice): Where<'cashReports'> => ({
+  ...CASH_TO_RECORD,
+  jobId: { in: billedJobIds(invoice) },
+});
+
+export const RECORD_CASH_FIRST = 'Record or dismiss the money that the crew reported first.';
+
+export const openInvoicesOf = ({ customerId }: CashReport): Where<'invoices'> => ({
+  customerId: { in: customerId ? [customerId] : [] },
+  status: { in: ['draft', ...UNPAID] },
+});
+
+/** What it pays, of the customer's open invoices: its own visit's, even as a draft, and then the oldest. */
+export function payableBy({ jobId }: CashReport, open: Invoice[]): Invoice[] {
+  const own = open.filter((invoice) => jobId && billedJobIds(invoice).includes(jobId));
+  const others = open.filter((invoice) => isUnpaid(invoice) && !own.includes(invoice));
+  return [...own, ...oldestFirst(others)].filter(({ balanceMinor }) => balanceMinor > 0);
+}
