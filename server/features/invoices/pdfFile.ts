@@ -12,7 +12,9 @@ export interface PdfFile {
 }
 
 export async function viewAsPdf(services: Services, business: Business, view: InvoiceView): Promise<Buffer> {
-  const logo = business.logoKey ? await readMedia(services, business.id, business.logoKey, 'thumb') : undefined;
+  const logo = business.logoKey
+    ? await readMedia(services, business.id, business.logoKey, 'thumb')
+    : undefined;
   return renderPdf(view, logo && `data:${logo.mimeType};base64,${logo.bytes.toString('base64')}`);
 }
 

@@ -51,8 +51,12 @@ export const invoices = pgTable(
     link('invoices_customer', [t.businessId, t.customerId], customers),
     link('invoices_job', [t.businessId, t.jobId], jobs),
     // Undoing an import voids its invoices, and the corrected file brings the same numbers.
-    uniqueIndex('invoices_number_once').on(t.businessId, t.number).where(sql`import_id is null or status <> 'void'`),
-    index('invoices_imported').on(t.businessId, t.number, t.importId).where(sql`import_id is not null`),
+    uniqueIndex('invoices_number_once')
+      .on(t.businessId, t.number)
+      .where(sql`import_id is null or status <> 'void'`),
+    index('invoices_imported')
+      .on(t.businessId, t.number, t.importId)
+      .where(sql`import_id is not null`),
     index('invoices_by_age').on(t.businessId, t.createdAt, t.id),
     // With the total in it, the paid and void invoices are summed from the index alone.
     index('invoices_by_status').on(t.businessId, t.status, t.createdAt, t.id, t.totalMinor),

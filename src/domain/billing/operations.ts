@@ -1,8 +1,8 @@
 import { billingEndpoints, type CashReport } from '@contracts/billing';
 import { refusal } from '@contracts/refusal';
+import { may } from '../access/roles';
 import { dayOf } from '../calendar/days';
 import { issue } from '../invoices/sending';
-import { mayWorkOn } from '../jobs/operations';
 import { receiveSpread } from '../payments/manual';
 import { operation } from '../records/operation';
 import { find, get, insert, need, type Steps, update } from '../records/steps';
@@ -34,7 +34,7 @@ export const billingOperations = {
         status: 'open',
         dismissReason: null,
       });
-      if (job && mayWorkOn(job, actor)) return report;
+      if (job && (may(actor, 'jobs:manage') || job.assigneeIds.includes(actor.id))) return report;
       const message = 'That job is gone, or no longer yours. The office still has your report of the money.';
       return refusal('not_found', message, { kept: true });
     },

@@ -10,7 +10,12 @@ import { isMonthly } from './terms';
 /** Visits that are owed for and on no invoice: those that pass either of these. */
 export const CHARGEABLE: [completed: Where<'jobs'>, cancelledWithFee: Where<'jobs'>] = [
   { status: 'completed', invoiceId: null, unbillable: false },
-  { status: 'cancelled', invoiceId: null, unbillable: false, cancellationFeeMinor: { gt: 0 } },
+  {
+    status: 'cancelled',
+    invoiceId: null,
+    unbillable: false,
+    cancellationFeeMinor: { gt: 0 },
+  },
 ];
 
 const TESTS = CHARGEABLE.map(matcher<'jobs'>);

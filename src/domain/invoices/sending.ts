@@ -52,7 +52,12 @@ export function* sendInvoice(id: string, occasion: Occasion): Steps<Invoice> {
   return yield* issue(invoice, occasion);
 }
 
-export const queuedMail = (to: string, { newId, now }: Context): Invoice['mail'] => ({ id: newId(), to, at: now, state: 'queued' });
+export const queuedMail = (to: string, { newId, now }: Context): Invoice['mail'] => ({
+  id: newId(),
+  to,
+  at: now,
+  state: 'queued',
+});
 
 /** To the address that the customer has now, so that a mistyped one can be corrected after Send. */
 export function* emailInvoice(id: string, context: Context): Steps<Invoice> {

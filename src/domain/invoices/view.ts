@@ -72,12 +72,18 @@ const filled = <T>(items: (T | false | null | '')[]): T[] => items.filter(Boolea
 export const partyViews = ({ from, to }: Parties): Pick<InvoiceView, 'from' | 'to'> => ({
   from: {
     name: from.name,
-    details: filled([from.address, from.phone, from.email, from.taxNumber && `${from.taxName} number: ${from.taxNumber}`]),
+    details: filled([
+      from.address,
+      from.phone,
+      from.email,
+      from.taxNumber && `${from.taxName} number: ${from.taxNumber}`,
+    ]),
   },
   to: { name: to.name, details: filled([to.address, to.email]) },
 });
 
-export const paperOf = (country: string): InvoiceView['paper'] => (LETTER_COUNTRIES.has(country) ? 'LETTER' : 'A4');
+export const paperOf = (country: string): InvoiceView['paper'] =>
+  LETTER_COUNTRIES.has(country) ? 'LETTER' : 'A4';
 
 export function invoiceView({ invoice, business, customer, publicUrl }: Sources): InvoiceView {
   const { money, date, number } = formatFor(business);

@@ -15,7 +15,11 @@ interface Receipt extends ReceiptFields {
   spreadId?: string | null;
 }
 
-export function* receive({ invoice, amountMinor }: Share, receipt: Receipt, context: MemberContext): Steps<Payment> {
+export function* receive(
+  { invoice, amountMinor }: Share,
+  receipt: Receipt,
+  context: MemberContext,
+): Steps<Payment> {
   const { business, actor, now, newId } = context;
   const today = dayOf(now, business.timeZone);
   const { paymentId = newId(), receivedOn = today, kind = 'other', note = '', spreadId = null } = receipt;
@@ -46,7 +50,11 @@ export function* receive({ invoice, amountMinor }: Share, receipt: Receipt, cont
 /** Pays these unpaid invoices in their order, as far as the sum goes. */
 export function* receiveSpread(
   invoices: Invoice[],
-  { amountMinor, paymentIds = [], ...receipt }: ReceiptFields & { amountMinor: number; paymentIds?: string[] },
+  {
+    amountMinor,
+    paymentIds = [],
+    ...receipt
+  }: ReceiptFields & { amountMinor: number; paymentIds?: string[] },
   context: MemberContext,
 ): Steps<Payment[]> {
   if (amountMinor === 0) throw fieldRefusal('amountMinor', 'Enter an amount above zero.');

@@ -21,7 +21,11 @@ export const paymentOperations = {
     label: 'Payment recorded',
     *run({ id, amountMinor: wanted, ...receipt }, context) {
       const invoice = yield* need('invoices', id);
-      return yield* receive({ invoice, amountMinor: partOfBalance(invoice, wanted, context) }, receipt, context);
+      return yield* receive(
+        { invoice, amountMinor: partOfBalance(invoice, wanted, context) },
+        receipt,
+        context,
+      );
     },
   }),
 
@@ -43,7 +47,8 @@ export const paymentOperations = {
     *run({ id, reason }, context) {
       const payment = yield* need('payments', id);
       const { method, reversalReason, customerId, spreadId } = payment;
-      if (method === 'online') throw refusal('wrong_status', 'This was paid online. Refund it in Stripe instead.');
+      if (method === 'online')
+        throw refusal('wrong_status', 'This was paid online. Refund it in Stripe instead.');
       if (reversalReason) throw refusal('wrong_status', 'This payment has been reversed already.');
       // A cheque bounces whole.
       const otherParts = spreadId ? yield* find('payments', { customerId, spreadId, id: { not: id } }) : [];

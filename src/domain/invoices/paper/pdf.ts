@@ -41,7 +41,7 @@ const monogram = (name: string): Column => ({
 });
 
 // Columns have exact widths, since a flexible one grows to fit a long word and pushes the rest off the page.
-function letterhead({ from, number, stamp }: InvoiceView, width: number, logo?: string): Content {
+function letterhead({ title, from, number, stamp }: InvoiceView, width: number, logo?: string): Content {
   const markWidth = logo ? LOGO_WIDTH : BADGE;
   return {
     columnGap: GAP,
@@ -53,7 +53,7 @@ function letterhead({ from, number, stamp }: InvoiceView, width: number, logo?: 
         alignment: 'right',
         bold: true,
         stack: [
-          { text: 'Invoice', fontSize: 27, lineHeight: 1, color: palette.blue },
+          { text: title, fontSize: 27, lineHeight: 1, color: palette.blue },
           { text: number, fontSize: 13 },
           stamp ? { ...overline(stamp.label), fontSize: 13, color: palette[stamp.tone] } : [],
         ],
@@ -80,7 +80,7 @@ const addressee = ({ to, dates }: InvoiceView, width: number): Content => ({
   ],
 });
 
-function lineTable({ lines }: InvoiceView, width: number): Content {
+function lineTable({ headings, lines }: InvoiceView, width: number): Content {
   const figures = ['qty', 'unitPrice', 'amount'] as const;
   const widths = figures.map((name) =>
     Math.max(name === 'qty' ? 30 : 72, ...lines.map((line) => line[name].length * 6.8)),
@@ -91,7 +91,7 @@ function lineTable({ lines }: InvoiceView, width: number): Content {
       dontBreakRows: true,
       widths: [widths.reduce((rest, taken) => rest - taken - GAP, width), ...widths],
       body: [
-        ['Description', 'Qty', 'Unit price', 'Amount'].map((title, column) => ({
+        headings.map((title, column) => ({
           ...overline(title),
           color: palette.blue,
           marginBottom: 0,
@@ -201,7 +201,7 @@ export function invoiceDocument(source: InvoiceView, logo?: string): TDocumentDe
   const { words, figures } = typefacesFor(view);
   const width = PAPER_SIZES[view.paper].width - 2 * MARGIN;
   return {
-    info: { title: `Invoice ${view.number}`, author: view.from.name, creator: 'Crewlark' },
+    info: { title: `${view.title} ${view.number}`, author: view.from.name, creator: 'Crewlark' },
     language: 'en',
     pageSize: view.paper,
     pageMargins: [MARGIN, MARGIN, MARGIN, MARGIN + 20],
