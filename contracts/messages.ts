@@ -29,6 +29,7 @@ export const messageSchema = baseRecord.extend({
     'overdueReminder',
     'statement',
     'scheduleChange',
+    'cover',
   ]),
   recipientId: stored.id.describe('A booking request, a customer or a member, as the kind implies.'),
   key: z.string().nullable().describe('A recipient gets one mail of a kind for each key.'),

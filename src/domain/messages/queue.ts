@@ -2,7 +2,7 @@
 import type { Message, MessageKind } from '@contracts/messages';
 import { addMs, MINUTE_MS } from '../calendar/days';
 import type { Context } from '../records/operation';
-import { find, insert, later, type Steps, update } from '../records/steps';
+import { find, insertMany, later, type Steps, updateMany } from '../records/steps';
 
 export const QUIET_MS = 10 * MINUTE_MS;
 
@@ -29,16 +29,21 @@ export function* queueMessages(
   });
   const earlier = new Map(found.map((message) => [`${message.recipientId} ${message.key}`, message]));
 
-  const queued: Message[] = [];
+  const fresh: Required<Wanted>[] = [];
+  const joined: [Message, Partial<Message>][] = [];
   for (const { recipientId, key = null, about = {} } of wanted) {
     const message = earlier.get(`${recipientId} ${key}`);
-    if (!message) {
-      const fields = { kind, recipientId, key, about, sendAt, attempts: 0, mail: null, problem: null };
-      queued.push(yield* insert('messages', newId(), { ...fields, state: 'queued' }));
-    } else if (key === null) {
-      queued.push(yield* update('messages', message, { about: { ...about, ...message.about }, sendAt }));
-    }
+    if (!message) fresh.push({ recipientId, key, about });
+    else if (key === null) joined.push([message, { about: { ...about, ...message.about }, sendAt }]);
   }
+  const untried = { kind, state: 'queued', sendAt, attempts: 0, mail: null, problem: null } as const;
+  const queued = [
+    ...(yield* insertMany(
+      'messages',
+      fresh.map((fields) => ({ id: newId(), ...untried, ...fields })),
+    )),
+    ...(yield* updateMany('messages', joined)),
+  ];
   if (when === 'now' && queued.length > 0) yield* later('sendMessages', {});
   return queued;
 }
