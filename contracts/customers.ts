@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { customerBillingSchema } from './billing';
 import { type Endpoints, noAnswer, noInput } from './endpoint';
 import * as field from './fields';
-import { baseRecord } from './stored';
+import { baseRecord, stored } from './stored';
 
 export const customerSchema = baseRecord.extend({
   name: z.string(),
@@ -10,6 +11,9 @@ export const customerSchema = baseRecord.extend({
   email: z.string().nullable().optional(),
   address: z.string().nullable().optional(),
   notes: z.string().optional(),
+  billing: customerBillingSchema.nullable().optional(),
+  mutedMessages: z.array(z.string()).optional().describe('The kinds of mail that they are never sent.'),
+  mergedIds: z.array(stored.id).optional().describe('The customers who have been merged into this one.'),
 });
 export type Customer = z.infer<typeof customerSchema>;
 
@@ -34,7 +38,14 @@ export const customerEndpoints = {
   update: {
     route: 'PATCH /customers/:id',
     summary: 'Change a customer',
-    input: field.patchOf(customerFields),
+    input: field.patchOf(
+      customerFields.extend({
+        billing: customerBillingSchema.nullable(),
+        mutedMessages: z
+          .array(field.requiredText, 'Give a list of kinds of mail.')
+          .max(50, 'Name at most 50.'),
+      }),
+    ),
     answer: customerSchema,
   },
   remove: {

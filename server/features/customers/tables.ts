@@ -1,4 +1,4 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
 
@@ -12,6 +12,9 @@ export const customers = pgTable(
     phoneKey: text(),
     address: text(),
     notes: text().notNull(),
+    billing: jsonb(),
+    mutedMessages: text().array().notNull(),
+    mergedIds: uuid().array().notNull(),
     searchText: text().notNull(),
   },
   (t) => [

@@ -8,7 +8,7 @@ export interface Duplicate {
 }
 
 /** "Marsh, Helen" and "helen  marsh" are one name. */
-const nameKeyOf = (name: string): string =>
+export const nameKeyOf = (name: string): string =>
   fold(name)
     .split(/[\s,.-]+/)
     .filter(Boolean)

@@ -6,8 +6,10 @@ import { keepFirstPlace } from '../places/firstPlace';
 import { type Context, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
 import type { Where } from '../records/query';
-import { exists, find, insert, need, remove, type Steps, update } from '../records/steps';
+import { exists, find, insert, need, notFound, remove, type Steps, update } from '../records/steps';
 import { phoneKeyOf } from './matching';
+import { customerNow } from './merged';
+import { newCustomer } from './newCustomer';
 
 /** The invoices that keep a customer from being deleted. */
 export const openInvoicesOf = (customerId: string): Where<'invoices'> => ({
@@ -16,26 +18,11 @@ export const openInvoicesOf = (customerId: string): Where<'invoices'> => ({
 });
 
 export function* addCustomer(
-  {
-    id,
-    name,
-    email = null,
-    phone = null,
-    address = null,
-    notes = '',
-  }: InputOf<typeof customerEndpoints.create>,
+  { id, ...fields }: InputOf<typeof customerEndpoints.create>,
   { business, newId }: Context,
 ): Steps<Customer> {
-  const phoneKey = phoneKeyOf(phone, business.country);
-  const customer = yield* insert('customers', id ?? newId(), {
-    name,
-    email,
-    phone,
-    phoneKey,
-    address,
-    notes,
-  });
-  if (address) yield* keepFirstPlace(customer);
+  const customer = yield* insert('customers', id ?? newId(), newCustomer(fields, business.country));
+  if (customer.address) yield* keepFirstPlace(customer);
   return customer;
 }
 
@@ -52,7 +39,8 @@ export const customerOperations = {
     permission: 'customers:manage',
     label: 'Customer changed',
     *run({ id, was, ...fields }, context) {
-      const before = yield* need('customers', id);
+      const before = yield* customerNow(id);
+      if (!before) throw notFound('customers');
       refuseConflict('customers', before, { was, ...fields }, context);
       const phoneKey =
         fields.phone === undefined ? undefined : phoneKeyOf(fields.phone, context.business.country);
