@@ -26,13 +26,12 @@ const bookingSchema = z.object({
 /** When and where a job has one member working. Null: it is not theirs, or is cancelled. */
 export type Booking = z.infer<typeof bookingSchema> | null;
 
-/** One for each member and job that changed. A change that is taken back leaves its three bookings alike. */
+/** One for each member and job that changed. A change that is taken back leaves nothing to open. */
 export const scheduleNoticeSchema = baseRecord.extend({
   memberId: stored.id,
   jobId: stored.id,
   latest: bookingSchema.nullable(),
   seen: bookingSchema.nullable().describe('As it was when the member last looked.'),
-  mailed: bookingSchema.nullable().describe('As it was when no mail was last owed.'),
   opened: z.boolean().describe('The member has seen the latest.'),
 });
 export type ScheduleNotice = z.infer<typeof scheduleNoticeSchema>;

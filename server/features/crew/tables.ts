@@ -23,7 +23,6 @@ export const scheduleNotices = pgTable(
     jobId: uuid().notNull(),
     latest: jsonb(),
     seen: jsonb(),
-    mailed: jsonb(),
     opened: boolean().notNull(),
   },
   (t) => [

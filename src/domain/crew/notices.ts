@@ -1,5 +1,6 @@
 /** What has changed for a cleaner: since they last looked, or since they were last mailed. */
 import type { Booking, ScheduleNotice } from '@contracts/crew';
+import type { Job } from '@contracts/jobs';
 import type { Instant } from '@contracts/stored';
 import { addMs, DAY_MS, dayOf } from '../calendar/days';
 import type { Occasion } from '../records/operation';
@@ -7,6 +8,15 @@ import { type Span, spanOfDay } from '../schedule/periods';
 
 /** How far My Jobs looks ahead. */
 export const LISTED_DAYS = 30;
+
+const fingerprint = (text: string): string =>
+  [...text].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)!) >>> 0, 0).toString(36);
+
+/** It names no customer or address, since it stays with a member who is taken off the job. */
+export function bookingOf(memberId: string, job?: Job): Booking {
+  if (!job?.assigneeIds.includes(memberId) || job.status === 'cancelled') return null;
+  return { start: job.start, end: job.end, site: fingerprint(job.customerId + job.address) };
+}
 
 export type ChangeKind = 'new' | 'moved' | 'relocated' | 'off';
 
@@ -21,11 +31,34 @@ const daysFrom = (now: Instant, days: number): Span => ({ start: now, end: addMs
 /** A change to these is mailed. */
 export const nextTwoDays = (now: Instant): Span => daysFrom(now, 2);
 
-/** A change to these is marked. It reaches to the end of the last day that is listed. */
-export const listedDays = (now: Instant): Span => daysFrom(now, LISTED_DAYS + 1);
-
 export const touches = ({ start, end }: Span, ...bookings: Booking[]): boolean =>
   bookings.some((booking) => booking && booking.start < end && booking.end > start);
+
+export interface ScheduleChange {
+  memberId: string;
+  jobId: string;
+  was: Booking;
+  latest: Booking;
+  /** It shows in the member's My Jobs, and someone else made it. */
+  news: boolean;
+}
+
+/** What saving these jobs changes for each of their crews, past and present. */
+export function scheduleChanges(
+  jobs: { before?: Job; after?: Job }[],
+  now: Instant,
+  actorId?: string,
+): ScheduleChange[] {
+  const listed = daysFrom(now, LISTED_DAYS);
+  return jobs.flatMap(({ before, after }) =>
+    [...new Set([before, after].flatMap((job) => job?.assigneeIds ?? []))].flatMap((memberId) => {
+      const [was, latest] = [bookingOf(memberId, before), bookingOf(memberId, after)];
+      const news = memberId !== actorId && touches(listed, was, latest);
+      if (!changeBetween(was, latest) || !(news || before)) return [];
+      return { memberId, jobId: (after ?? before)!.id, was, latest, news };
+    }),
+  );
+}
 
 /** The changes to what is left of today that their cleaners have not seen. */
 export function unopenedToday(notices: ScheduleNotice[], { business, now }: Occasion): ScheduleNotice[] {
