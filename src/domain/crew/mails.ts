@@ -55,7 +55,7 @@ export function* queueScheduleMails(changes: ScheduleChange[], context: Context)
 }
 
 /** The net change to a cleaner's next two days, and those days as they now stand. */
-export const composeScheduleChange: Compose = function* (message, sending) {
+export const scheduleChangeLetter: Compose = function* (message, sending) {
   const { recipientId, about } = message;
   const { timeZone } = sending.business;
   const soon = nextTwoDays(sending.now);
@@ -110,7 +110,7 @@ export function* queueCoverMails(covered: [Job, Swap][], context: MemberContext)
   yield* queueMessages('cover', byMember(told), 'now', context);
 }
 
-export const composeCover: Compose = function* (message, sending) {
+export const coverLetter: Compose = function* (message, sending) {
   const { recipientId, about } = message;
   const jobs = (yield* jobsOf(message)).filter(isOpen);
   const describe = yield* describer(jobs, sending);

@@ -1,6 +1,7 @@
 import { type Absence, crewEndpoints } from '@contracts/crew';
 import { fieldRefusal } from '@contracts/refusal';
 import { daysBetween } from '../calendar/days';
+import { handSetAfter } from '../jobs/handSet';
 import { type Occasion, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
 import {
@@ -96,13 +97,15 @@ export const crewOperations = {
         'jobs',
         jobs
           .filter((job) => needsCover(job, absence, context))
-          .map((job) => [
-            job,
-            { assigneeIds: crewWithStandIn(job, absence.memberId, standIns.get(job.id)!) },
-          ]),
+          .map((job) => {
+            const crew = {
+              assigneeIds: crewWithStandIn(job, absence.memberId, standIns.get(job.id) ?? null),
+            };
+            return [job, { ...crew, handSet: handSetAfter(job, crew) }];
+          }),
       );
       yield* queueCoverMails(
-        covered.map((job) => [job, [absence.memberId, standIns.get(job.id)!]]),
+        covered.map((job) => [job, [absence.memberId, standIns.get(job.id) ?? null]]),
         context,
       );
       return { jobIds: covered.map((job) => job.id) };
