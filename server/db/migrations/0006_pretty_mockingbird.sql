@@ -1,0 +1,1 @@
+ALTER TABLE "schedule_notices" DROP COLUMN "mailed";
