@@ -4,16 +4,23 @@ import * as field from './fields';
 import { baseRecord, stored } from './stored';
 
 export const timeFlagSchema = z.enum(
-  ['long', 'overlap', 'no_wage', 'future', 'past', 'backwards', 'job_missing'],
+  ['long', 'overlap', 'no_wage', 'future', 'past', 'backwards', 'job_missing', 'long_break'],
   'Name a flag that an entry can have.',
 );
 export type TimeFlag = z.infer<typeof timeFlagSchema>;
+
+const breakSchema = z.object({
+  start: stored.instant,
+  end: stored.instant.nullable().describe('Null if it lasts until the clock-out.'),
+});
+export type Break = z.infer<typeof breakSchema>;
 
 const workedSchema = z.object({
   jobId: stored.id.nullable(),
   travel: z.boolean().describe('Paid travel between jobs.'),
   clockIn: stored.instant,
   clockOut: stored.instant.nullable(),
+  breaks: z.array(breakSchema),
 });
 /** What someone did, and when. Entries and claims both say this. */
 export type Worked = z.infer<typeof workedSchema>;
@@ -25,8 +32,12 @@ export const timeEntrySchema = baseRecord.extend({
   memberId: stored.id,
   ...paidSchema.shape,
   day: stored.day.describe('The day on which it began.'),
-  minutes: z.int().describe('Zero while it runs.'),
+  paidBreakMinutes: z.int().describe('A break up to this long is paid.'),
+  minutes: z.int().describe('Less unpaid breaks. Zero while it runs.'),
   wageMinor: z.int(),
+  adjustedOn: stored.day
+    .nullable()
+    .describe('If its pay changed while its day was locked, the first day then open.'),
   flags: z.array(timeFlagSchema).describe('Why an admin should look at it.'),
   clearedFlags: z.array(timeFlagSchema).describe('Flags that an admin has looked at and accepted.'),
   editedBy: stored.id.nullable(),
@@ -75,11 +86,17 @@ const reason = field.notes.min(1, 'Give a reason.');
 const optionalJob = field.orBlank(field.idOf('a job')).optional();
 const deviceTime = field.instant.optional().describe("The device's time. By default, the server's.");
 
+const MOST_BREAKS = 100;
+
 const workedFields = z.object({
   clockIn: field.instant,
   clockOut: field.instant,
   jobId: optionalJob,
   travel: z.boolean('Say true or false.').optional(),
+  breaks: z
+    .array(z.object({ start: field.instant, end: field.instant.nullable() }), 'Give a list of breaks.')
+    .max(MOST_BREAKS, `An entry has at most ${MOST_BREAKS} breaks.`)
+    .optional(),
 });
 
 const entryFields = workedFields.extend({
@@ -97,13 +114,29 @@ export const timeEndpoints = {
     summary: 'Clock in. A second clock-in is refused, and kept as a claim',
     input: workedFields
       .pick({ jobId: true, travel: true })
-      .extend({ id: field.id.optional(), at: deviceTime }),
+      .extend({
+        id: field.id.optional(),
+        at: deviceTime,
+        previousId: field.id.optional().describe('An entry to clock out of at the same instant.'),
+      }),
     answer: timeEntrySchema,
     status: 201,
   },
   clockOut: {
     route: 'POST /time-entries/:id/clock-out',
     summary: "Clock out of one's own entry",
+    input: z.object({ at: deviceTime }),
+    answer: timeEntrySchema,
+  },
+  startBreak: {
+    route: 'POST /time-entries/:id/start-break',
+    summary: "Start a break in one's own entry",
+    input: z.object({ at: deviceTime }),
+    answer: timeEntrySchema,
+  },
+  endBreak: {
+    route: 'POST /time-entries/:id/end-break',
+    summary: 'End the break',
     input: z.object({ at: deviceTime }),
     answer: timeEntrySchema,
   },
@@ -156,9 +189,17 @@ export const timeEndpoints = {
   },
   timesheets: {
     route: 'GET /timesheets',
-    summary: "Each member's minutes and wages in a period",
+    summary: "Each member's minutes and wages in a period, with the overtime of weeks that end in it",
     input: period,
-    answer: z.object({ members: z.array(totalsSchema.extend({ memberId: stored.id })) }),
+    answer: z.object({
+      members: z.array(
+        totalsSchema.extend({
+          memberId: stored.id,
+          overtimeMinutes: z.int().optional(),
+          overtimeMinor: z.int().optional().describe('The premium, which is part of the wage.'),
+        }),
+      ),
+    }),
   },
   csv: {
     route: 'GET /timesheets.csv',

@@ -1,17 +1,20 @@
+import { overtimeWeeks } from '@/domain/payroll/overtime';
 import { timeEndpoints } from '@contracts/time';
 import { router } from '../../http/serve';
 import { readSteps } from '../../records/runSteps';
 import type { Feature } from '../../services';
 import { flagLongEntries } from './longEntries';
-import { readCsv, readTotals } from './timesheets';
+import { readCsv, readTotals, readTotalsWithOvertime } from './timesheets';
 
 export const timeFeature: Feature = {
   routes(app, services) {
     const serve = router(app, services);
     const { database } = services;
 
-    serve(timeEndpoints.timesheets, 'time:manage', async (period, { business }) => ({
-      members: await readTotals({ db: database.db, businessId: business.id }, period),
+    serve(timeEndpoints.timesheets, 'time:manage', async (period, call) => ({
+      members: await (overtimeWeeks(call.business, period).length > 0
+        ? readSteps(database, call, readTotalsWithOvertime(period, call.business))
+        : readTotals({ db: database.db, businessId: call.business.id }, period)),
     }));
 
     serve(timeEndpoints.csv, 'time:manage', async (period, call) => {

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import type { TimeClaim, TimeEntry, TimeFlag } from '@contracts/time';
+import type { Break, TimeClaim, TimeEntry, TimeFlag } from '@contracts/time';
 import { instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
 import { jobs } from '../jobs/tables';
 import { members } from '../members/tables';
@@ -11,6 +11,7 @@ const workedColumns = {
   travel: boolean().notNull(),
   clockIn: instant().notNull(),
   clockOut: instant(),
+  breaks: jsonb().$type<Break[]>().notNull(),
   day: date().notNull(),
 };
 
@@ -19,9 +20,11 @@ export const timeEntries = pgTable(
   {
     ...recordColumns,
     ...workedColumns,
+    paidBreakMinutes: integer().notNull(),
     minutes: integer().notNull(),
     wageRateMinor: minorUnits().notNull(),
     wageMinor: minorUnits().notNull(),
+    adjustedOn: date(),
     flags: text().$type<TimeFlag>().array().notNull(),
     clearedFlags: text().$type<TimeFlag>().array().notNull(),
     editedBy: uuid(),
@@ -39,6 +42,9 @@ export const timeEntries = pgTable(
     index('time_entries_by_day').on(t.businessId, t.day),
     index('time_entries_by_member').on(t.businessId, t.memberId, t.clockOut),
     index('time_entries_by_job').on(t.businessId, t.jobId),
+    index('time_entries_late')
+      .on(t.businessId, t.adjustedOn)
+      .where(sql`adjusted_on is not null`),
   ],
 );
 

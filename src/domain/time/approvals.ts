@@ -1,11 +1,12 @@
 /** A member proposes times, and an admin approves or declines those and the ones that the clock has kept. */
 import { fieldRefusal, type Refusal, refusal } from '@contracts/refusal';
-import { type TimeClaim, timeEndpoints } from '@contracts/time';
+import { type TimeClaim, timeEndpoints, type TimeEntry, type Worked } from '@contracts/time';
 import { needOwnJob } from '../jobs/operations';
+import { refuseLocked } from '../payroll/lock';
 import { operation } from '../records/operation';
 import { get, given, need, notFound, type Steps, update } from '../records/steps';
 import { insertClaim, workedIn } from './claims';
-import { addEntry, checkTimes, correctEntry } from './corrections';
+import { addEntry, checkBreaks, checkTimes, correctEntry } from './corrections';
 
 const noClockOut = (): Refusal => fieldRefusal('clockOut', 'Enter the time at which the work ended.');
 
@@ -15,6 +16,16 @@ function* needWaiting(id: string): Steps<TimeClaim> {
     throw refusal('wrong_status', `These times have been ${claim.status} already.`);
   }
   return claim;
+}
+
+/** A claim that was made while the entry ran says nothing about its end, or about the breaks since. */
+function withTheRest(worked: Worked, entry: TimeEntry, { createdAt }: TimeClaim): Worked {
+  if (worked.clockOut) return worked;
+  const claimed = worked.breaks.filter(({ end }) => end);
+  const since = entry.breaks.filter(
+    ({ start, end }) => (!end || end > createdAt) && !claimed.some((taken) => taken.start === start),
+  );
+  return { ...worked, clockOut: entry.clockOut, breaks: [...claimed, ...since] };
 }
 
 export const approvalOperations = {
@@ -27,9 +38,17 @@ export const approvalOperations = {
       if (entryId && entry?.memberId !== context.actor.id) throw notFound('timeEntries');
       if (input.jobId && input.jobId !== entry?.jobId) yield* needOwnJob(input.jobId, context.actor);
 
-      const worked = workedIn({ jobId: null, travel: false, clockOut: null, ...entry, ...given(input) });
+      const worked = workedIn({
+        jobId: null,
+        travel: false,
+        clockOut: null,
+        breaks: [],
+        ...entry,
+        ...given(input),
+      });
       if (!entry && !worked.clockOut) throw noClockOut();
       checkTimes(worked);
+      checkBreaks(worked, entry);
       return yield* insertClaim(
         id ?? context.newId(),
         { ...worked, entryId: entryId ?? null, source: 'proposed', reason },
@@ -46,16 +65,20 @@ export const approvalOperations = {
       const claim = yield* needWaiting(id);
       if (input.jobId && input.jobId !== claim.jobId) yield* need('jobs', input.jobId, 'jobId');
       const { memberId, entryId, reason } = claim;
-      const { clockOut, ...begun } = workedIn({ ...claim, ...given(input) });
+      const worked = workedIn({ ...claim, ...given(input) });
+      checkBreaks(worked, claim);
 
       let entry = entryId ? yield* get('timeEntries', entryId) : undefined;
       if (entry) {
-        // A claim that was made while the entry ran says nothing about its end.
-        entry = yield* correctEntry(entry, { ...begun, clockOut: clockOut ?? undefined }, reason, context);
+        const { day } = entry;
+        entry = yield* correctEntry(entry, withTheRest(worked, entry, claim), reason, context);
+        // Other times on a locked day become an adjustment, but an entry that left it would be paid twice.
+        if (entry.day !== day) refuseLocked(context.business, day);
       } else {
+        const { clockOut } = worked;
         if (!clockOut) throw noClockOut();
         entry = yield* addEntry(
-          { ...begun, clockOut, id: newEntryId, memberId, editReason: reason },
+          { ...worked, clockOut, id: newEntryId, memberId, editReason: reason },
           context,
         );
       }

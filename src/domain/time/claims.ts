@@ -3,11 +3,12 @@ import { dayOf } from '../calendar/days';
 import type { MemberContext } from '../records/operation';
 import { type Fields, insert, type Steps } from '../records/steps';
 
-export const workedIn = ({ jobId, travel, clockIn, clockOut }: Worked): Worked => ({
+export const workedIn = ({ jobId, travel, clockIn, clockOut, breaks }: Worked): Worked => ({
   jobId,
   travel,
   clockIn,
   clockOut,
+  breaks,
 });
 
 /** By default it is the actor's own, and waits for an admin. */

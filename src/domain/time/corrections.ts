@@ -1,8 +1,11 @@
 /** What an admin does to entries. Each change leaves the old values, the editor and the reason in sight. */
+import equal from 'fast-deep-equal';
 import type { InputOf } from '@contracts/endpoint';
 import { fieldRefusal } from '@contracts/refusal';
 import { type Paid, timeEndpoints, type TimeEntry, type Worked } from '@contracts/time';
+import { dayOf } from '../calendar/days';
 import { wageRateAt } from '../members/wageRates';
+import { refuseLocked } from '../payroll/lock';
 import { type MemberContext, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
 import { get, given, need, remove, type Steps, update } from '../records/steps';
@@ -10,7 +13,7 @@ import { insertClaim, workedIn } from './claims';
 import { insertEntry, type Trail, updateEntry } from './entries';
 import { flagsAt } from './flags';
 import { reflagNeighbours } from './overlaps';
-import { minutesBetween } from './wages';
+import { minuteOf, minutesBetween } from './wages';
 
 const LONGEST_DAYS = 31;
 
@@ -21,6 +24,19 @@ export function checkTimes({ clockIn, clockOut }: Pick<Worked, 'clockIn' | 'cloc
   if (minutesBetween(clockIn, clockOut) > LONGEST_DAYS * 24 * 60) {
     throw fieldRefusal('clockOut', `An entry lasts at most ${LONGEST_DAYS} days.`);
   }
+}
+
+/** Breaks that are on record already stay as they are: only their part within the entry counts. */
+export function checkBreaks({ clockIn, clockOut, breaks }: Worked, before?: Worked): void {
+  breaks.forEach(({ start, end }, index) => {
+    if (before?.breaks.some((known) => equal(known, { start, end }))) return;
+    if (minuteOf(start) < minuteOf(clockIn) || (clockOut && start >= clockOut)) {
+      throw fieldRefusal(`breaks.${index}.start`, 'A break starts between the clock-in and the clock-out.');
+    }
+    if (end && (end <= start || (clockOut && end > clockOut))) {
+      throw fieldRefusal(`breaks.${index}.end`, 'A break ends after its start, and by the clock-out.');
+    }
+  });
 }
 
 const trailOf = (entry: TimeEntry | null, reason: string, { actor, now }: MemberContext): Trail => ({
@@ -45,6 +61,7 @@ export function* addEntry(
   const entry = {
     jobId: null,
     travel: false,
+    breaks: [],
     ...given(input),
     ...trailOf(null, editReason, context),
     id: id ?? context.newId(),
@@ -77,6 +94,13 @@ export function* correctEntry(
   );
 }
 
+/** A running entry is in no approved period's lines, so it can be closed or removed whatever its day. */
+function* needUnlocked(id: string, { business }: MemberContext): Steps<TimeEntry> {
+  const entry = yield* need('timeEntries', id);
+  if (entry.clockOut) refuseLocked(business, entry.day);
+  return entry;
+}
+
 export const correctionOperations = {
   createTimeEntry: operation(timeEndpoints.create, {
     kind: 'timeEntries',
@@ -85,7 +109,10 @@ export const correctionOperations = {
     *run(input, context) {
       yield* need('members', input.memberId, 'memberId');
       if (input.jobId) yield* need('jobs', input.jobId, 'jobId');
-      return yield* addEntry(input, context);
+      refuseLocked(context.business, dayOf(input.clockIn, context.business.timeZone));
+      const entry = yield* addEntry(input, context);
+      checkBreaks(entry);
+      return entry;
     },
   }),
 
@@ -94,14 +121,17 @@ export const correctionOperations = {
     permission: 'time:manage',
     label: 'Hours changed',
     *run({ id, was, editReason, memberId, ...fields }, context) {
-      const entry = yield* need('timeEntries', id);
+      const entry = yield* needUnlocked(id, context);
       if (memberId && memberId !== entry.memberId) {
         yield* need('members', memberId, 'memberId');
         throw fieldRefusal('memberId', 'An entry stays with its member. Remove it, and add another.');
       }
       if (fields.jobId && fields.jobId !== entry.jobId) yield* need('jobs', fields.jobId, 'jobId');
       refuseConflict('timeEntries', entry, { was, ...fields }, context);
-      return yield* correctEntry(entry, fields, editReason, context);
+      const corrected = yield* correctEntry(entry, fields, editReason, context);
+      checkBreaks(corrected, entry);
+      if (corrected.day !== entry.day) refuseLocked(context.business, corrected.day);
+      return corrected;
     },
   }),
 
@@ -110,7 +140,7 @@ export const correctionOperations = {
     permission: 'time:manage',
     label: 'Hours removed',
     *run({ id, editReason }, context) {
-      const entry = yield* need('timeEntries', id);
+      const entry = yield* needUnlocked(id, context);
       yield* insertClaim(
         // A clock-in that was refused at first and taken later has left a claim with this id already.
         (yield* get('timeClaims', id)) ? context.newId() : id,

@@ -2,6 +2,7 @@
 // This build needs nothing of Node's, so it runs on phones too.
 import { stringify } from 'csv-stringify/browser/esm/sync';
 import type { Business } from '@contracts/business';
+import type { PayLine } from '@contracts/payroll';
 import type { Instant } from '@contracts/stored';
 import type { TimeEntry } from '@contracts/time';
 import { type DayRange, wallClock } from '../calendar/days';
@@ -17,23 +18,41 @@ export interface CsvFile {
   content: string;
 }
 
+type Cell = string | number | null | undefined;
+
+/** Without the byte order mark, Excel reads UTF-8 in the computer's own code page. */
+export const csvFile = (name: string, rows: Cell[][], { bom = true } = {}): CsvFile => ({
+  name,
+  mimeType: 'text/csv',
+  content: stringify(rows, {
+    bom,
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    // A lone line break is not the record delimiter, so it would go unquoted.
+    quoted_match: /[\r\n;\t]/,
+  }),
+});
+
+export const hoursText = (minutes: number): string => decimalText(scaleAmount(minutes, 100, 60), 2);
+
 export function timesheetCsv(
-  entries: TimeEntry[],
-  { from, to }: DayRange,
+  inReach: TimeEntry[],
+  range: DayRange,
   { members, jobs, customers }: Pick<Tables, 'members' | 'jobs' | 'customers'>,
-  { currency, timeZone }: Business,
+  business: Business,
 ): CsvFile {
+  const { currency, timeZone } = business;
   const amount = (minor: number): string => decimalText(minor, minorDigits(currency));
   const dateAndTime = (instant: Instant): string =>
     wallClock(instant, timeZone).slice(0, 16).replace('T', ' ');
 
-  const columns: Record<string, (entry: TimeEntry) => string | number | null | undefined> = {
+  const columns: Record<string, (entry: TimeEntry) => Cell> = {
     Name: ({ memberId }) => members.get(memberId)?.name,
     Date: ({ day }) => day,
     'Clock in': ({ clockIn }) => dateAndTime(clockIn),
     'Clock out': ({ clockOut }) => clockOut && dateAndTime(clockOut),
     Minutes: ({ minutes }) => minutes,
-    Hours: ({ minutes }) => decimalText(scaleAmount(minutes, 100, 60), 2),
+    Hours: ({ minutes }) => hoursText(minutes),
     'Hourly rate': ({ wageRateMinor }) => amount(wageRateMinor),
     Wage: ({ wageMinor }) => amount(wageMinor),
     Currency: () => currency,
@@ -46,17 +65,23 @@ export function timesheetCsv(
     'Edited by': ({ editedBy }) => editedBy && members.get(editedBy)?.name,
     'Edit reason': ({ editReason }) => editReason,
   };
-  const rows = timesheetsOf(entries, members)
-    .flatMap((sheet) => sheet.entries)
-    .map((entry) => Object.values(columns).map((cell) => cell(entry)));
+  const header = Object.keys(columns);
+  function overtimeRow(name: string, line: PayLine): Cell[] {
+    // Its minutes are in the entries' rows already, so that column still adds up.
+    const cells: Record<string, Cell> = {
+      Name: name,
+      Date: line.day,
+      'Hourly rate': amount(line.wageRateMinor),
+      Wage: amount(line.wageMinor),
+      Currency: currency,
+      Job: `Overtime premium: ${line.minutes} min at ${line.percent}%`,
+    };
+    return header.map((title) => cells[title]);
+  }
 
-  const content = stringify([Object.keys(columns), ...rows], {
-    // Without the mark, Excel reads UTF-8 in the computer's own code page.
-    bom: true,
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    // A lone line break is not the record delimiter, so it would go unquoted.
-    quoted_match: /[\r\n;\t]/,
-  });
-  return { name: `timesheets-${from}-to-${to}.csv`, mimeType: 'text/csv', content };
+  const rows = timesheetsOf(inReach, range, members, business).flatMap(({ member, entries, overtime }) => [
+    ...entries.map((entry) => Object.values(columns).map((cell) => cell(entry))),
+    ...overtime.map((line) => overtimeRow(member.name, line)),
+  ]);
+  return csvFile(`timesheets-${range.from}-to-${range.to}.csv`, [header, ...rows]);
 }

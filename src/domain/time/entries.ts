@@ -1,18 +1,31 @@
 /** Every entry is written here, so that its day, minutes, wage and flags always follow from its times. */
 import type { Paid, TimeEntry, TimeTotals } from '@contracts/time';
 import { dayOf } from '../calendar/days';
+import { adjustmentDay } from '../payroll/lock';
 import type { Occasion } from '../records/operation';
 import { find, insert, type Steps, update } from '../records/steps';
-import { type Findings, LONG_MINUTES, withFindings } from './flags';
+import { type Findings, LONG_BREAK_MINUTES, LONG_MINUTES, withFindings } from './flags';
 import { reflagNeighbours } from './overlaps';
-import { minuteOf, minutesBetween, wageFor } from './wages';
+import {
+  breaksTaken,
+  minuteOf,
+  minutesBetween,
+  minutesSoFar,
+  paidBreakMinutesFor,
+  type Timed,
+  wageFor,
+} from './wages';
 
 export type Trail = Pick<TimeEntry, 'editedBy' | 'editReason' | 'edits'>;
 
-function payOf({ clockIn, clockOut, wageRateMinor }: Paid): TimeTotals {
-  const minutes = clockOut ? minutesBetween(clockIn, clockOut) : 0;
-  return { minutes, wageMinor: wageFor(minutes, wageRateMinor) };
+function payOf(entry: Paid & Timed): TimeTotals {
+  const minutes = entry.clockOut ? minutesSoFar(entry, entry.clockOut) : 0;
+  return { minutes, wageMinor: wageFor(minutes, entry.wageRateMinor) };
 }
+
+const hasLongBreak = (entry: Timed): boolean =>
+  entry.clockOut !== null &&
+  breaksTaken(entry, entry.clockOut).some(({ minutes }) => minutes > LONG_BREAK_MINUTES);
 
 const checkLength = ({ clockIn, clockOut }: Paid): Findings => ({
   long: clockOut !== null && minutesBetween(clockIn, clockOut) > LONG_MINUTES,
@@ -20,10 +33,12 @@ const checkLength = ({ clockIn, clockOut }: Paid): Findings => ({
 });
 
 export function* insertEntry(
-  { id, ...entry }: Paid & Pick<TimeEntry, 'id' | 'memberId'> & Partial<Trail>,
+  { id, ...fields }: Paid & Pick<TimeEntry, 'id' | 'memberId'> & Partial<Trail>,
   findings: Findings,
   { business }: Occasion,
 ): Steps<TimeEntry> {
+  const entry = { ...fields, paidBreakMinutes: paidBreakMinutesFor(business) };
+  const day = dayOf(entry.clockIn, business.timeZone);
   const overlap = yield* reflagNeighbours(undefined, { id, ...entry });
   return yield* insert('timeEntries', id, {
     editedBy: null,
@@ -33,10 +48,17 @@ export function* insertEntry(
     ...payOf(entry),
     ...withFindings(
       { flags: [], clearedFlags: [] },
-      { ...findings, ...checkLength(entry), overlap, no_wage: entry.wageRateMinor === 0 },
+      {
+        ...findings,
+        ...checkLength(entry),
+        overlap,
+        no_wage: entry.wageRateMinor === 0,
+        long_break: hasLongBreak(entry),
+      },
     ),
     travel: entry.travel && !entry.jobId,
-    day: dayOf(entry.clockIn, business.timeZone),
+    day,
+    adjustedOn: adjustmentDay(business, day),
   });
 }
 
@@ -47,18 +69,26 @@ export function* updateEntry(
   findings: Findings,
   { business }: Occasion,
 ): Steps<TimeEntry> {
-  const entry = { ...before, ...changes };
+  const paidBreakMinutes = paidBreakMinutesFor(business, before);
+  const entry = { ...before, ...changes, paidBreakMinutes };
+  const day = entry.clockIn === before.clockIn ? before.day : dayOf(entry.clockIn, business.timeZone);
+  const pay = payOf(entry);
+  const samePay =
+    day === before.day && pay.minutes === before.minutes && entry.wageRateMinor === before.wageRateMinor;
   const moved = entry.clockIn !== before.clockIn || entry.clockOut !== before.clockOut;
   return yield* update('timeEntries', before, {
     ...changes,
-    ...payOf(entry),
+    ...pay,
     ...withFindings(before, {
       ...findings,
       ...(moved && { ...checkLength(entry), overlap: yield* reflagNeighbours(before, entry) }),
       ...(entry.wageRateMinor !== before.wageRateMinor && { no_wage: entry.wageRateMinor === 0 }),
+      ...((moved || !samePay) && { long_break: hasLongBreak(entry) }),
     }),
     travel: entry.travel && !entry.jobId,
-    day: entry.clockIn === before.clockIn ? before.day : dayOf(entry.clockIn, business.timeZone),
+    paidBreakMinutes,
+    day,
+    adjustedOn: samePay ? before.adjustedOn : adjustmentDay(business, day),
   });
 }
 

@@ -2,9 +2,10 @@
 import type { Instant } from '@contracts/stored';
 import { type TimeEntry, type TimeFlag, timeFlagSchema } from '@contracts/time';
 import { DAY_MS, MINUTE_MS } from '../calendar/days';
-import { minutesSoFar } from './wages';
+import { minutesBetween } from './wages';
 
 export const LONG_MINUTES = 16 * 60;
+export const LONG_BREAK_MINUTES = 2 * 60;
 
 /** No two clocks agree exactly. */
 const DRIFT_MS = 2 * MINUTE_MS;
@@ -19,6 +20,7 @@ export const FLAG_WORDS: Record<TimeFlag, { label: string; hint: string }> = {
   past: { label: 'Clock behind', hint: "The device's date was a year or more ago." },
   backwards: { label: 'Ends before start', hint: "The device's clock went back." },
   job_missing: { label: 'Job missing', hint: 'Its job was deleted or given to someone else.' },
+  long_break: { label: 'Break over 2 h', hint: 'Forgot to end it?' },
 };
 
 type Flagged = Pick<TimeEntry, 'flags' | 'clearedFlags'>;
@@ -42,7 +44,8 @@ export function checkDeviceTime(at: Instant, now: Instant): Findings {
 
 /** A running entry passes 16 hours without anything being written. */
 export function flagsAt(entry: TimeEntry, now: Instant): TimeFlag[] {
-  const turned = !entry.clockOut && minutesSoFar(entry, now) > LONG_MINUTES && !wasFound(entry, 'long');
+  const turned =
+    !entry.clockOut && minutesBetween(entry.clockIn, now) > LONG_MINUTES && !wasFound(entry, 'long');
   return turned ? withFindings(entry, { long: true }).flags : entry.flags;
 }
 

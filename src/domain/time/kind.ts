@@ -13,7 +13,12 @@ export const begunDuring = ({ from, to, ...fields }: Partial<DayRange>): { day: 
 export const timeEntryRules: KindRules<'timeEntries'> = {
   order: { by: 'clockIn', descending: true },
   filter: begunDuring,
-  workingSet: ({ from }) => [{ day: { gte: from } }, { clockOut: null }, { flags: { not: [] } }],
+  workingSet: ({ from }) => [
+    { day: { gte: from } },
+    { clockOut: null },
+    { flags: { not: [] } },
+    { adjustedOn: { not: null } },
+  ],
   asOf(entry, { now }) {
     const flags = flagsAt(entry, now);
     return flags === entry.flags ? entry : { ...entry, flags };

@@ -1,24 +1,42 @@
+import type { Business } from '@contracts/business';
 import type { Member } from '@contracts/members';
-import type { TimeEntry, TimeTotals } from '@contracts/time';
+import type { PayLine, PayTotals } from '@contracts/payroll';
+import type { TimeEntry } from '@contracts/time';
+import type { DayRange } from '../calendar/days';
+import { hoursLines, payTotalsOf } from '../payroll/lines';
+import { overtimeLines, overtimeWeeks, withWholeWeeks } from '../payroll/overtime';
 import type { Tables } from '../records/memory';
 import { runQuery } from '../records/query';
-import { totalsOf } from './wages';
 
-export interface Timesheet extends TimeTotals {
+export interface Timesheet extends PayTotals {
   member: Member;
   /** Oldest first. */
   entries: TimeEntry[];
+  /** The premiums of the weeks that end in the range. */
+  overtime: PayLine[];
 }
 
+/** The days whose entries a range's timesheets need: a week that ends in it may have begun before. */
+export const timesheetReach = (range: DayRange, business: Business): DayRange =>
+  withWholeWeeks(range, overtimeWeeks(business, range));
+
 /** One for each member, by name. A removed member keeps theirs. */
-export function timesheetsOf(all: TimeEntry[], members: Tables['members']): Timesheet[] {
+export function timesheetsOf(
+  inReach: TimeEntry[],
+  range: DayRange,
+  members: Tables['members'],
+  business: Business,
+): Timesheet[] {
+  const weeks = overtimeWeeks(business, range);
   return [...members.values()]
     .map((member) => {
-      const entries = runQuery<'timeEntries'>(all, {
+      const worked = runQuery<'timeEntries'>(inReach, {
         where: { memberId: member.id },
         order: { by: 'clockIn' },
       });
-      return { member, entries, ...totalsOf(entries) };
+      const entries = worked.filter(({ day }) => day >= range.from);
+      const overtime = overtimeLines(worked, weeks);
+      return { member, entries, overtime, ...payTotalsOf([...hoursLines(entries), ...overtime]) };
     })
     .sort((a, b) => a.member.name.localeCompare(b.member.name, 'en'));
 }

@@ -6,7 +6,7 @@ import { weekOf } from '@/domain/calendar/days';
 import { plural } from '@/domain/text/words';
 import { timesheetCsv } from '@/domain/time/csv';
 import { needsReview } from '@/domain/time/flags';
-import { type Timesheet, timesheetsOf } from '@/domain/time/timesheets';
+import { type Timesheet, timesheetReach, timesheetsOf } from '@/domain/time/timesheets';
 import { totalsOf } from '@/domain/time/wages';
 import { useAction } from '@/hooks/useAction';
 import { useDesk } from '@/hooks/useDesk';
@@ -42,25 +42,28 @@ export function Timesheets({ day, memberId }: { day?: string; memberId?: string 
     range: weekOf(field.day.safeParse(day).data ?? today, business.weekStartsOn),
   });
 
-  const entries = useList('timeEntries', range);
+  const entries = useList('timeEntries', timesheetReach(range, business));
   const unpaid = useList('timeClaims', { status: 'declined', ...range });
   const loading = [entries, unpaid, useList('jobs', range)].find(({ state }) => state !== 'ready');
   const members = useTable('members');
   const sheets = useMemo(() => {
     const rank = (sheet: Timesheet): number =>
       sheet.member.id === memberId ? 0 : sheet.entries.some(needsReview) ? 1 : 2;
-    return timesheetsOf(entries.records, members)
+    return timesheetsOf(entries.records, range, members, business)
       .filter(
         (sheet) =>
-          sheet.entries.length > 0 || unpaid.records.some((claim) => claim.memberId === sheet.member.id),
+          sheet.entries.length + sheet.overtime.length > 0 ||
+          unpaid.records.some((claim) => claim.memberId === sheet.member.id),
       )
       .sort((a, b) => rank(a) - rank(b));
-  }, [entries.records, unpaid.records, members, memberId]);
+  }, [entries.records, unpaid.records, range, members, business, memberId]);
 
   const { claims, flagged } = useToReview();
   const review = claims.length + flagged.length > 0 && <ReviewQueue items={[...claims, ...flagged]} />;
   const { minutes, wageMinor } = totalsOf(sheets);
-  const doubtful = entries.records.filter((entry) => entry.clockOut && needsReview(entry)).length;
+  const doubtful = sheets
+    .flatMap((sheet) => sheet.entries)
+    .filter((entry) => entry.clockOut && needsReview(entry)).length;
   const caveat = doubtful > 0 ? ` · ${plural(doubtful, 'entry', 'entries')} flagged` : '';
 
   const exportCsv = useAction(async () => {

@@ -1,7 +1,8 @@
 /** Worked time as a form holds it: one date, two times on the wall, and whether midnight lies between them. */
+import equal from 'fast-deep-equal';
 import { addDays, clockTimeOf, dayOf, instantAt } from '@/domain/calendar/days';
 import { instantFrom } from '@/domain/calendar/typed';
-import type { Day } from '@contracts/stored';
+import type { Day, Instant } from '@contracts/stored';
 import type { Worked } from '@contracts/time';
 import { taskFrom, taskValue } from './tasks';
 
@@ -10,6 +11,7 @@ export interface WorkedValues {
   clockIn: string;
   clockOut: string;
   overnight: boolean;
+  breaks: { start: string; end: string }[];
   jobId: string;
 }
 
@@ -18,6 +20,7 @@ export const blankValues = (day: Day): WorkedValues => ({
   clockIn: '',
   clockOut: '',
   overnight: false,
+  breaks: [],
   jobId: '',
 });
 
@@ -29,6 +32,10 @@ export function valuesOf(worked: Worked, timeZone: string): WorkedValues {
     clockIn: clockTimeOf(clockIn, timeZone),
     clockOut: clockOut ? clockTimeOf(clockOut, timeZone) : '',
     overnight: clockOut !== null && dayOf(clockOut, timeZone) > day,
+    breaks: worked.breaks.map(({ start, end }) => ({
+      start: clockTimeOf(start, timeZone),
+      end: end ? clockTimeOf(end, timeZone) : '',
+    })),
     jobId: taskValue(worked),
   };
 }
@@ -44,6 +51,12 @@ export function workedFrom(values: WorkedValues, original: Worked | undefined, t
     return values.overnight ? instantAt(addDays(values.day, 1), values.clockOut, timeZone) : sameDay;
   }
 
+  function typedBreak(index: number, part: 'start' | 'end'): Instant {
+    const [name, time] = [`breaks.${index}.${part}`, values.breaks[index][part]];
+    const day = time < values.clockIn ? addDays(values.day, 1) : values.day;
+    return instantFrom({ day, [name]: time }, 'day', name, timeZone);
+  }
+
   return {
     ...taskFrom(values.jobId),
     clockIn:
@@ -54,5 +67,12 @@ export function workedFrom(values: WorkedValues, original: Worked | undefined, t
       original && untouched('clockOut', 'overnight') && (!original.clockOut || untouched('day'))
         ? original.clockOut
         : typedEnd(),
+    breaks: values.breaks.map(
+      (typed, index) =>
+        original?.breaks.find((_, known) => untouched('day') && equal(initial?.breaks[known], typed)) ?? {
+          start: typedBreak(index, 'start'),
+          end: typedBreak(index, 'end'),
+        },
+    ),
   };
 }
