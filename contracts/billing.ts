@@ -36,18 +36,28 @@ export const cashReportFilters = z
   .object({ jobId: field.id, status: cashReportSchema.shape.status })
   .partial();
 
+const snagSchema = z
+  .enum(['no_price', 'still_clocked_in', 'long_hours', 'too_large'])
+  .describe('What must be put right before its invoice can be made.');
+export type Snag = z.infer<typeof snagSchema>;
+
 const proposalSchema = invoiceSchema
   .pick({ customerId: true, taxRate: true, totalMinor: true, dueDate: true })
   .extend({
     month: stored.day.nullable().describe("For a monthly invoice, its month's first day."),
-    lines: z.array(invoiceLineSchema.extend({ jobId: stored.id, day: stored.day })),
-    snag: z
-      .object({ jobId: stored.id, reason: z.enum(['no_price', 'no_hours', 'still_clocked_in']) })
-      .nullable()
-      .describe('A visit that must be put right before this can be billed.'),
+    lines: z.array(
+      invoiceLineSchema.extend({ jobId: stored.id, day: stored.day, snag: snagSchema.nullable() }),
+    ),
   });
 /** An invoice that a batch would make. */
 export type Proposal = z.infer<typeof proposalSchema>;
+
+const reviewSchema = z.object({
+  proposals: z.array(proposalSchema),
+  waiting: z.int().describe('Visits of monthly customers whose month is not over.'),
+  to: stored.day.nullable().describe('The last day covered. It is earlier than asked past 5,000 visits.'),
+});
+export type Review = z.infer<typeof reviewSchema>;
 
 /** One call is one transaction, and no invoice is ever split between two. */
 export const BATCH_VISITS = LIMITS.invoiceLines;
@@ -67,8 +77,8 @@ export type Order = z.infer<typeof orderSchema>;
 
 const outcomeSchema = z.object({
   result: z
-    .enum(['mailed', 'not_delivered', 'held', 'already_billed', 'changed'])
-    .describe('`held` is a draft that waits for reported money to be recorded.'),
+    .enum(['mailed', 'not_delivered', 'paid', 'held', 'already_billed', 'changed'])
+    .describe('`paid` has no email and needs none. `held` is a draft, until reported money is recorded.'),
   invoice: invoiceSchema.pick({ id: true, number: true, totalMinor: true }).nullable(),
 });
 export type Outcome = z.infer<typeof outcomeSchema>;
@@ -83,10 +93,7 @@ export const billingEndpoints = {
     route: 'GET /invoices/unbilled',
     summary: 'The invoices that would bill every unbilled visit',
     input: z.object({ to: field.day.describe('Only visits up to this day.') }).partial(),
-    answer: z.object({
-      proposals: z.array(proposalSchema),
-      waiting: z.int().describe('Visits of monthly customers whose month is not over.'),
-    }),
+    answer: reviewSchema,
   },
   batch: {
     route: 'POST /invoices/batch',

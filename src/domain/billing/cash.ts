@@ -3,6 +3,7 @@ import type { CashReport } from '@contracts/billing';
 import type { Invoice } from '@contracts/invoices';
 import { billedJobIds } from '../invoices/billedJob';
 import { isUnpaid, UNPAID } from '../invoices/status';
+import { sum } from '../money/amounts';
 import { oldestFirst } from '../payments/spread';
 import type { Where } from '../records/query';
 import { CASH_TO_RECORD } from './attention';
@@ -11,6 +12,16 @@ export const cashWith = (invoice: Invoice): Where<'cashReports'> => ({
   ...CASH_TO_RECORD,
   jobId: { in: billedJobIds(invoice) },
 });
+
+export const cashTotal = (reports: CashReport[]): number =>
+  sum(reports.map(({ amountMinor }) => amountMinor));
+
+/** A batch sends an invoice only if the admin has confirmed all that was reported for it, and that fits on it. */
+export const isHeldBy = (
+  reports: CashReport[],
+  confirmedIds: string[],
+  { totalMinor }: Pick<Invoice, 'totalMinor'>,
+): boolean => cashTotal(reports) > totalMinor || reports.some(({ id }) => !confirmedIds.includes(id));
 
 export const RECORD_CASH_FIRST = 'Record or dismiss the money that the crew reported first.';
 

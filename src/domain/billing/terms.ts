@@ -1,12 +1,9 @@
 /** What a customer is billed on: their own terms, or else the business's. */
 import type { Business } from '@contracts/business';
-import type { CustomerBilling } from '@contracts/billing';
-import type { Customer as Stored } from '@contracts/customers';
+import type { Customer } from '@contracts/customers';
 import type { Day } from '@contracts/stored';
 import { addDays, dayOf } from '../calendar/days';
 import type { Occasion } from '../records/operation';
-
-type Customer = Stored & { billing?: CustomerBilling | null };
 
 export const isMonthly = (customer: Customer | undefined): boolean =>
   customer?.billing?.invoicePer === 'month';

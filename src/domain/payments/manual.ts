@@ -2,10 +2,11 @@
 import type { Payment, ReceiptFields } from '@contracts/payments';
 import { fieldRefusal } from '@contracts/refusal';
 import type { Invoice } from '@contracts/invoices';
+import type { Day, Instant } from '@contracts/stored';
 import { dayOf, instantAt } from '../calendar/days';
 import { amend } from '../invoices/balance';
-import type { MemberContext } from '../records/operation';
-import { insert, type Steps } from '../records/steps';
+import type { MemberContext, Occasion } from '../records/operation';
+import { type Fields, insert, type Steps } from '../records/steps';
 import { formatFor } from '../text/format';
 import { closeCheckout } from './checkouts';
 import { owedOn, type Share, sharesOf } from './spread';
@@ -15,19 +16,18 @@ interface Receipt extends ReceiptFields {
   spreadId?: string | null;
 }
 
-export function* receive(
+export const paidAtOf = (receivedOn: Day, { business: { timeZone }, now }: Occasion): Instant =>
+  receivedOn === dayOf(now, timeZone) ? now : instantAt(receivedOn, '12:00', timeZone);
+
+export function manualPayment(
   { invoice, amountMinor }: Share,
   receipt: Receipt,
-  context: MemberContext,
-): Steps<Payment> {
-  const { business, actor, now, newId } = context;
+  { business, actor, now, newId }: MemberContext,
+): Fields<'payments'> & { id: string } {
   const today = dayOf(now, business.timeZone);
   const { paymentId = newId(), receivedOn = today, kind = 'other', note = '', spreadId = null } = receipt;
-  const paidAt = receivedOn === today ? now : instantAt(receivedOn, '12:00', business.timeZone);
-
-  yield* closeCheckout(invoice);
-  yield* amend(invoice, { paidMinor: invoice.paidMinor + amountMinor, paidAt }, context);
-  return yield* insert('payments', paymentId, {
+  return {
+    id: paymentId,
     invoiceId: invoice.id,
     customerId: invoice.customerId,
     amountMinor,
@@ -44,7 +44,16 @@ export function* receive(
     needsRefund: false,
     toReview: null,
     spreadId,
-  });
+  };
+}
+
+export function* receive(share: Share, receipt: Receipt, context: MemberContext): Steps<Payment> {
+  const { invoice, amountMinor } = share;
+  const payment = manualPayment(share, receipt, context);
+  const paidAt = paidAtOf(payment.receivedOn, context);
+  yield* closeCheckout(invoice);
+  yield* amend(invoice, { paidMinor: invoice.paidMinor + amountMinor, paidAt }, context);
+  return yield* insert('payments', payment.id, payment);
 }
 
 /** Pays these unpaid invoices in their order, as far as the sum goes. */
