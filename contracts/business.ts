@@ -8,6 +8,8 @@ import { payrollSettingsSchema } from './payroll';
 import { exportSettingsSchema } from './reports';
 import { baseRecord, stored } from './stored';
 
+const skippedSetup = z.array(z.enum(['profile', 'services', 'team', 'customers', 'payments'])).max(5);
+
 export const businessSchema = baseRecord.extend({
   name: z.string(),
   slug: z.string(),
@@ -30,6 +32,7 @@ export const businessSchema = baseRecord.extend({
   billing: billingSettingsSchema.nullable().optional(),
   payroll: payrollSettingsSchema.nullable().optional(),
   exporting: exportSettingsSchema.nullable().optional(),
+  skippedSetup: skippedSetup.optional(),
   inviteCode: z.string().optional(),
 });
 export type Business = z.infer<typeof businessSchema>;
@@ -54,6 +57,7 @@ export const businessFields = z.object({
   taxNumber: field.shortText,
   paymentTermsDays: z.int(TERMS).min(0, TERMS).max(365, TERMS),
   paymentInstructions: field.notes,
+  skippedSetup,
 });
 
 export const businessEndpoints = {

@@ -5,6 +5,8 @@ export const LIMITS = {
   photoBytes: 10 * MIB,
   photoPixels: 120_000_000,
   documentBytes: 25 * MIB,
+  importBytes: 10 * MIB,
+  importRows: 50_000,
   requestPhotos: 6,
   jobPhotos: 100,
   nameLength: 200,

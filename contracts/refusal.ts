@@ -24,6 +24,7 @@ const STATUS_BY_CODE = {
   over_balance: 409,
   payment_pending: 409,
   not_payable_online: 409,
+  period_locked: 409,
   no_email: 409,
   stale_cursor: 410,
   too_large: 413,

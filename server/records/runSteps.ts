@@ -50,7 +50,10 @@ export async function runSteps<T>(scope: WriteScope, steps: Steps<T>, written: W
         return versions.map(({ after }) => after);
       }
       case 'remove':
-        return save(step.kind, [{ before: step.record }]);
+        return save(
+          step.kind,
+          step.records.map((before) => ({ before })),
+        );
       case 'file':
         return needUpload(scope, step.key);
       case 'count': {

@@ -28,6 +28,7 @@ export const businesses = pgTable(
     billing: jsonb().$type<Business['billing']>(),
     payroll: jsonb().$type<Business['payroll']>(),
     exporting: jsonb().$type<Business['exporting']>(),
+    skippedSetup: jsonb().$type<Business['skippedSetup']>().notNull(),
     inviteCode: text().notNull().unique('businesses_invite_code_unique'),
   },
   (t) => [...recordKeys('businesses', t), ownedByBusiness('businesses', t.businessId)],

@@ -43,6 +43,7 @@ export function* foundBusiness(
     billing: null,
     payroll: null,
     exporting: null,
+    skippedSetup: [],
     inviteCode: inviteCodeFrom(newId()),
   });
   yield* offerServices(business.serviceTypes, { newId });

@@ -62,7 +62,7 @@ export function runInMemory<T>(
           write(step.type, step.kind, { ...record, ...fields, updatedAt: now }),
         );
       case 'remove':
-        return write(step.type, step.kind, step.record);
+        return step.records.map((record) => write(step.type, step.kind, record));
       case 'count':
         return count(step.counter, step.howMany);
       case 'file':

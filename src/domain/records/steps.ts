@@ -14,7 +14,7 @@ export type Step =
   | { type: 'find'; kind: Kind; query: Query<Kind> }
   | { type: 'insert'; kind: Kind; rows: { id: string }[] }
   | { type: 'update'; kind: Kind; edits: [record: BaseRecord, fields: object][] }
-  | { type: 'remove'; kind: Kind; record: BaseRecord }
+  | { type: 'remove'; kind: Kind; records: BaseRecord[] }
   | { type: 'file'; key: string }
   | { type: 'count'; counter: string; howMany: number }
   | { type: 'later'; task: string; payload: object };
@@ -92,10 +92,13 @@ export function* update<K extends Kind>(
   return (yield* updateMany(kind, [[record, fields]]))[0];
 }
 
-export function* remove<K extends Kind>(kind: K, record: RecordOf<K>): Steps<null> {
-  yield { type: 'remove', kind, record };
+export function* removeMany<K extends Kind>(kind: K, records: RecordOf<K>[]): Steps<null> {
+  yield { type: 'remove', kind, records };
   return null;
 }
+
+export const remove = <K extends Kind>(kind: K, record: RecordOf<K>): Steps<null> =>
+  removeMany(kind, [record]);
 
 /** Takes the next numbers of one of the business's counters, and gives the last. Null on a device, which cannot know it. */
 export function* nextNumber(counter: string, howMany = 1): Steps<number | null> {

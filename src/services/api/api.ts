@@ -7,19 +7,18 @@ export interface CallOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Sent as the body, in the multipart field `file`. The input then goes in the query. */
+  file?: FilePart;
+  onProgress?(fraction: number): void;
 }
 
 /** A file as FormData takes it: a Blob in a browser, its address on a phone. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
 
-export interface UploadOptions extends CallOptions {
-  onProgress?(fraction: number): void;
-}
-
 /** Each call rejects with a `Refusal` if the server said no, and with `Unreachable` if it did not answer. */
 export interface Api {
   call<E extends Endpoint>(endpoint: E, args: ArgsOf<E>, options?: CallOptions): Promise<AnswerOf<E>>;
-  upload(key: string, file: FilePart, options: UploadOptions): Promise<void>;
+  upload(key: string, file: FilePart, options: CallOptions): Promise<void>;
 }
 
 export class Unreachable extends Error {

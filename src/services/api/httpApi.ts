@@ -16,6 +16,30 @@ function isAnswerTo({ answer, status: usual }: Endpoint, status: number, data: u
   return first in data || answer.safeParse(data).success;
 }
 
+function requestFor(
+  endpoint: Endpoint,
+  args: object,
+  { file, onProgress, timeoutMs, ...options }: CallOptions,
+): AxiosRequestConfig {
+  const { method, url, input } = toRequest(endpoint, args);
+  const request = {
+    ...options,
+    method,
+    url,
+    timeout: timeoutMs ?? (file ? UPLOAD_TIMEOUT_MS : CALL_TIMEOUT_MS),
+  };
+  if (!file) return { ...request, [method === 'GET' ? 'params' : 'data']: input };
+  const data = new FormData();
+  data.append('file', file as Blob);
+  return {
+    ...request,
+    params: input,
+    data,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  };
+}
+
 export function httpApi(serverUrl: string): Api {
   const http = axios.create({ baseURL: serverUrl, validateStatus: null });
   http.interceptors.request.use((request) => {
@@ -25,39 +49,19 @@ export function httpApi(serverUrl: string): Api {
     return request;
   });
 
-  async function send<T>(endpoint: Endpoint, request: AxiosRequestConfig & CallOptions): Promise<T> {
-    const { status, data } = await http.request(request).catch(() => Promise.reject(new Unreachable()));
+  const call: Api['call'] = async (endpoint, args, options = {}) => {
+    const { status, data } = await http
+      .request(requestFor(endpoint, args, options))
+      .catch(() => Promise.reject(new Unreachable()));
     if (isAnswerTo(endpoint, status, data)) return data || null;
     const problem = problemSchema.safeParse(data);
     // Anything else came from something in between, such as a Wi-Fi login page.
     throw status >= 400 && problem.success ? new Refusal(status, problem.data) : new Unreachable();
-  }
+  };
 
   return {
-    call(endpoint, args, options) {
-      const { method, url, input } = toRequest(endpoint, args);
-      const timeout = options?.timeoutMs ?? CALL_TIMEOUT_MS;
-      return send(endpoint, {
-        ...options,
-        method,
-        url,
-        timeout,
-        [method === 'GET' ? 'params' : 'data']: input,
-      });
-    },
-    async upload(key, file, { onProgress, ...options }) {
-      const data = new FormData();
-      data.append('file', file as Blob);
-      await send(mediaEndpoints.upload, {
-        ...options,
-        method: 'POST',
-        url: '/media',
-        params: { key },
-        data,
-        headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: UPLOAD_TIMEOUT_MS,
-        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-      });
-    },
+    call,
+    upload: async (key, file, options) =>
+      void (await call(mediaEndpoints.upload, { key }, { ...options, file })),
   };
 }

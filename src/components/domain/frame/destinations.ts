@@ -44,6 +44,7 @@ export const DESTINATIONS: Record<Role, { tabs: Destination[]; groups: Destinati
         REQUESTS,
         { href: '/customers', label: 'Customers', icon: 'people', detail: 'Contacts and history' },
         { href: '/timesheets', label: 'Timesheets', icon: 'time', detail: 'Hours and wages of the crew' },
+        { href: '/payroll', label: 'Payroll', icon: 'cash', detail: 'Approve what the crew is paid' },
         { href: '/documents', label: 'Documents', icon: 'folder', detail: 'Contracts, plans and photos' },
         { href: '/assistant', label: 'Assistant', icon: 'sparkles', detail: 'Summaries and follow-ups' },
         { href: '/settings', label: 'Settings', icon: 'settings', detail: 'Business, team and payments' },

@@ -41,6 +41,8 @@ export function SettingsScreen(): ReactNode {
             'Team',
             `${plural(team.length, 'member')} · invite code, roles and wages`,
           )}
+          {link('/settings/payroll', 'cash-outline', 'Payroll', 'Pay periods, breaks and overtime')}
+          {link('/imports', 'download-outline', 'Import', 'Customers, schedules and open invoices')}
         </RowCard>
       </Section>
       <Section title="For customers">
@@ -52,6 +54,7 @@ export function SettingsScreen(): ReactNode {
             'Payments',
             paymentMode ? PAYMENT_MODES[paymentMode] : 'Cards, payment instructions and terms',
           )}
+          {link('/settings/messages', 'mail-outline', 'Messages', 'Confirmations, reminders and receipts')}
         </RowCard>
       </Section>
     </Screen>

@@ -12,6 +12,8 @@ export interface Option {
   label: string;
   /** A second line, which is searched too. */
   detail?: string;
+  /** Folded text to search in place of the two above. */
+  keywords?: string;
 }
 
 export interface SelectBoxProps {
@@ -78,7 +80,8 @@ export function SelectBox({
   const chosen = options.find((option) => option.value === value);
 
   const folded = useMemo(
-    () => (open ? options.map((option) => fold(`${option.label} ${option.detail ?? ''}`)) : []),
+    () =>
+      open ? options.map((option) => option.keywords ?? fold(`${option.label} ${option.detail ?? ''}`)) : [],
     [open, options],
   );
   const matches = searchFor(typed);

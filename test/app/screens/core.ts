@@ -1,11 +1,11 @@
 /** Each entry is a route, words that it must show, and what to press first. */
-export const ENTRY_SCREENS = [
+export const signedOut = [
   ['/sign-in', 'Sign in or get started'],
   ['/join', 'Sign in to join your team'],
   ['/+not-found', 'There is nothing at this address'],
 ];
 
-export const ADMIN_SCREENS = [
+export const admin = [
   ['/', 'Unpaid invoices'],
   ['/needs/[kind]', /cleaner/],
   ['/jobs', 'Scheduled'],
@@ -48,7 +48,7 @@ export const ADMIN_SCREENS = [
   ['/settings/team/[id]', 'Remove from the team'],
 ];
 
-export const STAFF_SCREENS = [
+export const staff = [
   ['/my-jobs', 'Helen Marsh'],
   ['/jobs/[id]', 'Start job and clock in'],
   ['/calendar', '9 AM', 'Day'],
@@ -58,3 +58,28 @@ export const STAFF_SCREENS = [
   ['/unsent', 'Waiting to send'],
   ['/more', 'Sign out'],
 ];
+
+/** The record that `[id]` stands for, by the part of the path before it. */
+export async function addRecords({ api, owner, cleaner, customer, job }) {
+  const times = { clockIn: job.start, clockOut: job.end };
+  const fileKey = job.id;
+  await api.upload(fileKey, new Blob(['%PDF-1.4']), { token: owner.token });
+  return {
+    customers: customer,
+    jobs: job,
+    team: cleaner.member,
+    requests: await owner.change('createRequest', { name: 'Nora Ellison', phone: '361 555 0142' }),
+    documents: await owner.change('createDocument', { title: 'Floor plan', fileKey, jobId: job.id }),
+    timesheets: await owner.change('createTimeEntry', {
+      ...times,
+      memberId: cleaner.member.id,
+      editReason: 'Forgot',
+    }),
+    claims: await cleaner.change('proposeTimes', { ...times, reason: 'My phone was flat' }),
+    invoices: await owner.change('createInvoice', {
+      customerId: customer.id,
+      dueDate: '2100-01-15',
+      lines: [{ description: 'Oven', qty: 1, unitPriceMinor: 9550 }],
+    }),
+  };
+}

@@ -1,0 +1,1 @@
+ALTER TABLE "businesses" ADD COLUMN "skipped_setup" jsonb NOT NULL;
