@@ -8,7 +8,10 @@ export const placeSchema = baseRecord.extend({
   address: z.string().optional(),
   crewNotes: z
     .string()
-    .describe('A cleaner gets them from the day before their visit to the end of its day.'),
+    .nullable()
+    .describe(
+      'Null until it first has any. A cleaner gets them from the day before their visit to the end of its day.',
+    ),
 });
 export type Place = z.infer<typeof placeSchema>;
 

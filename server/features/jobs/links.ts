@@ -5,6 +5,7 @@ import type { Job } from '@contracts/jobs';
 import { prepared } from '../../db/database';
 import type { Reassigned, Versions, WriteScope } from '../../records/storage';
 import { invoicedJobs } from '../invoices/tables';
+import { restampVisited } from '../places/crewNotes';
 import { jobAssignments } from './tables';
 
 const crewOf = (job?: Job): string[] => job?.assigneeIds.map((id) => `${id} ${job.customerId}`).sort() ?? [];
@@ -54,6 +55,7 @@ export async function saveJobLinks(scope: WriteScope, versions: Versions<Job>[])
     after && after.invoiceId !== (before?.invoiceId ?? null) ? after : [],
   );
   if (rebilled.length > 0) await saveInvoiceLinks(scope, rebilled);
+  await restampVisited(scope, versions);
 
   const recrewed = versions.filter(({ before, after }) => !equal(crewOf(before), crewOf(after)));
   if (recrewed.length === 0) return;

@@ -8,7 +8,7 @@ export const places = pgTable(
     ...recordColumns,
     customerId: uuid().notNull(),
     address: text().notNull(),
-    crewNotes: text().notNull().default(''),
+    crewNotes: text(),
   },
   (t) => [
     ...recordKeys('places', t),

@@ -1,7 +1,6 @@
 import type { Context } from '../records/operation';
 import { find, insert, remove, type Steps, update } from '../records/steps';
-
-export const NO_DEFAULTS = { priceMinor: null, hourly: false, durationMinutes: null, checklist: [] };
+import { NO_DEFAULTS } from '../services/defaults';
 
 const sameName = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
 

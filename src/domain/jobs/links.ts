@@ -1,5 +1,6 @@
 /** A job keeps its own copy of the service's name and the place's address, and links to them where they match. */
 import type { Job } from '@contracts/jobs';
+import { placeAt } from '../places/addresses';
 import { find, type Steps } from '../records/steps';
 
 type Named = Pick<Job, 'customerId' | 'serviceType' | 'address'>;
@@ -10,7 +11,7 @@ function* serviceIdOf({ serviceType }: Named): Steps<string | undefined> {
 }
 
 function* placeIdOf({ customerId, address }: Named): Steps<string | undefined> {
-  return (yield* find('places', { customerId, address }))[0]?.id;
+  return placeAt(yield* find('places', { customerId }), address)?.id;
 }
 
 /** After an edit, a link whose text is as it was `before` stays, even if the service or place has been renamed. */

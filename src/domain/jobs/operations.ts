@@ -15,7 +15,7 @@ import { newJob } from './newJob';
 import { addPhotos, keepAsDocuments, removePhoto } from './photos';
 import { checkMove, meantStatus } from './status';
 
-const mayWorkOn = (job: Job, actor: Member): boolean =>
+export const mayWorkOn = (job: Job, actor: Member): boolean =>
   may(actor, 'jobs:manage') || job.assigneeIds.includes(actor.id);
 
 /** To staff, a job that is not theirs does not exist. */

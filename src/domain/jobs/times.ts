@@ -2,7 +2,16 @@
 import * as field from '@contracts/fields';
 import type { Job } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
-import { addDays, addMs, type ClockTime, clockTimeOf, dayOf, HOUR_MS, instantAt } from '../calendar/days';
+import {
+  addDays,
+  addMs,
+  type ClockTime,
+  clockTimeOf,
+  dayOf,
+  HOUR_MS,
+  instantAt,
+  MINUTE_MS,
+} from '../calendar/days';
 import { instantFrom, parseClockTime } from '../calendar/typed';
 import type { Occasion } from '../records/operation';
 
@@ -19,7 +28,7 @@ export interface JobTimes {
 }
 
 const USUAL_START: ClockTime = '09:00';
-const USUAL_LENGTH_MS = 2 * HOUR_MS;
+export const USUAL_MINUTES = 120;
 
 /** Mixing up AM and PM always makes a job at least this long, so that is never taken for a night shift. */
 const HALF_DAY_MS = 12 * HOUR_MS;
@@ -68,7 +77,7 @@ export function timesFrom(day: Day, startTime: ClockTime, lengthMs: number): Job
 
 /** What a new job's form opens with. The parts that are not asked for are chosen so that it lies ahead. */
 export function proposedSpan(
-  asked: { day?: Day | null; time?: ClockTime | null },
+  asked: { day?: Day | null; time?: ClockTime | null; minutes?: number },
   { business: { timeZone }, now }: Occasion,
 ): Span {
   const today = dayOf(now, timeZone);
@@ -77,7 +86,7 @@ export function proposedSpan(
     asked.time ?? ((asked.day ?? today) === today && nextHour > USUAL_START ? nextHour : USUAL_START);
   const day = asked.day ?? (instantAt(today, time, timeZone) > now ? today : addDays(today, 1));
   const start = instantAt(day, time, timeZone);
-  return { start, end: addMs(start, USUAL_LENGTH_MS) };
+  return { start, end: addMs(start, (asked.minutes ?? USUAL_MINUTES) * MINUTE_MS) };
 }
 
 /** 150 minutes is "2 h 30 min". */

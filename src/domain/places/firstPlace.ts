@@ -1,11 +1,19 @@
 /** A customer's `address` is their first place, which shares their id. */
 import type { Customer } from '@contracts/customers';
+import type { Place } from '@contracts/places';
 import { type Fields, get, insert, type Steps, update } from '../records/steps';
+
+export const isFirstPlace = ({ id, customerId }: Place): boolean => id === customerId;
 
 export const firstPlaceOf = (
   { id, address }: Pick<Customer, 'id' | 'address'>,
   crewNotes = '',
-): Required<Fields<'places'>> & { id: string } => ({ id, customerId: id, address: address ?? '', crewNotes });
+): Required<Fields<'places'>> & { id: string } => ({
+  id,
+  customerId: id,
+  address: address ?? '',
+  crewNotes: crewNotes || null,
+});
 
 export function* keepFirstPlace(customer: Customer): Steps<void> {
   const { id, ...fields } = firstPlaceOf(customer);

@@ -1,0 +1,17 @@
+import type { Job } from '@contracts/jobs';
+import { find, type Steps, updateMany } from '../records/steps';
+
+type Whereabouts = Pick<Job, 'placeId' | 'address'>;
+
+/** Changes where a customer's jobs and series take place. Completed jobs stay as they were. */
+export function* relocateWork(
+  customerId: string,
+  concerned: (work: Whereabouts) => boolean,
+  fields: Partial<Whereabouts>,
+): Steps<void> {
+  const jobs = yield* find('jobs', { customerId, status: { not: 'completed' } });
+  yield* updateMany(
+    'jobs',
+    jobs.filter(concerned).map((job) => [job, fields]),
+  );
+}
