@@ -43,7 +43,10 @@ export const messageSchema = baseRecord.extend({
     .object({ name: z.string(), to: z.string(), subject: z.string(), text: z.string() })
     .nullable()
     .describe('As it was last tried. It is written only then, from the records as they stand.'),
-  problem: z.enum(['refused', 'unreachable']).nullable(),
+  problem: z
+    .enum(['refused', 'deferred', 'unreachable'])
+    .nullable()
+    .describe('The mail server said never, said not now, or did not answer.'),
 });
 export type Message = z.infer<typeof messageSchema>;
 export type MessageKind = Message['kind'];

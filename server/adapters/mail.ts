@@ -45,3 +45,10 @@ export function smtpMailer(url: string, from: string): Mailer {
     },
   };
 }
+
+/** Why a send failed: the mail server said never, said not now, or did not answer. */
+export function verdictOf({
+  permanent,
+}: Error & { permanent?: boolean }): 'refused' | 'deferred' | 'unreachable' {
+  return permanent === undefined ? 'unreachable' : permanent ? 'refused' : 'deferred';
+}

@@ -1,3 +1,4 @@
+import type { Business } from '@contracts/business';
 import type { Message, Topic } from '@contracts/messages';
 import type { InvoiceView } from '../invoices/view';
 import type { Occasion } from '../records/operation';
@@ -8,15 +9,28 @@ export interface Letter {
   subject: string;
   /** Empty ones are left out. */
   paragraphs: string[];
+  /** The greeting leaves out the recipient's name. */
+  nameless?: boolean;
   /** Attached as a PDF. */
   enclosed?: InvoiceView;
 }
 
-export interface Sending extends Occasion {
+export interface Setting extends Occasion {
   publicUrl: string;
+}
+
+export interface Sending extends Setting {
   /** The owner has it on, and has not turned it off for this recipient. */
   wants(topic: Topic): boolean;
 }
 
 /** Checks a queued mail at the moment of sending. Null if there is nothing left to say. */
 export type Compose = (message: Message, sending: Sending) => Steps<Letter | null>;
+
+export const lines = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join('\n');
+
+export const letterText = ({ paragraphs, nameless }: Letter, business: Business, name: string): string =>
+  [nameless ? 'Hello,' : `Hello ${name},`, ...paragraphs, lines(business.name, business.phone)]
+    .filter(Boolean)
+    .join('\n\n');

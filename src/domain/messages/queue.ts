@@ -1,11 +1,13 @@
 /** A queued mail holds no words. It is written when it is sent, from the records as they stand then. */
-import type { Message, MessageKind } from '@contracts/messages';
+import type { Message, MessageKind, Topic } from '@contracts/messages';
 import { addMs, MINUTE_MS } from '../calendar/days';
 import type { Context } from '../records/operation';
 import { find, insertMany, later, type Steps, updateMany } from '../records/steps';
+import { isWanted } from './topics';
 
 export const QUIET_MS = 10 * MINUTE_MS;
 
+type When = 'now' | 'whenQuiet';
 export type Wanted = Pick<Message, 'recipientId'> & Partial<Pick<Message, 'key' | 'about'>>;
 
 /**
@@ -16,7 +18,7 @@ export type Wanted = Pick<Message, 'recipientId'> & Partial<Pick<Message, 'key' 
 export function* queueMessages(
   kind: MessageKind,
   wanted: Wanted[],
-  when: 'now' | 'whenQuiet',
+  when: When,
   { now, newId }: Context,
 ): Steps<Message[]> {
   if (wanted.length === 0) return [];
@@ -46,4 +48,30 @@ export function* queueMessages(
   ];
   if (when === 'now' && queued.length > 0) yield* later('sendMessages', {});
   return queued;
+}
+
+/** One record that a customer should hear of. */
+export interface News {
+  customerId: string;
+  id: string;
+  /** What they last knew of it. */
+  known?: string | null;
+}
+
+/** One mail a customer, however much news there is for them, and none for one who wants no such mail. */
+export function* tellCustomers(
+  { kind, topics, key, when }: { kind: MessageKind; topics: Topic[]; key?: string; when: When },
+  news: News[],
+  context: Context,
+): Steps<void> {
+  if (news.length === 0) return;
+  const about: Record<string, Message['about']> = {};
+  for (const { customerId, id, known = null } of news) {
+    about[customerId] = { [id]: known, ...about[customerId] };
+  }
+  const customers = yield* find('customers', { id: { in: Object.keys(about) } });
+  const wanted = customers
+    .filter((customer) => topics.some((topic) => isWanted(context.business, customer, topic)))
+    .map(({ id }) => ({ recipientId: id, key, about: about[id] }));
+  yield* queueMessages(kind, wanted, when, context);
 }
