@@ -4,6 +4,7 @@ import { type Endpoints, noInput } from './endpoint';
 import * as field from './fields';
 import { jobFields, jobSchema } from './jobs';
 import { LIMITS } from './limits';
+import { repeatSchema } from './series';
 import { baseRecord, stored } from './stored';
 
 export const requestStatusSchema = z.enum(['new', 'accepted', 'declined']);
@@ -60,6 +61,7 @@ export const requestEndpoints = {
     summary: 'Turn a request into a job. Unless a customer is named, one is matched or created',
     input: jobFields.partial({ customerId: true, title: true }).extend({
       jobId: field.id.optional(),
+      repeat: repeatSchema.optional().describe('Makes the job the first visit of a series.'),
       newCustomerId: field.id.optional().describe('Creates the customer with this id, without matching.'),
     }),
     answer: z.object({ request: requestSchema, job: jobSchema, customer: customerSchema }),

@@ -7,6 +7,7 @@ import { addCustomer } from '../customers/operations';
 import { scheduleJob } from '../jobs/operations';
 import { type Context, operation } from '../records/operation';
 import { find, given, insert, later, need, type Steps, update } from '../records/steps';
+import { repeatJob } from '../series/create';
 import { jobDefaults } from './jobDefaults';
 
 /** Every admin gets a mail about it, apart from one who entered it. */
@@ -75,11 +76,11 @@ export const requestOperations = {
     kind: 'requests',
     permission: 'requests:manage',
     label: 'Request accepted',
-    *run({ id, jobId, customerId, newCustomerId, ...fields }, context) {
+    *run({ id, jobId, customerId, newCustomerId, repeat, ...fields }, context) {
       const asked = yield* needUnanswered(id);
       const address = fields.address ?? asked.address;
       const customer = yield* customerFor({ ...asked, address }, { customerId, newCustomerId }, context);
-      const job = yield* scheduleJob(
+      const scheduled = yield* scheduleJob(
         {
           ...jobDefaults(asked, customer),
           ...given(fields),
@@ -89,6 +90,7 @@ export const requestOperations = {
         },
         context,
       );
+      const job = repeat ? (yield* repeatJob(scheduled, repeat, context)).job : scheduled;
       const request = yield* update('requests', asked, {
         status: 'accepted',
         jobId: job.id,

@@ -1,0 +1,23 @@
+import { LAST, type Repeat } from '@contracts/series';
+
+export const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+const NTH: Record<number, string> = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [LAST]: 'last' };
+
+const ordinal = (day: number): string =>
+  `${day}${(Math.floor(day / 10) !== 1 && ['th', 'st', 'nd', 'rd'][day % 10]) || 'th'}`;
+
+/** "Tuesday", "Mon, Wed and Fri", "the 14th" or "the last Friday", for a completed repeat. */
+export function daysInWords({ weekdays = [], dayOfMonth, nth }: Repeat): string {
+  if (dayOfMonth) return dayOfMonth === 31 ? 'the last day' : `the ${ordinal(dayOfMonth)}`;
+  if (nth) return `the ${NTH[nth]} ${WEEKDAYS[weekdays[0]]}`;
+  if (weekdays.length === 1) return WEEKDAYS[weekdays[0]];
+  const names = weekdays.map((weekday) => WEEKDAYS[weekday].slice(0, 3));
+  return `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}`;
+}
+
+/** "Every 2 weeks on Tuesday" */
+export function repeatInWords(repeat: Repeat): string {
+  const { every, unit } = repeat;
+  return `Every ${every === 1 ? unit : `${every} ${unit}s`} on ${daysInWords(repeat)}`;
+}
