@@ -35,7 +35,7 @@ export const paymentIds = field
 const receiptFields = z
   .object({ receivedOn: field.day, kind: paymentKindSchema, note: field.notes })
   .partial();
-export type ReceiptFields = z.infer<typeof receiptFields>;
+export type ReceiptInput = z.infer<typeof receiptFields>;
 
 export const paymentEndpoints = {
   record: {

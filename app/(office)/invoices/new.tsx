@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { NewInvoice } from '@/components/domain/invoices/NewInvoice';
+import { NewInvoice, NewJobInvoice } from '@/components/domain/invoices/NewInvoice';
 import { WithRecord } from '@/components/domain/WithRecord';
 
 export default function NewInvoiceRoute(): ReactNode {
@@ -8,7 +8,7 @@ export default function NewInvoiceRoute(): ReactNode {
   if (!jobId) return <NewInvoice customerId={customerId} />;
   return (
     <WithRecord kind="jobs" id={jobId} title="New invoice" back="/invoices">
-      {(job) => <NewInvoice job={job} />}
+      {(job) => <NewJobInvoice job={job} />}
     </WithRecord>
   );
 }

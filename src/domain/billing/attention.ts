@@ -6,7 +6,7 @@ import type { Where } from '../records/query';
 
 export const NOT_DELIVERED: Where<'invoices'> = { status: { in: UNPAID }, undelivered: { not: null } };
 
-export const CASH_TO_RECORD: Where<'cashReports'> = { status: 'open' };
+export const CASH_TO_RECORD = { status: 'open' } satisfies Where<'cashReports'>;
 
 export const PAYMENTS_TO_REVIEW: Where<'payments'> = { toReview: { not: null } };
 

@@ -8,7 +8,7 @@ import { oldestFirst } from '../payments/spread';
 import type { Where } from '../records/query';
 import { CASH_TO_RECORD } from './attention';
 
-export const cashWith = (invoice: Invoice): Where<'cashReports'> => ({
+export const cashWith = (invoice: Pick<Invoice, 'jobId' | 'lines'>): Where<'cashReports'> => ({
   ...CASH_TO_RECORD,
   jobId: { in: billedJobIds(invoice) },
 });

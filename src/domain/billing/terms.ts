@@ -11,5 +11,8 @@ export const isMonthly = (customer: Customer | undefined): boolean =>
 export const taxRateFor = (customer: Customer | undefined, business: Business): number =>
   customer?.billing?.taxRate ?? business.defaultTaxRate!;
 
+export const termsDaysFor = (customer: Customer | undefined, business: Business): number =>
+  customer?.billing?.termsDays ?? business.paymentTermsDays!;
+
 export const dueDateFor = (customer: Customer | undefined, { business, now }: Occasion): Day =>
-  addDays(dayOf(now, business.timeZone), customer?.billing?.termsDays ?? business.paymentTermsDays!);
+  addDays(dayOf(now, business.timeZone), termsDaysFor(customer, business));

@@ -9,6 +9,7 @@ import { newDraft } from './draft';
 import { partiesOf } from './sending';
 
 export interface CarriedOver {
+  id: string;
   /** No other invoice of the business may hold it, but for an imported one that is void. */
   number: string;
   customer: Customer;
@@ -30,7 +31,7 @@ const linesOf = ({ number, totalMinor, balanceMinor }: CarriedOver): InvoiceLine
 /** Inserts them as sent, with no new tax and no mail. */
 export function carryOver(invoices: CarriedOver[], importId: string, context: Context): Steps<Invoice[]> {
   const rows = invoices.map((invoice) => {
-    const { number, customer, issueDate, dueDate } = invoice;
+    const { id, number, customer, issueDate, dueDate } = invoice;
     const issued = {
       ...newDraft({ number, customerId: customer.id, lines: linesOf(invoice), taxRate: 0, dueDate }, context),
       status: 'sent' as const,
@@ -38,7 +39,7 @@ export function carryOver(invoices: CarriedOver[], importId: string, context: Co
       parties: partiesOf(context.business, customer),
       importId,
     };
-    return { id: context.newId(), ...issued, ...standing(issued, context) };
+    return { id, ...issued, ...standing(issued, context) };
   });
   return insertMany('invoices', rows);
 }

@@ -1,5 +1,5 @@
 /** Manual payments move the invoice by their own amount, since a device may not hold its older payments. */
-import type { Payment, ReceiptFields } from '@contracts/payments';
+import type { Payment, ReceiptInput } from '@contracts/payments';
 import { fieldRefusal } from '@contracts/refusal';
 import type { Invoice } from '@contracts/invoices';
 import type { Day, Instant } from '@contracts/stored';
@@ -11,7 +11,7 @@ import { formatFor } from '../text/format';
 import { closeCheckout } from './checkouts';
 import { owedOn, type Share, sharesOf } from './spread';
 
-interface Receipt extends ReceiptFields {
+interface Receipt extends ReceiptInput {
   paymentId?: string;
   spreadId?: string | null;
 }
@@ -59,11 +59,7 @@ export function* receive(share: Share, receipt: Receipt, context: MemberContext)
 /** Pays these unpaid invoices in their order, as far as the sum goes. */
 export function* receiveSpread(
   invoices: Invoice[],
-  {
-    amountMinor,
-    paymentIds = [],
-    ...receipt
-  }: ReceiptFields & { amountMinor: number; paymentIds?: string[] },
+  { amountMinor, paymentIds = [], ...receipt }: ReceiptInput & { amountMinor: number; paymentIds?: string[] },
   context: MemberContext,
 ): Steps<Payment[]> {
   if (amountMinor === 0) throw fieldRefusal('amountMinor', 'Enter an amount above zero.');

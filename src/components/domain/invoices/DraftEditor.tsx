@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, Icon, Screen, Text, toast } from '@/components/ui';
+import { cashWith } from '@/domain/billing/cash';
 import { invoiceNumber } from '@/domain/invoices/view';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
-import { useUnsentChange } from '@/hooks/useRecords';
+import { useRecords, useUnsentChange } from '@/hooks/useRecords';
 import { useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
 import type { Invoice } from '@contracts/invoices';
+import { CashNotices } from '../billing/CashNotices';
 import { RefusedNotice } from '../outbox/Unsent';
 import { InvoiceFields, LiveTotals } from './InvoiceFields';
 import { InvoiceMenu } from './InvoiceMenu';
@@ -35,6 +38,9 @@ export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invo
   const workspace = useWorkspace();
   const online = useOnline();
   const form = useInvoiceForm(initial, invoice);
+  const jobId = useWatch({ control: form.control, name: 'jobId' });
+  const cash = useRecords('cashReports', cashWith({ jobId, lines: initial.lines }));
+  const recordsFirst = cash.length > 0;
 
   const save = useAction(async () => {
     const draft = await form.saved();
@@ -48,8 +54,8 @@ export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invo
     if (!draft) return;
     let sheet;
     try {
-      await sendNow(workspace, draft.id, 'send');
-      sheet = 'send';
+      if (!recordsFirst) await sendNow(workspace, draft.id, 'send');
+      sheet = recordsFirst ? 'pay' : 'send';
     } finally {
       if (invoice) router.setParams({ sheet });
       else router.replace({ pathname: `/invoices/${draft.id}`, params: { sheet } });
@@ -77,10 +83,10 @@ export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invo
               />
             )}
             <Button
-              icon="paper-plane-outline"
-              label="Send invoice"
+              icon={recordsFirst ? 'cash-outline' : 'paper-plane-outline'}
+              label={recordsFirst ? 'Record money' : 'Send invoice'}
               busy={send.busy}
-              whyNot={!online && 'Needs a connection.'}
+              whyNot={!online && !recordsFirst && 'Needs a connection.'}
               onPress={send.run}
               className="shrink grow-2"
             />
@@ -89,6 +95,7 @@ export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invo
       }
     >
       {invoice && !form.dirty && <RefusedNotice id={invoice.id} />}
+      <CashNotices reports={cash} />
       <InvoiceFields form={form} invoice={invoice} />
       {invoice && !form.dirty && <SavedLine {...invoice} />}
     </Screen>

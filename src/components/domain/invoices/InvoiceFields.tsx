@@ -11,12 +11,16 @@ import {
   TextField,
   TotalLine,
 } from '@/components/ui';
+import { dueDateFor, taxRateFor } from '@/domain/billing/terms';
+import { customerName } from '@/domain/customers/names';
 import { totalsOf } from '@/domain/invoices/totals';
-import { useTable } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/useFetched';
+import { useOccasion, useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Customer } from '@contracts/customers';
 import type { Invoice } from '@contracts/invoices';
 import { CustomerField } from '../customers/CustomerField';
+import { ClockedNotice } from './ClockedNotice';
 import { JobField } from './JobField';
 import { isPriced, LineFields } from './LineFields';
 import type { InvoiceForm } from './useInvoiceForm';
@@ -24,32 +28,53 @@ import type { InvoiceForm } from './useInvoiceForm';
 const HALF = 'min-w-36 flex-1';
 
 export function InvoiceFields({ form, invoice }: { form: InvoiceForm; invoice?: Invoice }): ReactNode {
-  const { defaultTaxRate } = useBusiness();
-  const jobs = useTable('jobs');
-  const [customerId, taxRate] = useWatch({ control: form.control, name: ['customerId', 'taxRate'] });
+  const occasion = useOccasion();
+  const [customerId, jobId, taxRate] = useWatch({
+    control: form.control,
+    name: ['customerId', 'jobId', 'taxRate'],
+  });
+  const customer = useTable('customers').get(customerId);
+  const job = useRecord('jobs', jobId).record;
+  const usualRate = taxRateFor(customer, occasion.business);
+  const forSeveralVisits = invoice?.lines.some((line) => line.jobId);
 
-  function unlinkOthersJob({ id }: Customer): void {
-    if (jobs.get(form.getValues('jobId'))?.customerId !== id)
-      form.setValue('jobId', '', { shouldDirty: true });
+  /** Another customer brings their own terms, in place of any that were not set by hand. */
+  function follow(chosen: Customer): void {
+    const typed = { shouldDirty: true };
+    if (job?.customerId !== chosen.id) form.setValue('jobId', '', typed);
+    if (taxRate === usualRate) form.setValue('taxRate', taxRateFor(chosen, occasion.business), typed);
+    if (form.getValues('dueDate') === dueDateFor(customer, occasion)) {
+      form.setValue('dueDate', dueDateFor(chosen, occasion), typed);
+    }
   }
 
   return (
     <>
-      <FieldRow>
-        {!invoice?.parties && (
-          <CustomerField form={form} name="customerId" onChosen={unlinkOthersJob} className={HALF} />
-        )}
-        {customerId ? (
-          <JobField form={form} customerId={customerId} invoice={invoice} className={HALF} />
-        ) : null}
-      </FieldRow>
+      {forSeveralVisits ? (
+        <Notice
+          tone="blue"
+          icon="calendar"
+          title={`Visits to ${customerName(customer)}`}
+          detail="Take off a visit’s line, and that visit is unbilled again."
+        />
+      ) : (
+        <FieldRow>
+          {!invoice?.parties && (
+            <CustomerField form={form} name="customerId" onChosen={follow} className={HALF} />
+          )}
+          {customerId ? (
+            <JobField form={form} customerId={customerId} invoice={invoice} className={HALF} />
+          ) : null}
+        </FieldRow>
+      )}
+      {job?.hourly && job.status !== 'cancelled' && <ClockedNotice form={form} job={job} />}
       <LineFields form={form} />
       <FieldRow>
         <NumberField
           form={form}
           name="taxRate"
           label="Tax rate"
-          aside={taxRate === defaultTaxRate ? 'Default' : 'Custom'}
+          aside={taxRate === usualRate ? 'Default' : 'Custom'}
           end={
             <Text ink="muted" className="px-3.5">
               %

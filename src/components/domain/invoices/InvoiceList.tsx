@@ -23,7 +23,6 @@ import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Invoice, StatusFilter } from '@contracts/invoices';
 import { UnsentPill } from '../outbox/Unsent';
-import { RefundNotices } from '../payments/RefundNotices';
 import { INVOICE_STATUS } from '../statuses';
 import { AmountEnd } from './AmountEnd';
 import { StatusChips } from './StatusChips';
@@ -135,7 +134,6 @@ export function InvoiceList({ status }: { status?: StatusFilter }): ReactNode {
         header={
           (status || Object.values(tallies).some(({ count }) => count > 0)) && (
             <>
-              <RefundNotices />
               {(desk || !searching) && <UnpaidHero {...tallies} />}
               <StatusChips chosen={status} tallies={tallies} whole={whole} />
             </>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { confirm, MoreMenu, Pill, toast } from '@/components/ui';
+import { billedJobIds } from '@/domain/invoices/billedJob';
 import { editRefusal, isClosed, isUnpaid, voidRefusal } from '@/domain/invoices/status';
 import { invoiceNumber } from '@/domain/invoices/view';
 import { useAction } from '@/hooks/useAction';
@@ -17,7 +18,7 @@ interface InvoiceMenuProps {
 
 /** An invoice's status and its rarer actions, for the header. */
 export function InvoiceMenu({ invoice, saved = async () => invoice }: InvoiceMenuProps): ReactNode {
-  const { id, status, jobId, balanceMinor, writtenOffMinor } = invoice;
+  const { id, status, balanceMinor, writtenOffMinor } = invoice;
   const { change } = useWorkspace();
   const online = useOnline();
   const { money } = useFormat();
@@ -41,7 +42,9 @@ export function InvoiceMenu({ invoice, saved = async () => invoice }: InvoiceMen
   const undoWriteOff = useAction(() => change('undoWriteOff', { id }));
 
   const makeVoid = useAction(async () => {
-    const message = `It keeps its number, but can never be paid or changed.${jobId ? ' Its job can be invoiced again.' : ''}`;
+    const jobs = billedJobIds(invoice).length;
+    const freed = jobs > 0 ? ` Its ${jobs > 1 ? `${jobs} jobs` : 'job'} can be invoiced again.` : '';
+    const message = `It keeps its number, but can never be paid or changed.${freed}`;
     if (!(await confirm({ title: 'Void this invoice?', message, action: 'Void invoice' }))) return;
     await change('voidInvoice', { id });
     toast.done('Invoice voided');

@@ -14,18 +14,20 @@ import {
   Text,
   TotalLine,
 } from '@/components/ui';
+import { cashWith, RECORD_CASH_FIRST } from '@/domain/billing/cash';
 import { daysBetween } from '@/domain/calendar/days';
 import { invoiceProgress } from '@/domain/invoices/progress';
 import { isUnpaid } from '@/domain/invoices/status';
 import type { InvoiceView } from '@/domain/invoices/view';
 import { plural } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';
-import { useTable } from '@/hooks/useRecords';
+import { useRecords, useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Invoice } from '@contracts/invoices';
+import { CashNotices } from '../billing/CashNotices';
 import { RefusedNotice } from '../outbox/Unsent';
 import { InvoicePayments } from '../payments/InvoicePayments';
-import { RefundNotices } from '../payments/RefundNotices';
+import { ReviewNotices } from '../payments/ReviewNotices';
 import { INVOICE_STATUS } from '../statuses';
 import { InvoiceMenu } from './InvoiceMenu';
 import { PdfButton } from './PdfButton';
@@ -75,6 +77,8 @@ export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
   const { date } = useFormat();
   const view = useInvoiceView(invoice);
   const customerExists = useTable('customers').has(customerId);
+  const reported = useRecords('cashReports', cashWith(invoice));
+  const cash = status === 'void' ? [] : reported;
 
   return (
     <Screen
@@ -86,10 +90,10 @@ export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
           <TotalLine {...view.due} />
           <View className="flex-row items-center gap-2.5">
             <PdfButton invoice={invoice} />
-            {isUnpaid(invoice) && (
+            {(isUnpaid(invoice) || cash.length > 0) && (
               <Button
                 icon="cash-outline"
-                label="Mark paid"
+                label={cash.length > 0 ? 'Record money' : 'Mark paid'}
                 onPress={() => router.setParams({ sheet: 'pay' })}
                 className="shrink grow-2"
               />
@@ -99,7 +103,8 @@ export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
       }
     >
       <RefusedNotice id={id} />
-      <RefundNotices invoiceId={id} />
+      <ReviewNotices invoiceId={id} />
+      <CashNotices reports={cash} />
       <StandingNotice invoice={invoice} />
       <RowCard>
         <Row
@@ -132,6 +137,7 @@ export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
             kind="secondary"
             icon="paper-plane-outline"
             label="Share or email"
+            whyNot={isUnpaid(invoice) && cash.length > 0 && RECORD_CASH_FIRST}
             onPress={() => router.setParams({ sheet: 'send' })}
           />
         </>

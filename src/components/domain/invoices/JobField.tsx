@@ -3,6 +3,7 @@ import { type Option, SelectField } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
+import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Invoice } from '@contracts/invoices';
 import type { Job } from '@contracts/jobs';
@@ -21,22 +22,24 @@ export function JobField({ form, customerId, invoice, className }: JobFieldProps
   const { timeZone } = useBusiness();
   const { relativeDay, money } = useFormat();
   const today = useToday();
+  const entries = useTable('timeEntries');
   const free = useList('jobs', { customerId }).records.filter(
     ({ invoiceId }) => !invoiceId || invoiceId === invoice?.id,
   );
   const completed = free.filter(({ status }) => status === 'completed').reverse();
   const others = free.filter(({ status }) => status !== 'completed');
 
-  const optionFor = ({ id, start, title, status, priceMinor }: Job): Option => ({
+  const optionFor = ({ id, start, title, status, priceMinor, hourly }: Job): Option => ({
     value: id,
     label: relativeDay(dayOf(start, timeZone), today),
-    detail: `${title} · ${JOB_STATUS[status].label} · ${money(priceMinor!)}`,
+    detail: `${title} · ${JOB_STATUS[status].label} · ${money(priceMinor!)}${hourly ? ' an hour' : ''}`,
   });
 
   function fillIn(jobId: string): void {
     const job = free.find(({ id }) => id === jobId);
     const untouched = form.getValues('lines').every((line) => !line.description && !line.unitPriceMinor);
-    if (job && untouched) form.setValue('lines', [lineFor(job)], { shouldDirty: true });
+    if (job && untouched)
+      form.setValue('lines', [lineFor(job, [...entries.values()])], { shouldDirty: true });
   }
 
   return (

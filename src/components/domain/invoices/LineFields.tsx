@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   Button,
@@ -7,6 +7,7 @@ import {
   MoneyField,
   NumberField,
   RoundButton,
+  Row,
   Section,
   Text,
   TextField,
@@ -72,17 +73,47 @@ function LineCard({ form, index, onRemove }: LineCardProps): ReactNode {
   );
 }
 
+/** Past this many, lines open folded: hundreds of fields take seconds to draw, and hide what the invoice says. */
+const UNFOLDED_LINES = 8;
+
+interface FoldedProps {
+  line: InvoiceLine;
+  /** Once it has been open, it stays so. */
+  open: boolean;
+  children: ReactNode;
+}
+
+function Folded({ line, open, children }: FoldedProps): ReactNode {
+  const { money, number } = useFormat();
+  const [opened, setOpened] = useState(open);
+  if (open && !opened) setOpened(true);
+  if (opened) return children;
+  return (
+    <View className="rounded-card border border-line bg-white px-gutter">
+      <Row
+        title={line.description}
+        detail={`${number(line.qty)} × ${money(line.unitPriceMinor)}`}
+        end={<Text variant="figure">{money(lineAmount(line))}</Text>}
+        onPress={() => setOpened(true)}
+      />
+    </View>
+  );
+}
+
 export function LineFields({ form }: { form: InvoiceForm }): ReactNode {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  const { errors } = useFormState({ control: form.control, name: 'lines' });
+  const few = fields.length <= UNFOLDED_LINES;
   return (
-    <Section title="Line items">
-      {fields.map(({ id }, index) => (
-        <LineCard
-          key={id}
-          form={form}
-          index={index}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
-        />
+    <Section title="Line items" aside={few ? undefined : 'Choose one to change it'}>
+      {fields.map(({ id, ...line }, index) => (
+        <Folded key={id} line={line} open={few || !isPriced(line) || Boolean(errors.lines?.[index])}>
+          <LineCard
+            form={form}
+            index={index}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          />
+        </Folded>
       ))}
       <Button
         kind="secondary"

@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import equal from 'fast-deep-equal';
 import { useEffect, useRef, useState } from 'react';
+import { billableLine } from '@/domain/jobs/billable';
 import { patchBetween } from '@/domain/records/patch';
 import { type Editor, useEditor } from '@/hooks/useEditor';
 import { useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';
 import type { Invoice, InvoiceLine } from '@contracts/invoices';
 import type { Job } from '@contracts/jobs';
+import type { TimeEntry } from '@contracts/time';
 
 export interface InvoiceValues extends Pick<
   Invoice,
@@ -23,11 +25,10 @@ export interface InvoiceForm extends Editor<InvoiceValues> {
 /** A price that is not a number leaves its field empty, and is refused until one is typed. */
 export const BLANK_LINE: InvoiceLine = { description: '', qty: 1, unitPriceMinor: NaN };
 
-export const lineFor = ({ title, priceMinor }: Job): InvoiceLine => ({
-  description: title,
-  qty: 1,
-  unitPriceMinor: priceMinor || NaN,
-});
+export function lineFor(job: Job, entries: TimeEntry[]): InvoiceLine {
+  const line = billableLine(job, entries);
+  return { ...line, unitPriceMinor: line.unitPriceMinor || NaN };
+}
 
 export const valuesOf = ({ customerId, jobId, lines, taxRate, dueDate, notes }: Invoice): InvoiceValues => ({
   customerId,

@@ -59,6 +59,13 @@ export function PaymentSheet({ payment, onClose }: { payment: Payment; onClose()
           detail="They show here, and do not reopen the invoice."
         />
       )}
+      {reversible && payment.spreadId && (
+        <Notice
+          tone="blue"
+          title="Part of one payment for several invoices"
+          detail="Reversing it reverses every part."
+        />
+      )}
       {reversible && (
         <TextField
           form={form}

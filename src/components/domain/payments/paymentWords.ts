@@ -23,6 +23,6 @@ export const awaitsRefund = ({ needsRefund, refundedMinor }: Payment): boolean =
 export function paymentStatus(payment: Payment): Status {
   if (payment.reversalReason) return { ...STATUSES.refunded, label: 'Reversed' };
   if (payment.disputed) return { label: 'Disputed', icon: 'alert-circle', tone: 'red' };
-  if (awaitsRefund(payment)) return { label: 'To refund', icon: 'flag', tone: 'red' };
+  if (payment.toReview) return { label: 'To refund', icon: 'flag', tone: 'red' };
   return STATUSES[payment.status];
 }

@@ -1,0 +1,1 @@
+export { PaymentsToReview as default } from '@/components/domain/billing/PaymentsToReview';
