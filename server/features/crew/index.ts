@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { noteLooks } from '@/domain/crew/notices';
 import { jobsDuring } from '@/domain/jobs/kind';
 import { crewEndpoints, type PastVisits } from '@contracts/crew';
 import { prepared } from '../../db/database';
@@ -12,6 +13,10 @@ export const crewFeature: Feature = {
   routes(app, services) {
     const serve = router(app, services);
     const { db } = services.database;
+
+    serve(crewEndpoints.see, 'jobs:work', ({ notices }, call) =>
+      services.writer.asMember(call, (tx, { actor }) => tx.run(noteLooks(notices, actor.id))),
+    );
 
     serve(crewEndpoints.pastVisits, 'jobs:manage', async ({ memberId, ...days }, call) => {
       const { id: businessId, timeZone } = call.business;

@@ -86,11 +86,14 @@ export interface Cover extends Gap {
   standIn?: Candidate | null;
 }
 
+/** A stand-in's id, or null for nobody, by job id. */
+export type Choices = Record<string, string | null>;
+
 /**
- * Keeps the admin's choices, by job id, and suggests the best free candidate for every other visit. A visit
+ * Keeps the admin's choices, and suggests the best free candidate for every other visit. A visit
  * that someone is given makes them busy for those that it overlaps.
  */
-export function planCover(gaps: Gap[], chosen: Record<string, string | null>): Cover[] {
+export function planCover(gaps: Gap[], chosen: Choices): Cover[] {
   const picks = new Map<Job, string | null>();
   const given: Record<string, Job[]> = {};
   const asPlanned = (candidate: Candidate, job: Job): Candidate => ({
@@ -124,3 +127,9 @@ export function planCover(gaps: Gap[], chosen: Record<string, string | null>): C
     };
   });
 }
+
+/** What a confirmation sends. A visit for which nobody is free stays as it is. */
+export const decided = (plan: Cover[]): { jobId: string; standInId: string | null }[] =>
+  plan
+    .filter(({ standIn }) => standIn !== undefined)
+    .map(({ job, standIn }) => ({ jobId: job.id, standInId: standIn?.member.id ?? null }));

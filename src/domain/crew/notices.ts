@@ -4,6 +4,7 @@ import type { Job } from '@contracts/jobs';
 import type { Instant } from '@contracts/stored';
 import { addMs, DAY_MS, dayOf } from '../calendar/days';
 import type { Occasion } from '../records/operation';
+import { find, notFound, type Steps, updateMany } from '../records/steps';
 import { type Span, spanOfDay } from '../schedule/periods';
 
 /** How far My Jobs looks ahead. */
@@ -58,6 +59,24 @@ export function scheduleChanges(
       return { memberId, jobId: (after ?? before)!.id, was, latest, news };
     }),
   );
+}
+
+/** Each look says what was on the screen, so that it does not cover a change that the device had yet to get. */
+export function* noteLooks(looks: Pick<ScheduleNotice, 'id' | 'seen'>[], memberId: string): Steps<null> {
+  const shown = Object.fromEntries(looks.map(({ id, seen }) => [id, seen]));
+  const ids = Object.keys(shown);
+  const own = yield* find('scheduleNotices', { id: { in: ids }, memberId });
+  if (own.length < ids.length) throw notFound('scheduleNotices');
+  yield* updateMany(
+    'scheduleNotices',
+    own
+      .filter(({ opened }) => !opened)
+      .map((notice) => [
+        notice,
+        { seen: shown[notice.id], opened: !changeBetween(shown[notice.id], notice.latest) },
+      ]),
+  );
+  return null;
 }
 
 /** The changes to what is left of today that their cleaners have not seen. */

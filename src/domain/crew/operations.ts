@@ -19,7 +19,6 @@ import { formatFor } from '../text/format';
 import { daysAway, needsCover } from './absences';
 import { crewWithStandIn } from './cover';
 import { queueCoverMails } from './mails';
-import { changeBetween } from './notices';
 
 const LONGEST_DAYS = 366;
 
@@ -109,28 +108,6 @@ export const crewOperations = {
         context,
       );
       return { jobIds: covered.map((job) => job.id) };
-    },
-  }),
-
-  seeSchedule: operation(crewEndpoints.see, {
-    kind: 'scheduleNotices',
-    permission: 'jobs:work',
-    label: 'Changes to your jobs seen',
-    // It carries what was on the screen, so that a look taken offline does not cover a later change.
-    *run({ notices }, { actor }) {
-      const looks = new Map(notices.map(({ id, seen }) => [id, seen]));
-      const own = yield* find('scheduleNotices', { id: { in: [...looks.keys()] }, memberId: actor.id });
-      if (own.length < looks.size) throw notFound('scheduleNotices');
-      yield* updateMany(
-        'scheduleNotices',
-        own
-          .filter(({ opened }) => !opened)
-          .map((notice) => {
-            const seen = looks.get(notice.id) ?? null;
-            return [notice, { seen, opened: !changeBetween(seen, notice.latest) }];
-          }),
-      );
-      return null;
     },
   }),
 };

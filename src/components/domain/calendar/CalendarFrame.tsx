@@ -15,6 +15,8 @@ interface CalendarFrameProps {
   subtitle?: string;
   roomy: boolean;
   actions: ReactNode;
+  /** In the header at every width. */
+  menu: ReactNode;
   onUnit(unit: Unit): void;
   /** Without a day: today. */
   onDay(day?: Day): void;
@@ -28,6 +30,7 @@ export function CalendarFrame({
   subtitle,
   roomy,
   actions,
+  menu,
   onUnit,
   onDay,
   children,
@@ -62,6 +65,7 @@ export function CalendarFrame({
           <>
             {roomy && controls}
             {desk && actions}
+            {menu}
           </>
         }
         wide

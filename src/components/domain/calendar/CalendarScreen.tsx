@@ -12,6 +12,7 @@ import { useBusiness, useFormat, useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
 import { CalendarFrame } from './CalendarFrame';
+import { CalendarMenu } from './CalendarMenu';
 import { CrewFilter, type Whose } from './CrewFilter';
 import { CrewWeek } from './CrewWeek';
 import { DayView } from './DayView';
@@ -99,6 +100,7 @@ export default function CalendarScreen(): ReactNode {
       roomy={roomy}
       onUnit={show}
       onDay={setDay}
+      menu={manages && <CalendarMenu day={day} memberId={whose?.id} />}
       actions={
         add && (
           <>

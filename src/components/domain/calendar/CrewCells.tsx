@@ -2,13 +2,16 @@ import clsx from 'clsx';
 import { memo, type ReactNode, useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { awayOn } from '@/domain/crew/absences';
 import { type Cell, isMovable } from '@/domain/schedule/moves';
 import { jobsIn, type Span } from '@/domain/schedule/periods';
 import { useToday } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import type { Member } from '@contracts/members';
 import type { Day } from '@contracts/stored';
+import { AwayTag } from '../crew/AwayTags';
 import { HEAD_SHARE } from './CrewHeads';
 import { Draggable } from './Draggable';
 import { JobTile, LIFTED, TileWords } from './JobTile';
@@ -65,6 +68,7 @@ export const CrewCells = memo(function CrewCells({
 }: CrewCellsProps): ReactNode {
   const format = useFormat();
   const today = useToday();
+  const absences = useRecords('absences').filter(({ memberId }) => memberId === member?.id);
   return days.map(({ day, span }) => (
     <View
       key={day}
@@ -81,6 +85,9 @@ export const CrewCells = memo(function CrewCells({
         />
       )}
       <View pointerEvents="box-none" className="grow gap-1 border-l border-line px-1 pt-1 pb-4">
+        {awayOn({ from: day, to: day }, absences).map((absence) => (
+          <AwayTag key={absence.id} absence={absence} brief />
+        ))}
         {jobsIn(span, jobs).map((job) => (
           <CellTile
             key={job.id}

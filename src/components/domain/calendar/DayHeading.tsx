@@ -4,6 +4,7 @@ import { plural } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';
 import { useFormat } from '@/hooks/useSession';
 import type { Day } from '@contracts/stored';
+import { AwayTags } from '../crew/AwayTags';
 
 export function DayHeading({
   day,
@@ -21,6 +22,7 @@ export function DayHeading({
       aside={count > 0 ? plural(count, 'job') : 'No jobs'}
       className="pb-2"
     >
+      <AwayTags day={day} />
       {children}
     </Section>
   );

@@ -7,6 +7,7 @@ import { spanOfDay } from '@/domain/schedule/periods';
 import { useBusiness, useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
+import { AwayTags } from '../crew/AwayTags';
 import { DayGrid } from './DayGrid';
 import { type DayScale, overflows } from './dayScale';
 import { Hint } from './Hint';
@@ -43,6 +44,7 @@ export function DayView({ day, jobs, whole, assigneeId, line, onMove }: DayViewP
 
   return (
     <>
+      <AwayTags day={day} />
       <View className="flex-1 overflow-hidden rounded-card border border-line bg-white">
         <View onLayout={measureView} className="flex-1">
           {measured && (

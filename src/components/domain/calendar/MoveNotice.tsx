@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button, Notice, RoundButton } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
+import { daysAway } from '@/domain/crew/absences';
 import { customerName } from '@/domain/customers/names';
 import { overlapsOf } from '@/domain/jobs/overlaps';
 import { firstName } from '@/domain/text/words';
@@ -8,6 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useList } from '@/hooks/useFetched';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
+import { useAway } from '../crew/AwayNotices';
 import type { Move } from './useMoves';
 
 interface MoveNoticeProps {
@@ -16,7 +18,7 @@ interface MoveNoticeProps {
   onDismiss(): void;
 }
 
-/** What the last move did, whom it double-books, and its Undo. */
+/** What the last move did, who is away or double-booked then, and its Undo. */
 export function MoveNotice({ move, onUndo, onDismiss }: MoveNoticeProps): ReactNode {
   const { job, to } = move;
   const format = useFormat();
@@ -37,15 +39,21 @@ export function MoveNotice({ move, onUndo, onDismiss }: MoveNoticeProps): ReactN
     String(to.assigneeIds) !== String(job.assigneeIds) &&
       (to.assigneeIds.map(nameOf).join(' and ') || 'Unassigned'),
   ];
+  const warnings = useAway(to)
+    .filter(({ memberId }) => to.assigneeIds.includes(memberId))
+    .map((absence) => `${nameOf(absence.memberId)} is away ${daysAway(absence, format)}.`);
+  if (overlap) {
+    const { customerId, start, end } = overlap.job;
+    warnings.push(
+      `${nameOf(overlap.memberId)} is also at ${customerName(customers.get(customerId))}, ${format.timeRange(start, end)}.`,
+    );
+  }
 
   return (
     <Notice
-      tone={overlap ? 'amber' : 'green'}
+      tone={warnings.length > 0 ? 'amber' : 'green'}
       title={`${customerName(customers.get(job.customerId))} moved to ${changes.filter(Boolean).join(', ')}`}
-      detail={
-        overlap &&
-        `${nameOf(overlap.memberId)} is also at ${customerName(customers.get(overlap.job.customerId))}, ${format.timeRange(overlap.job.start, overlap.job.end)}.`
-      }
+      detail={warnings.join(' ')}
     >
       <Button kind="secondary" label="Undo" onPress={undo.run} />
       <RoundButton icon="close" label="Dismiss" onPress={onDismiss} />

@@ -21,6 +21,8 @@ interface JobCardProps {
   next?: boolean;
   /** A few words over a larger name: "Next · in 18 min". */
   lead?: string;
+  /** A pill that says how it has changed. */
+  mark?: ReactNode;
   actions?: ReactNode;
 }
 
@@ -35,7 +37,7 @@ function Line({ icon, children }: { icon: IconName; children: string }): ReactNo
   );
 }
 
-export function JobCard({ job, under, next, lead, actions }: JobCardProps): ReactNode {
+export function JobCard({ job, under, next, lead, mark, actions }: JobCardProps): ReactNode {
   const format = useFormat();
   const today = useToday();
   const { timeZone } = useBusiness();
@@ -76,6 +78,7 @@ export function JobCard({ job, under, next, lead, actions }: JobCardProps): Reac
           {inColumn ? price : <Pill {...JOB_STATUS[job.status]} />}
         </View>
         {lead ? name : null}
+        {mark ? <View className="flex-row">{mark}</View> : null}
         {inColumn && (
           <Text variant="small" numberOfLines={2}>
             {job.title}

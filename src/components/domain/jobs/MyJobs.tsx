@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { Button, EmptyPanel, Screen, Text } from '@/components/ui';
 import { addDays, clockTimeOf, startOfDay } from '@/domain/calendar/days';
+import { LISTED_DAYS } from '@/domain/crew/notices';
 import { greetingAt } from '@/domain/dashboard/today';
 import { nextToStart } from '@/domain/jobs/agenda';
 import { lengthInWords } from '@/domain/jobs/times';
@@ -14,6 +15,9 @@ import { useNow, useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useBusiness, useFormat, useMe, useWorkspace } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
+import { ReminderOffer } from '../crew/ReminderControls';
+import { MyTimeOff, NewsPill, NewsSummary } from '../crew/ScheduleNews';
+import { useScheduleNews } from '../crew/useScheduleNews';
 import { AccountButton } from '../frame/AccountButton';
 import { useOpenEntry } from '../time/useOpenEntry';
 import { DayHero } from './DayHero';
@@ -21,8 +25,6 @@ import { JobAgenda } from './JobAgenda';
 import { JobCard } from './JobCard';
 import { useMyJobsToday } from './useMyJobsToday';
 import { WorkButtons } from './WorkButtons';
-
-const DAYS_AHEAD = 30;
 
 function MyDay(): ReactNode {
   const me = useMe();
@@ -49,7 +51,7 @@ function MyDay(): ReactNode {
   );
 }
 
-function NextJob({ job }: { job: Job }): ReactNode {
+function NextJob({ job, mark }: { job: Job; mark: ReactNode }): ReactNode {
   const wait = minutesBetween(useNow(), job.start);
   const due = wait > 0 ? `Next · in ${lengthInWords(wait)}` : 'Next · due now';
   return (
@@ -57,6 +59,7 @@ function NextJob({ job }: { job: Job }): ReactNode {
       job={job}
       under="day"
       next
+      mark={mark}
       lead={job.status === 'scheduled' ? due : 'Now'}
       actions={<WorkButtons job={job} />}
     />
@@ -68,8 +71,9 @@ export function MyJobs(): ReactNode {
   const { name, timeZone } = useBusiness();
   const today = useToday();
   const running = useOpenEntry();
+  const news = useScheduleNews();
 
-  const coming = useList('jobs', { from: today, to: addDays(today, DAYS_AHEAD), assigneeId: memberId });
+  const coming = useList('jobs', { from: today, to: addDays(today, LISTED_DAYS), assigneeId: memberId });
   // A job that was started and never completed stays in sight after its day.
   const unfinished = useRecords('jobs', {
     status: 'in_progress',
@@ -86,11 +90,13 @@ export function MyJobs(): ReactNode {
     nextToStart(jobs, today, timeZone);
 
   function card(job: Job): ReactNode {
-    if (job === next) return <NextJob job={job} />;
+    const mark = news[job.id] && <NewsPill notice={news[job.id]} />;
+    if (job === next) return <NextJob job={job} mark={mark} />;
     return (
       <JobCard
         job={job}
         under="day"
+        mark={mark}
         actions={job.status === 'in_progress' && <WorkButtons job={job} quiet />}
       />
     );
@@ -101,13 +107,20 @@ export function MyJobs(): ReactNode {
       <JobAgenda
         jobs={jobs}
         card={card}
-        header={<MyDay />}
+        header={
+          <>
+            <MyDay />
+            <NewsSummary news={news} />
+            <MyTimeOff />
+            {jobs.length > 0 && <ReminderOffer />}
+          </>
+        }
         loading={coming}
         empty={
           <EmptyPanel
             icon="briefcase-outline"
             title="No jobs coming up"
-            detail={`Jobs that you are given for the next ${DAYS_AHEAD} days show here.`}
+            detail={`Jobs that you are given for the next ${LISTED_DAYS} days show here.`}
           >
             <Button
               kind="secondary"

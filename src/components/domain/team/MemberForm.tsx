@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   Button,
@@ -5,6 +6,8 @@ import {
   confirm,
   EmailField,
   MoneyField,
+  Row,
+  RowCard,
   SaveFooter,
   Screen,
   TextField,
@@ -96,6 +99,16 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
         options={ROLES}
         hint="Staff see their own jobs and hours. Admins see and change everything."
       />
+      {member && (
+        <RowCard>
+          <Row
+            icon="airplane-outline"
+            title="Mark as away"
+            detail="For a sick day or a holiday"
+            onPress={() => router.push(`/time-off/new?memberId=${member.id}`)}
+          />
+        </RowCard>
+      )}
       {member && (
         <Button
           kind="destructive"

@@ -21,6 +21,14 @@ export function TeamScreen(): ReactNode {
     >
       <InviteCard />
       <Members title="Members" members={team} />
+      <RowCard>
+        <Row
+          icon="airplane-outline"
+          title="Time off"
+          detail="Who is away, and who covers their visits"
+          onPress={() => router.push('/time-off')}
+        />
+      </RowCard>
       {former.length > 0 && <Members title="Removed" members={former} />}
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { TimeOffList as default } from '@/components/domain/crew/TimeOffList';

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { MoreMenu } from '@/components/ui';
+import { given } from '@/domain/records/steps';
+import type { Day } from '@contracts/stored';
+
+/** What an admin can do about a whole day, or a whole person. */
+export function CalendarMenu({ day, memberId }: { day: Day; memberId?: string }): ReactNode {
+  return (
+    <MoreMenu
+      title="Calendar"
+      items={[
+        {
+          label: 'Mark someone away',
+          icon: 'airplane-outline',
+          onPress: () => router.push({ pathname: '/time-off/new', params: given({ day, memberId }) }),
+        },
+        { label: 'All time off', icon: 'list-outline', onPress: () => router.push('/time-off') },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FlatList, View } from 'react-native';
+import {
+  confirm,
+  EmptyPanel,
+  LoadNotice,
+  MoreMenu,
+  Notice,
+  SaveFooter,
+  Screen,
+  Section,
+  toast,
+} from '@/components/ui';
+import { daysAway } from '@/domain/crew/absences';
+import { type Choices, decided, planCover } from '@/domain/crew/cover';
+import { firstName, plural } from '@/domain/text/words';
+import { useAction } from '@/hooks/useAction';
+import { useEditor } from '@/hooks/useEditor';
+import { useTable } from '@/hooks/useRecords';
+import { useFormat, useWorkspace } from '@/hooks/useSession';
+import { goBack } from '@/utils/goBack';
+import { type Absence, MOST_AT_ONCE } from '@contracts/crew';
+import { RefusedNotice } from '../outbox/Unsent';
+import { CoverCard } from './CoverCard';
+import { useGaps } from './useGaps';
+
+function AbsenceMenu({ id }: { id: string }): ReactNode {
+  const { change } = useWorkspace();
+  const remove = useAction(async () => {
+    const question = {
+      title: 'Delete this time off?',
+      message: 'Visits that have been covered stay with their stand-ins.',
+      action: 'Delete',
+    };
+    if (!(await confirm(question))) return;
+    await change('deleteAbsence', { id });
+    goBack('/time-off');
+  });
+  return (
+    <MoreMenu
+      title="Time off"
+      items={[
+        {
+          label: 'Change the days',
+          icon: 'create-outline',
+          onPress: () => router.push(`/time-off/${id}/edit`),
+        },
+        { label: 'Delete time off', icon: 'trash-outline', destructive: true, onPress: remove.run },
+      ]}
+    />
+  );
+}
+
+/** The visits of someone who is away, each with a stand-in, and one button that hands them all over. */
+export function CoverScreen({ absence }: { absence: Absence }): ReactNode {
+  const { id, memberId, note } = absence;
+  const { change } = useWorkspace();
+  const format = useFormat();
+  const name = useTable('members').get(memberId)?.name ?? '';
+  const { gaps, ...loading } = useGaps(absence);
+
+  const form = useEditor({
+    initial: { chosen: {} as Choices },
+    async save({ chosen }) {
+      const visits = decided(planCover(gaps, chosen));
+      for (let done = 0; done < visits.length; done += MOST_AT_ONCE) {
+        await change('coverAbsence', { id, visits: visits.slice(done, done + MOST_AT_ONCE) });
+      }
+      return visits.length;
+    },
+    done: (count) => toast.done(`${plural(count, 'visit')} reassigned`),
+  });
+  const chosen = useWatch({ control: form.control, name: 'chosen' });
+  const plan = useMemo(() => planCover(gaps, chosen), [gaps, chosen]);
+  const count = decided(plan).length;
+  const unreachable = new Set(
+    plan.flatMap(({ standIn }) => (standIn && !standIn.member.email ? firstName(standIn.member.name) : [])),
+  );
+
+  return (
+    <Screen
+      title={`Cover for ${name}`}
+      subtitle={[daysAway(absence, format), note].filter(Boolean).join(' · ')}
+      back="/time-off"
+      actions={<AbsenceMenu id={id} />}
+      footer={
+        count > 0 && <SaveFooter form={form} label={`Reassign ${plural(count, 'visit')} and tell the crew`} />
+      }
+      fixed
+    >
+      <FlatList
+        data={plan}
+        keyExtractor={({ job }) => job.id}
+        keyboardShouldPersistTaps="handled"
+        windowSize={7}
+        ListHeaderComponent={
+          <View className="gap-2.5 pb-2">
+            <RefusedNotice id={id} />
+            {unreachable.size > 0 && (
+              <Notice
+                tone="amber"
+                title={`Tell ${[...unreachable].join(' and ')} yourself`}
+                detail="Crewlark has no email for them."
+              />
+            )}
+            <LoadNotice of={loading} />
+            {plan.length > 0 && <Section title="Visits to cover" aside={plural(plan.length, 'visit')} />}
+          </View>
+        }
+        ListEmptyComponent={
+          loading.state === 'ready' ? (
+            <EmptyPanel
+              icon="checkmark-done-outline"
+              title="Nothing left to cover"
+              detail={`${firstName(name)} has no coming visit while away.`}
+            />
+          ) : null
+        }
+        renderItem={({ item }) => (
+          <View className="pb-2.5">
+            <CoverCard
+              {...item}
+              awayId={memberId}
+              onChoose={(standInId) =>
+                form.setValue('chosen', { ...chosen, [item.job.id]: standInId }, { shouldDirty: true })
+              }
+            />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { Loading } from '@/components/ui';
+import { dayOf } from '@/domain/calendar/days';
+import { needsCover } from '@/domain/crew/absences';
+import { type Gap, gapsIn, pastVisitsIn } from '@/domain/crew/cover';
+import { useList } from '@/hooks/useFetched';
+import { useOccasion, useRecords } from '@/hooks/useRecords';
+import { useOnline, useWorkspace } from '@/hooks/useSession';
+import { type Absence, crewEndpoints, type PastVisits } from '@contracts/crew';
+
+/** The server knows the whole history. Without it, the visits on this device have to do. Undefined while asking. */
+function usePastVisits({ memberId, from, to }: Absence): PastVisits[] | undefined {
+  const { ask, shown } = useWorkspace();
+  const online = useOnline();
+  const [pastVisits, setPastVisits] = useState<PastVisits[]>();
+  useEffect(() => {
+    let wanted = true;
+    void ask(crewEndpoints.pastVisits, { memberId, from, to })
+      .catch(() => ({ items: pastVisitsIn([...shown.getState().tables.jobs.values()]) }))
+      .then(({ items }) => wanted && setPastVisits(items));
+    return () => {
+      wanted = false;
+    };
+  }, [ask, shown, online, memberId, from, to]);
+  return pastVisits;
+}
+
+/** The visits that this time off leaves open, each with who could take it. None until that is known. */
+export function useGaps(absence: Absence): Loading & { gaps: Gap[] } {
+  const occasion = useOccasion();
+  const { timeZone } = occasion.business;
+  const team = useRecords('members', { active: true }, { by: 'name' });
+  const absences = useRecords('absences');
+  const pastVisits = usePastVisits(absence);
+  const theirs = useList('jobs', { from: absence.from, to: absence.to, assigneeId: absence.memberId });
+  const visits = useMemo(
+    () => theirs.records.filter((job) => needsCover(job, absence, occasion)),
+    [theirs.records, absence, occasion],
+  );
+
+  // A night shift reaches beyond the days off, and a stand-in must be free for all of it.
+  const days = visits.flatMap(({ start, end }) => [dayOf(start, timeZone), dayOf(end, timeZone)]).sort();
+  const all = useList('jobs', { from: days[0] ?? absence.to, to: days.at(-1) ?? absence.to });
+  const { state, retry } = theirs.state === 'ready' ? all : theirs;
+  const jobs = all.records;
+  const gaps = useMemo(
+    () =>
+      pastVisits && state !== 'loading' ? gapsIn(visits, { team, jobs, absences, pastVisits, timeZone }) : [],
+    [state, visits, team, jobs, absences, pastVisits, timeZone],
+  );
+  return { gaps, state: pastVisits ? state : 'loading', retry };
+}
