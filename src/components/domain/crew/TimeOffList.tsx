@@ -56,7 +56,7 @@ export function TimeOffList(): ReactNode {
       wide
       fixed
     >
-      <Segments options={VIEWS} value={view} onChange={setView} className="desk:w-80" />
+      <Segments options={VIEWS} value={view} onChange={(chosen) => setView(chosen)} className="desk:w-80" />
       <DataList
         items={absences}
         loading={list}

@@ -3,7 +3,7 @@ import { addDays } from '@/domain/calendar/days';
 
 export function moves({ dice: { between, chance }, now, word, edit, any, idOf, withAny }) {
   function days() {
-    const from = addDays(now.slice(0, 10), between(-1, 8));
+    const from = addDays(now().slice(0, 10), between(-1, 8));
     return { from, to: addDays(from, between(0, 6)) };
   }
   const someone = () => any('members', { active: true }).id;
