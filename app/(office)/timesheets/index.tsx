@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Timesheets } from '@/components/domain/time/Timesheets';
+import { Timesheets, type TimesheetsParams } from '@/components/domain/time/Timesheets';
 
 export default function TimesheetsRoute(): ReactNode {
-  const { day, memberId } = useLocalSearchParams<{ day?: string; memberId?: string }>();
-  return <Timesheets key={`${day} ${memberId}`} day={day} memberId={memberId} />;
+  const { day, to, memberId } = useLocalSearchParams<TimesheetsParams>();
+  return <Timesheets key={`${day} ${to} ${memberId}`} day={day} to={to} memberId={memberId} />;
 }

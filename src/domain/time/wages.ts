@@ -1,7 +1,7 @@
 /** Minutes and pay. */
 import type { Business } from '@contracts/business';
 import type { Instant } from '@contracts/stored';
-import type { TimeEntry, TimeTotals, Worked } from '@contracts/time';
+import type { TimeTotals, Worked } from '@contracts/time';
 import { MINUTE_MS } from '../calendar/days';
 import { scaleAmount, sum } from '../money/amounts';
 
@@ -14,8 +14,10 @@ export const minutesBetween = (start: Instant, end: Instant): number =>
 export const USUAL_PAID_BREAK_MINUTES = 20;
 
 /** The longest break that is paid. An entry keeps the length that held at its first break. */
-export const paidBreakMinutesFor = ({ payroll }: Business, entry?: TimeEntry): number =>
-  entry?.breaks.length ? entry.paidBreakMinutes : (payroll?.paidBreakMinutes ?? USUAL_PAID_BREAK_MINUTES);
+export const paidBreakMinutesFor = ({ payroll }: Business, entry?: Timed): number =>
+  (entry?.breaks.length ? entry.paidBreakMinutes : undefined) ??
+  payroll?.paidBreakMinutes ??
+  USUAL_PAID_BREAK_MINUTES;
 
 export type Timed = Pick<Worked, 'clockIn' | 'clockOut' | 'breaks'> & { paidBreakMinutes?: number };
 

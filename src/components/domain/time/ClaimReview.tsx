@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button, Notice, Row, RowCard, Screen, Section, Text, toast } from '@/components/ui';
+import { isLocked } from '@/domain/payroll/lock';
 import { firstName } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';
 import { useList, useRecord } from '@/hooks/useFetched';
@@ -49,7 +50,8 @@ function Decision({
   children: ReactNode;
 }): ReactNode {
   const { change } = useWorkspace();
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
+  const { timeZone } = business;
   const { id, memberId, entryId } = claim;
   const entry = useRecord('timeEntries', entryId).record;
   const [declining, setDeclining] = useState(false);
@@ -86,6 +88,14 @@ function Decision({
       <RefusedNotice id={id} />
       {children}
       <SameDay claim={claim} />
+      {isLocked(business, claim.day) && (
+        <Notice
+          tone="blue"
+          icon="lock-closed"
+          title="Its pay period is approved"
+          detail="What you approve is paid in the next one, as an adjustment."
+        />
+      )}
       <Section title="Times to pay" />
       <WorkedFields form={form} memberId={memberId} original={claim} wageRateMinor={entry?.wageRateMinor} />
       {declining && (
@@ -95,6 +105,7 @@ function Decision({
           message={`${firstName(name)} will see that you declined them, with your reason.`}
           action="Decline times"
           outcome="Times declined"
+          back="/timesheets"
           save={(reason) => change('declineTimeClaim', { id, reason })}
           onClose={() => setDeclining(false)}
         />

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { Button, FieldFrame, Notice, SelectBox } from '@/components/ui';
 import { isOpen } from '@/domain/jobs/status';
+import { runningBreak } from '@/domain/time/breaks';
 import { useAction } from '@/hooks/useAction';
 import { useTable } from '@/hooks/useRecords';
+import { useBusiness } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import { isRefusal } from '@contracts/refusal';
 import { WorkButtons } from '../jobs/WorkButtons';
@@ -26,6 +28,8 @@ interface Attempt {
 
 export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
   const { running, ...clock } = useJobClock();
+  const { payroll } = useBusiness();
+  const onBreak = running && runningBreak(running);
   const options = useTaskOptions(jobs, running);
   const [attempt, setAttempt] = useState<Attempt>({});
   if (attempt.entryId !== running?.id) setAttempt({ entryId: running?.id });
@@ -46,9 +50,19 @@ export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
 
   return (
     <>
-      {running ? (
+      {onBreak && (
         <Button
           large
+          icon="play-circle-outline"
+          label="End break"
+          busy={busy}
+          onPress={() => run(clock.endBreak)}
+        />
+      )}
+      {running ? (
+        <Button
+          kind={onBreak ? 'secondary' : 'primary'}
+          large={!onBreak}
           icon="stop-circle-outline"
           label="Clock out"
           busy={busy}
@@ -56,6 +70,15 @@ export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
         />
       ) : (
         <Button large icon="play-circle-outline" label="Clock in" busy={busy} onPress={clockIn} />
+      )}
+      {running && !onBreak && payroll && (
+        <Button
+          kind="secondary"
+          icon="cafe-outline"
+          label="Start break"
+          busy={busy}
+          onPress={() => run(clock.startBreak)}
+        />
       )}
       {running && <Button kind="plain" label="Clock in again" busy={busy} onPress={clockIn} />}
       <Notice tone="red" title={attempt.refusal} detail="Your timer keeps running." />

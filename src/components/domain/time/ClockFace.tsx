@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Hero, HeroProgress, Pill, type Status, Text } from '@/components/ui';
-import { minutesBetween, minutesSoFar, wageFor } from '@/domain/time/wages';
+import { addMs, MINUTE_MS } from '@/domain/calendar/days';
+import { isStillPaid, runningBreak } from '@/domain/time/breaks';
+import { minutesBetween, minutesSoFar, unpaidMinutes, wageFor } from '@/domain/time/wages';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useFormat } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
@@ -11,6 +13,7 @@ import { RUNNING } from './wording';
 
 const STOPPED: Status = { label: 'Clocked out', icon: 'stop-circle', tone: 'grey' };
 const TRAVELLING: Status = { ...RUNNING, label: 'Paid travel', icon: 'car' };
+const ON_BREAK: Status = { label: 'On a break', icon: 'cafe', tone: 'blue' };
 
 function SoFar({ running, job }: { running: TimeEntry; job?: Job }): ReactNode {
   const format = useFormat();
@@ -38,19 +41,36 @@ function SoFar({ running, job }: { running: TimeEntry; job?: Job }): ReactNode {
   );
 }
 
-export function ClockFace({ running, job }: { running?: TimeEntry; job?: Job }): ReactNode {
+function Caption({ running }: { running: TimeEntry }): ReactNode {
   const format = useFormat();
+  const now = useNow();
   const today = useToday();
-  const since = ({ day, clockIn }: TimeEntry): string =>
-    `Clocked in ${day === today ? '' : `on ${format.day(day)} `}at ${format.time(clockIn)}`;
+  const { day, clockIn, paidBreakMinutes } = running;
+  const onBreak = runningBreak(running);
+  if (onBreak) {
+    return isStillPaid(running, onBreak, now)
+      ? `Paid if you are back by ${format.time(addMs(onBreak.start, paidBreakMinutes * MINUTE_MS))}`
+      : `Unpaid break since ${format.time(onBreak.start)}`;
+  }
+  const unpaid = unpaidMinutes(running, now);
+  const when = `${day === today ? '' : `on ${format.day(day)} `}at ${format.time(clockIn)}`;
+  return `Clocked in ${when}${unpaid > 0 ? `, less ${format.number(unpaid)} min of break` : ''}`;
+}
 
+function statusOf(running?: TimeEntry): Status {
+  if (!running) return STOPPED;
+  if (runningBreak(running)) return ON_BREAK;
+  return running.travel ? TRAVELLING : RUNNING;
+}
+
+export function ClockFace({ running, job }: { running?: TimeEntry; job?: Job }): ReactNode {
   return (
     <Hero>
       <View className="items-center gap-1 pt-1.5">
-        <Pill {...(running ? (running.travel ? TRAVELLING : RUNNING) : STOPPED)} />
-        <Timer since={running?.clockIn} variant="timer" ink="white" allowFontScaling={false} />
+        <Pill {...statusOf(running)} />
+        <Timer running={running} variant="timer" ink="white" allowFontScaling={false} />
         <Text ink="white" className="text-center">
-          {running ? since(running) : 'The clock works without a signal, too.'}
+          {running ? <Caption running={running} /> : 'The clock works without a signal, too.'}
         </Text>
       </View>
       {running && <SoFar running={running} job={job} />}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
+import { runningBreak } from '@/domain/time/breaks';
 import { useFormat } from '@/hooks/useSession';
 import { Timer } from './Timer';
 import { useOpenEntry } from './useOpenEntry';
@@ -10,13 +11,15 @@ export function ClockedInLine(): ReactNode {
   const format = useFormat();
   const running = useOpenEntry();
   if (!running) return null;
+  const onBreak = runningBreak(running);
+  const doing = running.travel ? 'Travelling since' : 'Clocked in at';
   return (
     <View className="flex-row items-center gap-2">
       <Icon name="stopwatch-outline" ink="muted" size="medium" />
       <Text ink="muted" className="flex-1">
-        {running.travel ? 'Travelling since' : 'Clocked in at'} {format.time(running.clockIn)}
+        {onBreak ? 'On a break since' : doing} {format.time(onBreak?.start ?? running.clockIn)}
       </Text>
-      <Timer since={running.clockIn} variant="figure" />
+      <Timer running={running} variant="figure" />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
@@ -19,7 +20,9 @@ export function EditTrail({ entry }: { entry: TimeEntry }): ReactNode {
 
   const oldValues = (before: Paid, after: Paid): string =>
     [
-      (before.clockIn !== after.clockIn || before.clockOut !== after.clockOut) &&
+      (before.clockIn !== after.clockIn ||
+        before.clockOut !== after.clockOut ||
+        !equal(before.breaks, after.breaks)) &&
         `${dateOf(before.clockIn)} · ${timesOf(before, format)}`,
       before.wageRateMinor !== after.wageRateMinor && `${format.money(before.wageRateMinor)}/h`,
       taskValue(before) !== taskValue(after) && nameOf(before),

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
+  Button,
   Card,
   MoneyField,
   Notice,
@@ -11,6 +13,7 @@ import {
   TextField,
   toast,
 } from '@/components/ui';
+import { isLocked } from '@/domain/payroll/lock';
 import { patchBetween } from '@/domain/records/patch';
 import { firstName } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';
@@ -30,7 +33,9 @@ import { valuesOf, workedFrom } from './workedValues';
 /** An admin reviews, corrects, closes or removes one entry. */
 export function EntryForm({ entry }: { entry: TimeEntry }): ReactNode {
   const { change } = useWorkspace();
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
+  const { timeZone } = business;
+  const locked = entry.clockOut !== null && isLocked(business, entry.day);
   const format = useFormat();
   const { id, memberId } = entry;
   const name = useTable('members').get(memberId)?.name ?? '';
@@ -56,9 +61,28 @@ export function EntryForm({ entry }: { entry: TimeEntry }): ReactNode {
       subtitle={`${format.date(entry.day)} · ${timesOf(entry, format)}`}
       back="/timesheets"
       actions={
-        <RoundButton icon="trash-outline" label="Remove this entry" onPress={() => setRemoving(true)} />
+        !locked && (
+          <RoundButton icon="trash-outline" label="Remove this entry" onPress={() => setRemoving(true)} />
+        )
       }
-      footer={<SaveFooter form={form} label="Save entry" />}
+      footer={
+        locked ? (
+          <Notice
+            tone="grey"
+            icon="lock-closed"
+            title="Its pay period is approved"
+            detail="Reopen the period to change this entry."
+          >
+            <Button
+              kind="secondary"
+              label="Open Payroll"
+              onPress={() => router.push(`/payroll?day=${entry.day}`)}
+            />
+          </Notice>
+        ) : (
+          <SaveFooter form={form} label="Save entry" />
+        )
+      }
     >
       <RefusedNotice id={id} />
       <EntryFlags entry={entry} />
@@ -87,6 +111,7 @@ export function EntryForm({ entry }: { entry: TimeEntry }): ReactNode {
           message={`It will not be paid. ${firstName(name)} will still see its times, with your reason.`}
           action="Remove entry"
           outcome="Entry removed"
+          back="/timesheets"
           save={(editReason) => change('removeTimeEntry', { id, editReason })}
           onClose={() => setRemoving(false)}
         />

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import {
   Button,
+  Card,
   EmptyPanel,
   LoadNotice,
   Metric,
@@ -15,24 +16,40 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { weekOf } from '@/domain/calendar/days';
+import { addDays, weekOf } from '@/domain/calendar/days';
+import { payTotalsOf } from '@/domain/payroll/lines';
+import { payPeriodOf } from '@/domain/payroll/periods';
 import { totalsOf } from '@/domain/time/wages';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useBusiness, useFormat, useMe } from '@/hooks/useSession';
+import type { PayPeriod } from '@contracts/payroll';
+import type { Day } from '@contracts/stored';
 import type { TimeClaim, TimeEntry } from '@contracts/time';
+import { OvertimeNote } from '../payroll/OvertimeNote';
+import { PayLines } from '../payroll/PayLines';
+import { usePay, usePayroll } from '../payroll/usePay';
+import { periodState } from '../payroll/wording';
 import { ClaimSummary } from './ClaimSummary';
 import { EditTrail } from './EditTrail';
 import { PaySum } from './PaySum';
-import { periodName, stepped } from './periods';
+import { periodName } from './periods';
 import { useTaskName } from './tasks';
 import { TimesLine } from './TimesLine';
 import { flagStatus, RUNNING, shortDay } from './wording';
 
 const correct = ({ id }: TimeEntry): void => router.push(`/propose-times?entryId=${id}`);
 
-function FinishedEntry({ entry, title }: { entry: TimeEntry; title: string }): ReactNode {
+function FinishedEntry({
+  entry,
+  title,
+  late,
+}: {
+  entry: TimeEntry;
+  title: string;
+  late: boolean;
+}): ReactNode {
   const format = useFormat();
   return (
     <Pressable role="button" onPress={() => correct(entry)} className="gap-1.5 py-3 active:opacity-60">
@@ -47,6 +64,11 @@ function FinishedEntry({ entry, title }: { entry: TimeEntry; title: string }): R
       </View>
       <PaySum {...entry} />
       <EditTrail entry={entry} />
+      {late && (
+        <Text variant="small" ink="amber">
+          It arrived or changed after approval, so a later period pays it as an adjustment.
+        </Text>
+      )}
     </Pressable>
   );
 }
@@ -69,18 +91,27 @@ export function MyHours(): ReactNode {
   const today = useToday();
   const nameOf = useTaskName();
   const { id: memberId, hourlyWageMinor } = useMe();
-  const [weeksAway, setWeeksAway] = useState(0);
-  const week = stepped(weekOf(today, useBusiness().weekStartsOn), 'week', weeksAway);
+  const { weekStartsOn } = useBusiness();
+  const payroll = usePayroll();
+  const [day = today, setDay] = useState<Day>();
+  const period: PayPeriod = payroll
+    ? payPeriodOf(payroll, day)
+    : { ...weekOf(day, weekStartsOn), status: 'before_payroll' };
+  const { from, to } = period;
 
-  const entries = useList('timeEntries', { memberId, ...week });
-  const declined = useList('timeClaims', { memberId, status: 'declined', ...week }).records;
+  const pay = usePay(period, memberId);
+  const lines = pay.members[0]?.lines ?? [];
+  const declined = useList('timeClaims', { memberId, status: 'declined', from, to }).records;
   const waiting = useRecords('timeClaims', { memberId, status: 'waiting' }, { by: 'clockIn' });
   // Entries are named after their jobs, which an older week has to fetch.
-  useList('jobs', { assigneeId: memberId, ...week });
+  useList('jobs', { assigneeId: memberId, from, to });
 
-  const running = entries.records.find(({ clockOut }) => !clockOut);
-  const finished = entries.records.filter(({ clockOut }) => clockOut);
-  const { minutes, wageMinor } = totalsOf(finished);
+  const running = pay.entries.find(({ clockOut }) => !clockOut);
+  const finished = pay.entries.filter(({ clockOut }) => clockOut);
+  const { minutes, wageMinor } = payroll ? payTotalsOf(lines) : totalsOf(finished);
+  const cameLate = (entry: TimeEntry): boolean =>
+    period.status === 'approved' &&
+    entry.wageMinor !== totalsOf(lines.filter(({ entryId }) => entryId === entry.id)).wageMinor;
   const titleOf = (entry: TimeEntry): string => `${shortDay(entry.day, format)} · ${nameOf(entry)}`;
 
   return (
@@ -91,10 +122,10 @@ export function MyHours(): ReactNode {
       }
     >
       <PeriodSwitch
-        title={format.dayRange(week)}
-        detail={periodName(week, 'week', today)}
-        unit="week"
-        onStep={(direction) => setWeeksAway(weeksAway + direction)}
+        title={format.dayRange(period)}
+        detail={payroll ? periodState(period, today) : periodName(period, 'week', today)}
+        unit={payroll ? 'period' : 'week'}
+        onStep={(direction) => setDay(addDays(direction < 0 ? from : to, direction))}
       />
       <MetricGrid>
         <Metric figure label="Hours" icon="time-outline" value={format.hours(minutes)} />
@@ -106,7 +137,7 @@ export function MyHours(): ReactNode {
           value={format.money(wageMinor)}
         />
       </MetricGrid>
-      <LoadNotice of={entries} />
+      <LoadNotice of={pay} />
       {running && (
         <RowCard>
           <Row
@@ -118,11 +149,19 @@ export function MyHours(): ReactNode {
         </RowCard>
       )}
       <Claims title="Waiting for an admin" claims={waiting} />
+      {lines.length > 0 && (
+        <Section title="How it adds up">
+          <Card>
+            <PayLines lines={lines} />
+          </Card>
+          <OvertimeNote range={period} />
+        </Section>
+      )}
       {finished.length > 0 && (
-        <Section title="Finished entries" aside={`${format.number(minutes)} min`}>
+        <Section title="Finished entries" aside={`${format.number(totalsOf(finished).minutes)} min`}>
           <RowCard>
             {finished.map((entry) => (
-              <FinishedEntry key={entry.id} entry={entry} title={titleOf(entry)} />
+              <FinishedEntry key={entry.id} entry={entry} title={titleOf(entry)} late={cameLate(entry)} />
             ))}
           </RowCard>
           <Text variant="small" ink="grey" className="px-0.5">
@@ -130,10 +169,10 @@ export function MyHours(): ReactNode {
           </Text>
         </Section>
       )}
-      {entries.records.length === 0 && entries.state === 'ready' && (
+      {pay.entries.length + lines.length === 0 && pay.state === 'ready' && (
         <EmptyPanel
           icon="wallet-outline"
-          title="No hours in this week"
+          title={`No hours in this ${payroll ? 'period' : 'week'}`}
           detail="Clock in when you start work, and your hours and pay show here."
         />
       )}

@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Notice, Sheet, Text, TextField, toast } from '@/components/ui';
@@ -11,17 +12,20 @@ interface ReasonSheetProps {
   /** What the toast says afterwards. */
   outcome: string;
   optional?: boolean;
+  /** Where it leads afterwards, if the screen under it is done with. */
+  back?: Href;
   save(reason: string): Promise<unknown>;
   onClose(): void;
 }
 
-/** Asks why hours will not be paid, and then leads back to the timesheets. */
+/** Asks for the reason behind a step that changes someone's pay. */
 export function ReasonSheet({
   title,
   message,
   action,
   outcome,
   optional,
+  back,
   save,
   onClose,
 }: ReasonSheetProps): ReactNode {
@@ -33,7 +37,7 @@ export function ReasonSheet({
     done() {
       onClose();
       toast.done(outcome);
-      goBack('/timesheets');
+      if (back) goBack(back);
     },
   });
 

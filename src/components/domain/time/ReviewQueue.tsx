@@ -19,7 +19,7 @@ function ReviewRow({ item }: { item: TimeClaim | TimeEntry }): ReactNode {
     <Row
       icon="flag"
       tone="red"
-      title={`${item.flags.map((flag) => FLAG_WORDS[flag].label).join(', ')} · ${name}`}
+      title={`${item.flags.map((flag) => FLAG_WORDS[flag].label).join(', ') || 'Still running'} · ${name}`}
       detail={detail}
       onPress={() => router.push(`/timesheets/${item.id}`)}
     />
@@ -34,11 +34,17 @@ function ReviewRow({ item }: { item: TimeClaim | TimeEntry }): ReactNode {
   );
 }
 
-/** Claims and flagged entries of any date, so that none hides in a period that nobody opens. */
-export function ReviewQueue({ items }: { items: (TimeClaim | TimeEntry)[] }): ReactNode {
+interface ReviewQueueProps {
+  title: string;
+  aside: string;
+  items: (TimeClaim | TimeEntry)[];
+}
+
+/** Claims, and entries that are flagged or still run, each one tap from its fix. */
+export function ReviewQueue({ items, ...heading }: ReviewQueueProps): ReactNode {
   const [shown, setShown] = useState(AT_FIRST);
   return (
-    <Section title="To review" aside={`${items.length} in all periods`}>
+    <Section {...heading}>
       <RowCard>
         {items.slice(0, shown).map((item) => (
           <ReviewRow key={item.id} item={item} />

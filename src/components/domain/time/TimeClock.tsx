@@ -1,54 +1,17 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
-import { Button, Notice, Row, RowCard, Screen, Section, Text } from '@/components/ui';
+import { Button, Notice, Screen } from '@/components/ui';
 import { addDays } from '@/domain/calendar/days';
 import { isOpen } from '@/domain/jobs/status';
-import { sum } from '@/domain/money/amounts';
-import { minutesSoFar } from '@/domain/time/wages';
 import { useList, useRecord } from '@/hooks/useFetched';
-import { useNow, useToday } from '@/hooks/useNow';
+import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useFormat, useWorkspace } from '@/hooks/useSession';
 import { useMyJobsToday } from '../jobs/useMyJobsToday';
-import { UnsentPill } from '../outbox/Unsent';
 import { ClockControls } from './ClockControls';
 import { ClockFace } from './ClockFace';
-import { useTaskName } from './tasks';
+import { TodaysEntries } from './TodaysEntries';
 import { useOpenEntry } from './useOpenEntry';
-import { timesOf } from './wording';
-
-function TodaysEntries(): ReactNode {
-  const format = useFormat();
-  const now = useNow();
-  const nameOf = useTaskName();
-  const mine = { memberId: useWorkspace().memberId, day: useToday() };
-  const entries = useRecords('timeEntries', mine, { by: 'clockIn', descending: true });
-  if (entries.length === 0) return null;
-
-  const minutes = entries.map((entry) => minutesSoFar(entry, now));
-  return (
-    <Section title="Today" aside={`${format.number(sum(minutes))} min worked`}>
-      <RowCard>
-        {entries.map((entry, index) => (
-          <Row
-            key={entry.id}
-            icon={!entry.clockOut ? 'stopwatch-outline' : entry.travel ? 'car-outline' : 'briefcase-outline'}
-            tone={entry.clockOut ? 'blue' : 'amber'}
-            title={nameOf(entry)}
-            detail={timesOf(entry, format)}
-            end={
-              <View className="items-end gap-1">
-                <Text variant="figure">{format.number(minutes[index])} min</Text>
-                <UnsentPill id={entry.id} />
-              </View>
-            }
-          />
-        ))}
-      </RowCard>
-    </Section>
-  );
-}
 
 export function TimeClock(): ReactNode {
   const format = useFormat();

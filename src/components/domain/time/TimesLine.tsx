@@ -16,7 +16,7 @@ export function TimesLine({
   const format = useFormat();
   return (
     <View className="flex-row flex-wrap items-center gap-1">
-      <Text variant="small" ink="muted" className="grow">
+      <Text variant="small" ink="muted" className="shrink grow">
         {timesOf(worked, format)}
       </Text>
       {statuses.map((status) => (

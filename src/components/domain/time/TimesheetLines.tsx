@@ -3,13 +3,15 @@ import clsx from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Avatar, Button, Icon, Pill, SumLine, Text } from '@/components/ui';
+import { Avatar, Button, Icon, Pill, Text } from '@/components/ui';
+import { hoursLines } from '@/domain/payroll/lines';
 import { FLAG_WORDS, needsReview } from '@/domain/time/flags';
 import type { Timesheet } from '@/domain/time/timesheets';
-import { totalsOf } from '@/domain/time/wages';
 import { useFormat } from '@/hooks/useSession';
 import type { TimeEntry } from '@contracts/time';
 import { UnsentPill } from '../outbox/Unsent';
+import { PayLines } from '../payroll/PayLines';
+import { OVERTIME } from '../payroll/wording';
 import { taskValue, useTaskName } from './tasks';
 import { RUNNING, shortDay, timesOf } from './wording';
 
@@ -46,6 +48,7 @@ export function MemberLine({ sheet, open, onPress }: MemberLineProps): ReactNode
             {format.hours(minutes)} h{rates.length === 1 && ` at ${format.money(rates[0])}`}
             {!member.active && ' · Former member'}
           </Text>
+          {sheet.overtimeMinutes > 0 && <Pill {...OVERTIME} />}
           {flagged > 0 ? (
             <Pill label={`${flagged} flagged`} icon="flag" tone="red" />
           ) : (
@@ -128,15 +131,11 @@ interface SumLinesProps {
   onAdd(): void;
 }
 
-export function SumLines({ sheet: { entries }, onAdd }: SumLinesProps): ReactNode {
+export function SumLines({ sheet: { entries, overtime }, onAdd }: SumLinesProps): ReactNode {
   const format = useFormat();
   return (
     <View className="gap-1 py-3">
-      {ratesIn(entries).map((rate) => {
-        const { minutes, wageMinor } = totalsOf(entries.filter((entry) => entry.wageRateMinor === rate));
-        const label = `${format.number(minutes)} min at ${format.money(rate)} an hour`;
-        return <SumLine key={rate} label={label} value={format.money(wageMinor)} />;
-      })}
+      <PayLines lines={[...hoursLines(entries), ...overtime]} />
       <Button
         kind="secondary"
         icon="add"

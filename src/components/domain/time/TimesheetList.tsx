@@ -2,13 +2,16 @@ import clsx from 'clsx';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Rule, Text } from '@/components/ui';
+import type { DayRange } from '@/domain/calendar/days';
 import type { Timesheet } from '@/domain/time/timesheets';
 import type { TimeClaim } from '@contracts/time';
+import { OvertimeNote } from '../payroll/OvertimeNote';
 import { ClaimSummary } from './ClaimSummary';
 import { EntryLine, MemberLine, SumLines } from './TimesheetLines';
 
 interface TimesheetListProps {
   sheets: Timesheet[];
+  range: DayRange;
   /** What was removed or declined in the period. */
   unpaid: TimeClaim[];
   /** The member whose entries show from the start. */
@@ -26,7 +29,14 @@ interface Line {
 }
 
 /** A card for each member, which opens into their entries. All lines are one list, so a year's stay quick. */
-export function TimesheetList({ sheets, unpaid, openAtFirst, onAdd, header }: TimesheetListProps): ReactNode {
+export function TimesheetList({
+  sheets,
+  range,
+  unpaid,
+  openAtFirst,
+  onAdd,
+  header,
+}: TimesheetListProps): ReactNode {
   const [toggled, setToggled] = useState<Record<string, boolean>>({});
 
   const lines = sheets.flatMap((sheet): Line[] => {
@@ -73,10 +83,14 @@ export function TimesheetList({ sheets, unpaid, openAtFirst, onAdd, header }: Ti
       windowSize={5}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <Text variant="small" ink="grey" className="px-0.5 pb-6">
-          {lines.length > 0 &&
-            'Running entries count once they are clocked out. Each wage is rounded on its own.'}
-        </Text>
+        lines.length > 0 ? (
+          <View className="gap-1 pb-6">
+            <OvertimeNote range={range} />
+            <Text variant="small" ink="grey" className="px-0.5">
+              Running entries count once they are clocked out. Each wage is rounded on its own.
+            </Text>
+          </View>
+        ) : null
       }
       renderItem={({ item: { type, content, last } }) => (
         <View

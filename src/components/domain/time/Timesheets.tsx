@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AddButton, Button, confirm, EmptyPanel, LoadNotice, Screen, TotalLine } from '@/components/ui';
-import { weekOf } from '@/domain/calendar/days';
+import { type DayRange, weekOf } from '@/domain/calendar/days';
 import { plural } from '@/domain/text/words';
 import { timesheetCsv } from '@/domain/time/csv';
 import { needsReview } from '@/domain/time/flags';
@@ -30,16 +30,21 @@ const INCOMPLETE = {
   harmless: true,
 };
 
-/** Opens on the week of `day`, with the entries of `memberId` in sight. */
-export function Timesheets({ day, memberId }: { day?: string; memberId?: string }): ReactNode {
+export type TimesheetsParams = Partial<Record<'day' | 'to' | 'memberId', string>>;
+
+/** Opens on the week of `day`, or on the days from it up to `to`, with the entries of `memberId` in sight. */
+export function Timesheets({ day, to, memberId }: TimesheetsParams): ReactNode {
   const { shown } = useWorkspace();
   const business = useBusiness();
   const format = useFormat();
   const today = useToday();
   const desk = useDesk();
-  const [{ unit, range }, setPeriod] = useState({
-    unit: 'week' as PeriodUnit,
-    range: weekOf(field.day.safeParse(day).data ?? today, business.weekStartsOn),
+  const [{ unit, range }, setPeriod] = useState((): { unit: PeriodUnit; range: DayRange } => {
+    const from = field.day.safeParse(day).data ?? today;
+    const last = field.day.safeParse(to).data;
+    return last && last >= from
+      ? { unit: 'period', range: { from, to: last } }
+      : { unit: 'week', range: weekOf(from, business.weekStartsOn) };
   });
 
   const entries = useList('timeEntries', timesheetReach(range, business));
@@ -59,7 +64,10 @@ export function Timesheets({ day, memberId }: { day?: string; memberId?: string 
   }, [entries.records, unpaid.records, range, members, business, memberId]);
 
   const { claims, flagged } = useToReview();
-  const review = claims.length + flagged.length > 0 && <ReviewQueue items={[...claims, ...flagged]} />;
+  const items = [...claims, ...flagged];
+  const review = items.length > 0 && (
+    <ReviewQueue title="To review" aside={`${items.length} in all periods`} items={items} />
+  );
   const { minutes, wageMinor } = totalsOf(sheets);
   const doubtful = sheets
     .flatMap((sheet) => sheet.entries)
@@ -128,6 +136,7 @@ export function Timesheets({ day, memberId }: { day?: string; memberId?: string 
         <View className="flex-1">
           <TimesheetList
             sheets={sheets}
+            range={range}
             unpaid={unpaid.records}
             openAtFirst={memberId}
             onAdd={addEntry}

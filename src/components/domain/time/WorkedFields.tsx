@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { DateField, FieldRow, SelectField, TickField, TimeField } from '@/components/ui';
 import { wageRateAt } from '@/domain/members/wageRates';
 import { emptyTables, runInMemory } from '@/domain/records/memory';
-import { minutesBetween } from '@/domain/time/wages';
+import { minutesSoFar, paidBreakMinutesFor } from '@/domain/time/wages';
 import type { Editor } from '@/hooks/useEditor';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
@@ -11,6 +11,7 @@ import { useOccasion, useTable } from '@/hooks/useRecords';
 import * as field from '@contracts/fields';
 import { isRefusal } from '@contracts/refusal';
 import type { Worked } from '@contracts/time';
+import { BreakFields } from './BreakFields';
 import { PaySum } from './PaySum';
 import { useTaskOptions } from './tasks';
 import { workedFrom, type WorkedValues } from './workedValues';
@@ -39,6 +40,7 @@ export function WorkedFields<Values extends WorkedValues>(props: WorkedFieldsPro
   const values = useWatch({ control: form.control }) as WorkedValues;
   const occasion = useOccasion();
   const worked = typedSoFar(values, original, occasion.business.timeZone);
+  const paidBreakMinutes = paidBreakMinutesFor(occasion.business, original);
   const wageRates = useTable('wageRates');
   const usualRate = ({ clockIn }: Worked): number =>
     runInMemory(wageRateAt(memberId, clockIn), { ...emptyTables(), wageRates }, occasion).answer;
@@ -67,13 +69,14 @@ export function WorkedFields<Values extends WorkedValues>(props: WorkedFieldsPro
     <>
       <DateField form={form} name="day" label="Date" />
       <FieldRow>
-        <TimeField form={form} name="clockIn" label="Clock in" className="flex-1" />
-        <TimeField form={form} name="clockOut" label="Clock out" className="flex-1" />
+        <TimeField form={form} name="clockIn" label="Clock in" className="min-w-36 flex-1" />
+        <TimeField form={form} name="clockOut" label="Clock out" className="min-w-36 flex-1" />
       </FieldRow>
       <TickField form={form} name="overnight" label="Ends the next day" />
+      <BreakFields form={form} />
       {worked?.clockOut ? (
         <PaySum
-          minutes={minutesBetween(worked.clockIn, worked.clockOut)}
+          minutes={minutesSoFar({ ...worked, paidBreakMinutes }, worked.clockOut)}
           wageRateMinor={props.wageRateMinor ?? usualRate(worked)}
         />
       ) : null}

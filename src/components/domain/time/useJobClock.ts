@@ -1,3 +1,4 @@
+import { runningBreak } from '@/domain/time/breaks';
 import { useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';
 import type { Job, JobStatus } from '@contracts/jobs';
@@ -11,7 +12,9 @@ interface JobClock {
   running: TimeEntry | undefined;
   clockIn(task: Partial<Task>): Promise<void>;
   clockOut(): Promise<void>;
-  /** Ends the running entry, if there is one, and begins the next at the same instant. */
+  startBreak(): Promise<void>;
+  endBreak(): Promise<void>;
+  /** Ends the running entry, if there is one, and begins the next at the same instant, as one change. */
   switchTo(task: Partial<Task>): Promise<void>;
   /** Puts the clock on the job, and marks the job started unless a partner has. */
   start(job: Job): Promise<void>;
@@ -26,32 +29,30 @@ export function useJobClock(): JobClock {
   const { change } = useWorkspace();
   const running = useOpenEntry();
 
-  async function clockIn(task: Partial<Task>, at: Instant): Promise<void> {
-    await change('clockIn', { id: newId(), at, ...task });
+  async function clockIn(task: Partial<Task>, previousId?: string): Promise<void> {
+    await change('clockIn', { id: newId(), at: deviceTime(), previousId, ...task });
   }
-  async function clockOut(at: Instant): Promise<void> {
-    if (running) await change('clockOut', { id: running.id, at });
+  async function tap(action: 'clockOut' | 'startBreak' | 'endBreak'): Promise<void> {
+    if (running) await change(action, { id: running.id, at: deviceTime() });
   }
-  async function switchTo(task: Partial<Task>): Promise<void> {
-    const at = deviceTime();
-    await clockOut(at);
-    await clockIn(task, at);
-  }
+  const switchTo = (task: Partial<Task>): Promise<void> => clockIn(task, running?.id);
   const mark = (job: Job, status: JobStatus): Promise<Job> =>
     change('updateJob', { id: job.id, status, was: { status: job.status } });
 
   return {
     running,
-    clockIn: (task) => clockIn(task, deviceTime()),
-    clockOut: () => clockOut(deviceTime()),
+    clockIn,
+    clockOut: () => tap('clockOut'),
+    startBreak: () => tap('startBreak'),
+    endBreak: () => tap('endBreak'),
     switchTo,
     async start(job) {
       if (running?.jobId !== job.id) await switchTo({ jobId: job.id });
+      else if (runningBreak(running)) await tap('endBreak');
       if (job.status === 'scheduled') await mark(job, 'in_progress');
     },
     async complete(job, then) {
-      if (running?.jobId === job.id)
-        await (then === 'travel' ? switchTo({ travel: true }) : clockOut(deviceTime()));
+      if (running?.jobId === job.id) await (then === 'travel' ? switchTo({ travel: true }) : tap('clockOut'));
       if (job.status !== 'completed') await mark(job, 'completed');
     },
   };

@@ -2,8 +2,9 @@
 import type { Status } from '@/components/ui';
 import type { Format } from '@/domain/text/format';
 import { FLAG_WORDS } from '@/domain/time/flags';
+import { breaksTaken, type Timed } from '@/domain/time/wages';
 import type { Day } from '@contracts/stored';
-import type { TimeClaim, TimeFlag, Worked } from '@contracts/time';
+import type { TimeClaim, TimeFlag } from '@contracts/time';
 
 export const RUNNING: Status = { label: 'Running', icon: 'stopwatch', tone: 'amber' };
 
@@ -23,8 +24,15 @@ const CLAIM_STATUS: Record<TimeClaim['status'] | 'removed', Status> = {
 export const claimStatus = ({ source, status }: TimeClaim): Status =>
   CLAIM_STATUS[source === 'removed' ? source : status];
 
-export const timesOf = ({ clockIn, clockOut }: Worked, format: Format): string =>
-  clockOut ? format.timeRange(clockIn, clockOut) : `From ${format.time(clockIn)}`;
+/** 8:00 AM – 2:30 PM · 30 min break */
+export function timesOf(worked: Timed, format: Format): string {
+  const { clockIn, clockOut } = worked;
+  if (!clockOut) return `From ${format.time(clockIn)}`;
+  const breaks = breaksTaken(worked, clockOut).map(
+    ({ minutes, paid }) => `${minutes} min ${paid && worked.paidBreakMinutes ? 'paid break' : 'break'}`,
+  );
+  return [format.timeRange(clockIn, clockOut), ...breaks].join(' · ');
+}
 
 /** Thu 14 */
 export const shortDay = (day: Day, format: Format): string =>

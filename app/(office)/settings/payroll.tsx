@@ -1,0 +1,1 @@
+export { PayrollSettingsForm as default } from '@/components/domain/payroll/PayrollSettingsForm';
