@@ -17,7 +17,7 @@ export const isLocked = (business: Business, day: Day): boolean => adjustmentDay
 export function refuseLocked(business: Business, day: Day): void {
   if (!isLocked(business, day)) return;
   throw refusal(
-    'wrong_status',
+    'period_locked',
     `${formatFor(business).date(day)} is in an approved pay period. Reopen it in Payroll first.`,
   );
 }

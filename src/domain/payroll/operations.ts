@@ -24,7 +24,7 @@ export const payrollOperations = {
         throw fieldRefusal(
           'startsOn',
           'A period has been approved, so the first day stays.',
-          'wrong_status',
+          'period_locked',
         );
       }
       const payroll = { ...settings, ...approvedPart(before) };
@@ -39,7 +39,7 @@ export const payrollOperations = {
     label: 'Payroll turned off',
     *run(_input, { business }) {
       if (business.payroll?.approvedThrough) {
-        throw refusal('wrong_status', 'A period has been approved, so payroll stays on.');
+        throw refusal('period_locked', 'A period has been approved, so payroll stays on.');
       }
       yield* update('businesses', business, { payroll: null });
       return null;
