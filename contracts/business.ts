@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { billingSettingsSchema } from './billing';
 import { type Endpoints, noAnswer, noInput } from './endpoint';
 import * as field from './fields';
 import { LIMITS } from './limits';
@@ -29,15 +28,12 @@ export const businessSchema = baseRecord.extend({
   paymentInstructions: z.string().optional(),
   paymentMode: z.enum(['test', 'live']).nullable().optional().describe('Null until Stripe is connected.'),
   messaging: messageSettingsSchema.nullable().optional(),
-  billing: billingSettingsSchema.nullable().optional(),
   payroll: payrollSettingsSchema.nullable().optional(),
   exporting: exportSettingsSchema.nullable().optional(),
   skippedSetup: skippedSetup.optional(),
   inviteCode: z.string().optional(),
 });
 export type Business = z.infer<typeof businessSchema>;
-
-const TERMS = 'Enter a number of days from 0 to 365.';
 
 export const businessFields = z.object({
   name: field.requiredText,
@@ -55,7 +51,7 @@ export const businessFields = z.object({
   replyToEmail: field.orBlank(field.email),
   taxName: field.requiredText,
   taxNumber: field.shortText,
-  paymentTermsDays: z.int(TERMS).min(0, TERMS).max(365, TERMS),
+  paymentTermsDays: field.termsDays,
   paymentInstructions: field.notes,
   skippedSetup,
 });

@@ -72,6 +72,9 @@ export const threeDecimals = z
 const RATE_RANGE = 'Enter a tax rate from 0 to 100.';
 export const taxRate = threeDecimals.min(0, RATE_RANGE).max(100, RATE_RANGE);
 
+const TERMS_RANGE = 'Enter a number of days from 0 to 365.';
+export const termsDays = z.int(TERMS_RANGE).min(0, TERMS_RANGE).max(365, TERMS_RANGE);
+
 const lastSeen = z.record(z.string(), z.unknown()).optional();
 
 type Patch<Shape extends z.ZodRawShape> = { [F in keyof Shape]: z.ZodOptional<Shape[F]> } & {

@@ -15,6 +15,7 @@ import { invoiceFilters, invoiceSchema } from './invoices';
 import { jobFilters, jobSchema } from './jobs';
 import { memberSchema, wageRateSchema } from './members';
 import { messageFilters, messageSchema } from './messages';
+import { officeNoteFilters, officeNoteSchema } from './officeNotes';
 import { paymentFilters, paymentSchema } from './payments';
 import { payRunFilters, payRunSchema, payslipFilters, payslipSchema } from './payroll';
 import { placeFilters, placeSchema } from './places';
@@ -34,6 +35,7 @@ export const KINDS = {
   places: { noun: 'place', path: '/places', schema: placeSchema, filters: placeFilters },
   requests: { noun: 'request', path: '/requests', schema: requestSchema, filters: requestFilters },
   jobs: { noun: 'job', path: '/jobs', schema: jobSchema, filters: jobFilters },
+  officeNotes: { noun: 'note', path: '/office-notes', schema: officeNoteSchema, filters: officeNoteFilters },
   timeEntries: { noun: 'entry', path: '/time-entries', schema: timeEntrySchema, filters: timeEntryFilters },
   timeClaims: { noun: 'claim', path: '/time-claims', schema: timeClaimSchema, filters: timeClaimFilters },
   invoices: { noun: 'invoice', path: '/invoices', schema: invoiceSchema, filters: invoiceFilters },

@@ -112,13 +112,11 @@ export const timeEndpoints = {
   clockIn: {
     route: 'POST /time-entries/clock-in',
     summary: 'Clock in. A second clock-in is refused, and kept as a claim',
-    input: workedFields
-      .pick({ jobId: true, travel: true })
-      .extend({
-        id: field.id.optional(),
-        at: deviceTime,
-        previousId: field.id.optional().describe('An entry to clock out of at the same instant.'),
-      }),
+    input: workedFields.pick({ jobId: true, travel: true }).extend({
+      id: field.id.optional(),
+      at: deviceTime,
+      previousId: field.id.optional().describe('An entry to clock out of at the same instant.'),
+    }),
     answer: timeEntrySchema,
     status: 201,
   },

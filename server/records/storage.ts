@@ -13,7 +13,7 @@ import { documents } from '../features/documents/tables';
 import { imports } from '../features/imports/tables';
 import { invoices } from '../features/invoices/tables';
 import { saveJobLinks } from '../features/jobs/links';
-import { jobs } from '../features/jobs/tables';
+import { jobs, officeNotes } from '../features/jobs/tables';
 import { endSessionsOnRemoval } from '../features/members/removal';
 import { members, wageRates } from '../features/members/tables';
 import { messages } from '../features/messages/tables';
@@ -65,6 +65,7 @@ export const STORAGE: { [K in Kind]: Storage<K> } = {
   places: { table: places },
   requests: { table: requests },
   jobs: { table: jobs, saved: saveJobLinks },
+  officeNotes: { table: officeNotes },
   timeEntries: { table: timeEntries },
   timeClaims: { table: timeClaims },
   invoices: { table: invoices },

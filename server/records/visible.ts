@@ -2,17 +2,19 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { present } from '@/domain/access/present';
 import { adminsOnly, type Sight, sightOf } from '@/domain/access/roles';
+import { visitsAtHand } from '@/domain/places/crewNotes';
 import type { Viewer } from '@/domain/records/operation';
 import { notFound } from '@/domain/records/steps';
 import { type Kind, KIND_NAMES, type RecordOf, type RowOf } from '@contracts/kinds';
-import type { Member } from '@contracts/members';
 import { type Db, prepared } from '../db/database';
 import { jobAssignments } from '../features/jobs/tables';
+import { hasVisit } from '../features/places/crewNotes';
 import { allOf, notDeleted, select, type Selection, toConditions } from './select';
 import { columnOf, type Reassigned, STORAGE, type WriteScope } from './storage';
 
 /** `now`: the member sees the record. `ever`: they see it, or did so once. */
-function seenBy(kind: Kind, member: Member, when: 'now' | 'ever'): SQL[] {
+function seenBy(kind: Kind, viewer: Viewer, when: 'now' | 'ever'): SQL[] {
+  const member = viewer.actor;
   const sight: Sight<Kind> | undefined = sightOf(kind, member.role);
   if (!sight) throw adminsOnly();
   const { table } = STORAGE[kind];
@@ -22,6 +24,9 @@ function seenBy(kind: Kind, member: Member, when: 'now' | 'ever'): SQL[] {
     ...(sight.own && { [sight.own]: member.id }),
   });
   if (when === 'now') conditions.push(notDeleted(kind));
+  if (when === 'now' && sight.atHand) {
+    conditions.push(hasVisit(allOf(toConditions('jobs', visitsAtHand(viewer)))));
+  }
   if (sight.through) {
     const { businessId, memberId, endedAt, [sight.through.assigned]: assigned } = jobAssignments;
     conditions.push(sql`exists (select from ${jobAssignments}
@@ -38,7 +43,7 @@ export async function readVisible<K extends Kind>(
   kind: K,
   selection: Selection<K>,
 ): Promise<RecordOf<K>[]> {
-  const conditions = [...seenBy(kind, viewer.actor, 'now'), ...selection.conditions];
+  const conditions = [...seenBy(kind, viewer, 'now'), ...selection.conditions];
   const records = await select({ db, businessId: viewer.business.id }, kind, { ...selection, conditions });
   return records.map((record) => present(kind, record, viewer));
 }
@@ -66,8 +71,8 @@ export async function readChanges<K extends Kind>(
 ): Promise<RowOf<K>[]> {
   const rows = await select<K, { shown?: boolean }>({ db, businessId: viewer.business.id }, kind, {
     ...selection,
-    conditions: [...seenBy(kind, viewer.actor, 'ever'), ...selection.conditions],
-    extra: sql`${allOf(seenBy(kind, viewer.actor, 'now'))} as shown`,
+    conditions: [...seenBy(kind, viewer, 'ever'), ...selection.conditions],
+    extra: sql`${allOf(seenBy(kind, viewer, 'now'))} as shown`,
   });
   return rows.map((row) => {
     if (!row.shown) return { id: row.id, deleted: true, updatedAt: row.updatedAt };

@@ -6,6 +6,7 @@ import { importRules } from './imports/kind';
 import { invoiceRules } from './invoices/kind';
 import { jobRules } from './jobs/kind';
 import { messageRules } from './messages/kind';
+import { officeNoteRules } from './officeNotes/kind';
 import { paymentRules } from './payments/kind';
 import { payRunRules, payslipRules } from './payroll/kind';
 import type { KindRules } from './records/kindRules';
@@ -21,9 +22,10 @@ export const KIND_RULES: { [K in Kind]: KindRules<K> } = {
   wageRates: {},
   services: { order: { by: 'name' } },
   customers: customerRules,
-  places: { workingSet: () => [] },
+  places: { order: { by: 'createdAt' } },
   requests: requestRules,
   jobs: jobRules,
+  officeNotes: officeNoteRules,
   timeEntries: timeEntryRules,
   timeClaims: timeClaimRules,
   invoices: invoiceRules,

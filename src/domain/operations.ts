@@ -13,18 +13,24 @@ import { invoiceOperations } from './invoices/operations';
 import { jobOperations } from './jobs/operations';
 import { memberOperations } from './members/operations';
 import { messagesOperations } from './messages/operations';
+import { officeNoteOperations } from './officeNotes/operations';
 import { paymentOperations } from './payments/operations';
 import { payrollOperations } from './payroll/operations';
+import { placeOperations } from './places/operations';
 import { requestOperations } from './requests/operations';
 import { seriesOperations } from './series/operations';
+import { serviceOperations } from './services/operations';
 import { timeOperations } from './time/operations';
 
 export const OPERATIONS = {
   ...businessOperations,
   ...memberOperations,
   ...customerOperations,
+  ...placeOperations,
+  ...serviceOperations,
   ...requestOperations,
   ...jobOperations,
+  ...officeNoteOperations,
   ...timeOperations,
   ...invoiceOperations,
   ...paymentOperations,

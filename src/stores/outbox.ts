@@ -103,8 +103,14 @@ const isNextStep = ({ input: { id, was, status, ...rest } }: Change, { input }: 
   was?.status === input.status &&
   Object.keys(rest).length === 0;
 
+/** A tick is refused only when its job is gone, and then so would the others be. */
+const isSameChecklist = (change: Change, earlier: Change): boolean =>
+  [change, earlier].every(({ operation }) => operation === 'tickTask') &&
+  change.input.id === earlier.input.id;
+
 const needs = (change: Change, earlier: Change): boolean =>
-  !operationOf(change).clock && (names(change, earlier.creates) || isNextStep(change, earlier));
+  !operationOf(change).clock &&
+  (names(change, earlier.creates) || isNextStep(change, earlier) || isSameChecklist(change, earlier));
 
 /** The changes that mean nothing without this one. */
 export const goesWith = (first: Change, changes: Change[]): Change[] => following(first, changes, needs);

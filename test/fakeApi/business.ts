@@ -5,6 +5,7 @@ import { present } from '@/domain/access/present';
 import { sightOf } from '@/domain/access/roles';
 import { addMs } from '@/domain/calendar/days';
 import { KIND_RULES } from '@/domain/kinds';
+import { visitsAtHand } from '@/domain/places/crewNotes';
 import { emptyTables, runInMemory } from '@/domain/records/memory';
 import { matcher } from '@/domain/records/query';
 import { KIND_NAMES } from '@contracts/kinds';
@@ -33,6 +34,10 @@ export function fakeBusiness(clock) {
     const sight = sightOf(kind, member.role);
     if (!sight || !matcher({ ...sight.where, ...(sight.own && { [sight.own]: member.id }) })(record))
       return false;
+    if (sight.atHand)
+      return [...tables.jobs.values()].some(
+        matcher({ ...visitsAtHand(context(member.id)), placeId: record.id }),
+      );
     const leadsThere = (job) =>
       job.assigneeIds.includes(member.id) &&
       (sight.through.assigned === 'jobId' ? job.id : job.customerId) === record[sight.through.field];

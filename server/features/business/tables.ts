@@ -25,7 +25,6 @@ export const businesses = pgTable(
     paymentInstructions: text().notNull(),
     paymentMode: text({ enum: ['test', 'live'] }),
     messaging: jsonb().$type<Business['messaging']>(),
-    billing: jsonb().$type<Business['billing']>(),
     payroll: jsonb().$type<Business['payroll']>(),
     exporting: jsonb().$type<Business['exporting']>(),
     skippedSetup: jsonb().$type<Business['skippedSetup']>().notNull(),

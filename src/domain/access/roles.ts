@@ -40,6 +40,8 @@ export interface Sight<K extends Kind> {
    */
   through?: { assigned: 'jobId' | 'customerId'; field: Field<K>; once?: Field<K> };
   where?: Where<K>;
+  /** Only places that the member visits today or tomorrow. */
+  atHand?: true;
   /** Only these fields, beside the ids and stamps. Members always see their own record whole. */
   fields?: Field<K>[];
 }
@@ -72,7 +74,15 @@ const SEES: { [K in Kind]: Partial<Record<Role, Sight<K>>> } = {
     admin: {},
     staff: { through: { assigned: 'customerId', field: 'id' }, fields: ['name', 'phone'] },
   },
-  places: { admin: {} },
+  places: {
+    admin: {},
+    staff: {
+      through: { assigned: 'customerId', field: 'customerId' },
+      where: { crewNotes: { not: null } },
+      atHand: true,
+      fields: ['customerId', 'crewNotes'],
+    },
+  },
   requests: { admin: {} },
   jobs: {
     admin: {},
@@ -90,9 +100,14 @@ const SEES: { [K in Kind]: Partial<Record<Role, Sight<K>>> } = {
         'notes',
         'attachmentKeys',
         'attachedBy',
+        'photoStages',
+        'checklist',
+        'ticks',
+        'placeId',
       ],
     },
   },
+  officeNotes: { admin: {}, staff: { own: 'memberId' } },
   timeEntries: { admin: {}, staff: { own: 'memberId' } },
   timeClaims: { admin: {}, staff: { own: 'memberId' } },
   invoices: { admin: {} },
@@ -110,7 +125,13 @@ const SEES: { [K in Kind]: Partial<Record<Role, Sight<K>>> } = {
   scheduleNotices: { admin: {}, staff: { own: 'memberId' } },
   messages: { admin: {} },
   imports: { admin: {} },
-  cashReports: { admin: {}, staff: { own: 'memberId' } },
+  cashReports: {
+    admin: {},
+    staff: {
+      own: 'memberId',
+      fields: ['memberId', 'jobId', 'amountMinor', 'kind', 'receivedOn', 'note', 'status'],
+    },
+  },
   payRuns: { admin: {} },
   payslips: { admin: {}, staff: { own: 'memberId' } },
 };

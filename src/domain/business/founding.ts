@@ -40,7 +40,6 @@ export function* foundBusiness(
     paymentInstructions: '',
     paymentMode: null,
     messaging: null,
-    billing: null,
     payroll: null,
     exporting: null,
     skippedSetup: [],

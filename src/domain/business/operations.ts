@@ -10,6 +10,7 @@ function* holdsAmounts(): Steps<boolean> {
   return (
     (yield* exists('invoices', {})) ||
     (yield* exists('wageRates', {})) ||
+    (yield* exists('services', { priceMinor: { gt: 0 } })) ||
     (yield* exists('jobs', { priceMinor: { gt: 0 } })) ||
     (yield* exists('timeEntries', { wageRateMinor: { gt: 0 } }))
   );

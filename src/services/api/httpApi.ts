@@ -1,7 +1,7 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import * as z from 'zod';
 import { type Endpoint, toRequest } from '@contracts/endpoint';
-import { mediaEndpoints } from '@contracts/media';
+import { mediaEndpoints, uploadQuery } from '@contracts/media';
 import { problemSchema, Refusal } from '@contracts/refusal';
 import { type Api, type CallOptions, Unreachable } from './api';
 
@@ -62,6 +62,6 @@ export function httpApi(serverUrl: string): Api {
   return {
     call,
     upload: async (key, file, options) =>
-      void (await call(mediaEndpoints.upload, { key }, { ...options, file })),
+      void (await call({ ...mediaEndpoints.upload, input: uploadQuery }, { key }, { ...options, file })),
   };
 }

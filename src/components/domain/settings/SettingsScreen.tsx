@@ -54,6 +54,12 @@ export function SettingsScreen(): ReactNode {
             'Payments',
             paymentMode ? PAYMENT_MODES[paymentMode] : 'Cards, payment instructions and terms',
           )}
+          {link(
+            '/settings/invoice-numbers',
+            'receipt-outline',
+            'Invoice numbers',
+            'Carry on from your last system',
+          )}
           {link('/settings/messages', 'mail-outline', 'Messages', 'Confirmations, reminders and receipts')}
         </RowCard>
       </Section>

@@ -6,14 +6,21 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { type FieldProps, useField } from './FieldFrame';
 
-export function TickField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
-  const { value, error, set } = useField<boolean, Values>(props);
-  const note = error ?? props.hint;
+interface TickBoxProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  value: boolean;
+  set(value: boolean): void;
+}
+
+export function TickBox({ label, hint, error, value, set }: TickBoxProps): ReactNode {
+  const note = error ?? hint;
   return (
     <Pressable
       role="checkbox"
       aria-checked={value}
-      aria-label={props.label}
+      aria-label={label}
       onPress={() => set(!value)}
       className="min-h-target flex-row items-center gap-3 active:opacity-60"
     >
@@ -26,7 +33,7 @@ export function TickField<Values extends FieldValues>(props: FieldProps<Values>)
         {value && <Icon name="checkmark" ink="white" size="medium" />}
       </View>
       <View className="flex-1">
-        <Text variant="value">{props.label}</Text>
+        <Text variant="value">{label}</Text>
         {note ? (
           <Text variant="small" ink={error ? 'red' : 'grey'}>
             {note}
@@ -35,4 +42,8 @@ export function TickField<Values extends FieldValues>(props: FieldProps<Values>)
       </View>
     </Pressable>
   );
+}
+
+export function TickField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
+  return <TickBox label={props.label} hint={props.hint} {...useField<boolean, Values>(props)} />;
 }
