@@ -12,6 +12,7 @@ const mark = (size: number, colour?: string): string =>
 const ICONS: [file: string, pixels: number, drawing: string][] = [
   ['assets/icon.png', 1024, gradient(0) + mark(62, palette.white)],
   ['assets/adaptive-icon.png', 1024, mark(42, palette.white)],
+  ['assets/notification-icon.png', 96, mark(90, palette.white)],
   ['assets/splash.png', 512, mark(70)],
   ['assets/favicon.png', 96, gradient(22) + mark(72, palette.white)],
   ['public/icon-192.png', 192, gradient(0) + mark(56, palette.white)],

@@ -5,11 +5,14 @@ import { prepared } from '../db/database';
 import { activity, type LoggedChange } from '../db/tables';
 import type { WriteScope, Written } from './storage';
 
+/** An old door code has no business outliving its replacement. */
+const WITHHELD = [null, null];
+
 function toLogged({ kind, before, after }: Written): LoggedChange {
   if (!before || !after) return { type: after ? 'insert' : 'remove', kind, id: (after ?? before)!.id };
   const changed = Object.entries(after)
     .filter(([name, value]) => name !== 'updatedAt' && !equal(before[name as 'id'], value))
-    .map(([name, value]) => [name, [before[name as 'id'], value]]);
+    .map(([name, value]) => [name, name === 'crewNotes' ? WITHHELD : [before[name as 'id'], value]]);
   return { type: 'update', kind, id: after.id, fields: Object.fromEntries(changed) };
 }
 

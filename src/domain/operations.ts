@@ -18,7 +18,6 @@ import { paymentOperations } from './payments/operations';
 import { payrollOperations } from './payroll/operations';
 import { placeOperations } from './places/operations';
 import { requestOperations } from './requests/operations';
-import { seriesOperations } from './series/operations';
 import { serviceOperations } from './services/operations';
 import { timeOperations } from './time/operations';
 
@@ -35,7 +34,6 @@ export const OPERATIONS = {
   ...invoiceOperations,
   ...paymentOperations,
   ...documentOperations,
-  ...seriesOperations,
   ...crewOperations,
   ...messagesOperations,
   ...importsOperations,

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
 
-interface SaveFooterProps {
+interface SaveFooterProps extends Pick<ButtonProps, 'label' | 'kind' | 'whyNot'> {
   form: { submit(): void; busy: boolean; problem?: string };
-  label: string;
 }
 
 /** A form's one button, under the reason why it last failed. */
-export function SaveFooter({ form, label }: SaveFooterProps): ReactNode {
+export function SaveFooter({ form, ...button }: SaveFooterProps): ReactNode {
   return (
     <>
       <Notice tone="red" title={form.problem} />
-      <Button label={label} busy={form.busy} onPress={form.submit} />
+      <Button {...button} busy={form.busy} onPress={form.submit} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { businessEndpoints } from '@contracts/business';
 import { fieldRefusal } from '@contracts/refusal';
 import { operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
-import { exists, type Steps, update } from '../records/steps';
+import { exists, later, type Steps, update } from '../records/steps';
 import { checkRegion } from './region';
 import { distinctNames, offerServices } from './services';
 
@@ -31,6 +31,7 @@ export const businessOperations = {
       }
       const serviceTypes = fields.serviceTypes && distinctNames(fields.serviceTypes);
       if (serviceTypes) yield* offerServices(serviceTypes, context);
+      if (fields.timeZone) yield* later('keepSeriesAhead', {});
       return yield* update('businesses', business, { ...fields, serviceTypes });
     },
   }),

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { splitOff } from '@/components/ui/splitOff';
 import { useDesk } from '@/hooks/useDesk';
+import { Reminders } from '../crew/Reminders';
 import { FilesAhead } from '../media/FilesAhead';
 import { ConnectionStrip } from '../outbox/ConnectionStrip';
 import { Sidebar } from './Sidebar';
@@ -32,6 +33,7 @@ export function AppFrame({ signedIn, children }: { signedIn: boolean; children: 
         {children}
       </View>
       {signedIn && <FilesAhead />}
+      <Reminders signedIn={signedIn} />
       <ConfirmHost />
       <ToastHost />
     </KeyboardAvoidingView>

@@ -4,6 +4,7 @@ import { Avatar, CountDot, Row, RowCard, Screen } from '@/components/ui';
 import { useDesk } from '@/hooks/useDesk';
 import { useBusiness, useMe } from '@/hooks/useSession';
 import { SignOutButton } from '../account/SignOutButton';
+import { ReminderSetting } from '../crew/ReminderControls';
 import { DESTINATIONS, REQUESTS } from './destinations';
 import { useNewRequestCount } from './useNewRequests';
 
@@ -40,6 +41,7 @@ export function MoreScreen(): ReactNode {
           onPress={() => router.push('/unsent')}
         />
       </RowCard>
+      <ReminderSetting />
       <SignOutButton />
     </Screen>
   );

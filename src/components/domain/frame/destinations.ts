@@ -43,6 +43,13 @@ export const DESTINATIONS: Record<Role, { tabs: Destination[]; groups: Destinati
       [
         REQUESTS,
         { href: '/customers', label: 'Customers', icon: 'people', detail: 'Contacts and history' },
+        {
+          href: '/series',
+          label: 'Recurring jobs',
+          icon: 'repeat',
+          detail: 'Schedules, cleaners and prices',
+        },
+        { href: '/time-off', label: 'Time off', icon: 'airplane', detail: 'Who is away, and who covers' },
         { href: '/timesheets', label: 'Timesheets', icon: 'time', detail: 'Hours and wages of the crew' },
         { href: '/payroll', label: 'Payroll', icon: 'cash', detail: 'Approve what the crew is paid' },
         { href: '/documents', label: 'Documents', icon: 'folder', detail: 'Contracts, plans and photos' },

@@ -32,11 +32,19 @@ interface PhotoGridProps {
   /** Gets the keys of new photos, which are on the device until a change that names them is sent. */
   onAdd?(keys: string[]): unknown;
   onRemove?(key: string): void;
+  /** By default, all are. */
+  removable?(key: string): boolean;
   /** How many it may hold. By default, as many as a job. */
   most?: number;
 }
 
-export function PhotoGrid({ keys, onAdd, onRemove, most = LIMITS.jobPhotos }: PhotoGridProps): ReactNode {
+export function PhotoGrid({
+  keys,
+  onAdd,
+  onRemove,
+  removable = () => true,
+  most = LIMITS.jobPhotos,
+}: PhotoGridProps): ReactNode {
   const [viewed, setViewed] = useState<string>();
   const [picked, setPicked] = useState<PickedPhotos>();
   const [interrupted, setInterrupted] = useState(false);
@@ -70,7 +78,7 @@ export function PhotoGrid({ keys, onAdd, onRemove, most = LIMITS.jobPhotos }: Ph
             <View className="absolute inset-x-3 bottom-3">
               <UploadBar fileKey={key} />
             </View>
-            {onRemove && (
+            {onRemove && removable(key) && (
               <Pressable
                 role="button"
                 aria-label={`Remove photo ${index + 1}`}

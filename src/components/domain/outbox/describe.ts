@@ -63,10 +63,15 @@ export interface Reader {
   today: Day;
 }
 
-function oneValue(field: string, value: unknown, { tables, format, today }: Reader): string {
+function oneValue(field: string, value: unknown, reader: Reader): string {
+  const { tables, format, today } = reader;
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') return field.endsWith('Minor') ? format.money(value) : format.number(value);
   if (typeof value !== 'string') {
+    if (field !== 'lines')
+      return Object.entries(value as object)
+        .map(([name, part]) => `${labelOf(name)}: ${valueInWords(name, part, reader)}`)
+        .join(', ');
     const { description, qty, unitPriceMinor } = value as InvoiceLine;
     return `${description}: ${format.number(qty)} × ${format.money(unitPriceMinor)}`;
   }
@@ -86,5 +91,5 @@ export function valueInWords(field: string, value: unknown, reader: Reader): str
   const values = [value ?? ''].flat().filter((one) => one !== '');
   if (values.length === 0) return 'None';
   if (/keys$/i.test(field)) return plural(values.length, 'photo');
-  return values.map((one) => oneValue(field, one, reader)).join(field === 'lines' ? '\n' : ', ');
+  return values.map((one) => oneValue(field, one, reader)).join(typeof values[0] === 'object' ? '\n' : ', ');
 }

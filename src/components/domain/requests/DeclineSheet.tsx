@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { Button, Notice, Sheet, Text, TextField, toast } from '@/components/ui';
+import { isWanted } from '@/domain/messages/topics';
 import { useEditor } from '@/hooks/useEditor';
-import { useWorkspace } from '@/hooks/useSession';
+import { useTable } from '@/hooks/useRecords';
+import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import type { BookingRequest } from '@contracts/requests';
 
 export function DeclineSheet({ request, onClose }: { request: BookingRequest; onClose(): void }): ReactNode {
   const { change } = useWorkspace();
+  const mutedMessages = useTable('customers').get(request.customerId ?? '')?.mutedMessages;
+  const mailed = isWanted(useBusiness(), { ...request, mutedMessages }, 'requestDeclined');
   const form = useEditor({
     initial: { reason: '' },
     guarded: false,
@@ -28,7 +32,11 @@ export function DeclineSheet({ request, onClose }: { request: BookingRequest; on
         </>
       }
     >
-      <Text ink="muted">No message goes to {request.name}, so let them know yourself.</Text>
+      <Text ink="muted">
+        {mailed
+          ? `${request.name} gets a mail in about 10 minutes, without your reason.`
+          : `No message goes to ${request.name}, so let them know yourself.`}
+      </Text>
       <TextField
         form={form}
         name="reason"
