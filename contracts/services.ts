@@ -12,7 +12,7 @@ export const serviceSchema = baseRecord.extend({
 });
 export type Service = z.infer<typeof serviceSchema>;
 
-const MOST_TASKS = 100;
+export const MOST_TASKS = 100;
 
 /** A task is known by its words, so each comes once. */
 export const checklistField = z

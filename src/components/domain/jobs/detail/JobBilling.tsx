@@ -1,34 +1,69 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { LoadNotice, Row, RowCard, Section, Text } from '@/components/ui';
+import { TickBox } from '@/components/ui/fields/TickField';
+import { lineAmount } from '@/domain/invoices/totals';
+import { billableLine } from '@/domain/jobs/billable';
 import { isOpen } from '@/domain/jobs/status';
-import { useRecord } from '@/hooks/useFetched';
-import { useFormat } from '@/hooks/useSession';
+import { patchBetween } from '@/domain/records/patch';
+import { useAction } from '@/hooks/useAction';
+import { useList, useRecord } from '@/hooks/useFetched';
+import { useFormat, useWorkspace } from '@/hooks/useSession';
 import type { Customer } from '@contracts/customers';
 import type { Job } from '@contracts/jobs';
 import { InvoiceRow } from '../../invoices/InvoiceRow';
+import { priceInWords } from '../../services/wording';
+import { FeeSheet } from './FeeSheet';
 
 export const createInvoiceFor = ({ id }: Job): void => router.push(`/invoices/new?jobId=${id}`);
 
+function Amount({ words, none }: { words: string; none: string }): ReactNode {
+  return words ? <Text variant="figure">{words}</Text> : <Text ink="muted">{none}</Text>;
+}
+
+function HourlyTotal({ job }: { job: Job }): ReactNode {
+  const { money } = useFormat();
+  const line = billableLine(job, useList('timeEntries', { jobId: job.id }).records);
+  return (
+    <Row
+      title="Comes to"
+      detail={line.description}
+      end={<Text variant="figure">{money(lineAmount(line))}</Text>}
+    />
+  );
+}
+
 /** What only the office sees: the price, the invoice, the customer's record and the request that it came from. */
 export function JobBilling({ job, customer }: { job: Job; customer?: Customer }): ReactNode {
-  const { money } = useFormat();
+  const { id, unbillable = false, cancellationFeeMinor: fee } = job;
+  const format = useFormat();
+  const { change } = useWorkspace();
+  const [settingFee, setSettingFee] = useState(false);
+  const waive = useAction((waived: boolean) =>
+    change('updateJob', { id, ...patchBetween(job, { unbillable: waived }) }),
+  );
+  const cancelled = job.status === 'cancelled';
   const { record: invoice, ...loading } = useRecord('invoices', job.invoiceId);
   // A completed job has this button in its footer.
-  const billable = customer && !job.invoiceId && job.status !== 'completed';
+  const billable = customer && !job.invoiceId && !unbillable && job.status !== 'completed';
   return (
     <Section title="Customer and billing">
       <RowCard>
-        <Row
-          title="Price"
-          end={
-            job.priceMinor ? (
-              <Text variant="figure">{money(job.priceMinor)}</Text>
-            ) : (
-              <Text ink="muted">Not set</Text>
-            )
-          }
-        />
+        <Row title="Price" end={<Amount words={priceInWords(job, format)} none="Not set" />} />
+        {job.hourly && job.status === 'completed' && <HourlyTotal job={job} />}
+        {cancelled && (
+          <Row
+            title="Cancellation fee"
+            end={<Amount words={fee ? format.money(fee) : ''} none={job.invoiceId ? 'None' : 'Add'} />}
+            onPress={job.invoiceId ? undefined : () => setSettingFee(true)}
+          />
+        )}
+        {!job.invoiceId && (!cancelled || unbillable) && (
+          <View className="py-1.5">
+            <TickBox label="Don’t bill" hint="For a free re-clean, say" value={unbillable} set={waive.run} />
+          </View>
+        )}
         {invoice && <InvoiceRow invoice={invoice} />}
         {billable && (
           <Row
@@ -53,6 +88,7 @@ export function JobBilling({ job, customer }: { job: Job; customer?: Customer })
         ) : null}
       </RowCard>
       <LoadNotice of={loading} />
+      {settingFee && <FeeSheet job={job} onClose={() => setSettingFee(false)} />}
     </Section>
   );
 }

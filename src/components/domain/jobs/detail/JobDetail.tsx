@@ -7,12 +7,16 @@ import { useTable } from '@/hooks/useRecords';
 import { useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import { DocumentsSection } from '../../documents/DocumentsSection';
+import { JobNotes } from '../../officeNotes/JobNotes';
 import { RefusedNotice } from '../../outbox/Unsent';
+import { AccessNotes } from '../../places/AccessNotes';
 import { ClockedInLine } from '../../time/ClockedInLine';
 import { JobHours } from '../../time/JobHours';
 import { useOpenEntry } from '../../time/useOpenEntry';
+import { OnMyWay } from '../OnMyWay';
 import { WorkButtons } from '../WorkButtons';
 import { createInvoiceFor, JobBilling } from './JobBilling';
+import { JobChecklist } from './JobChecklist';
 import { JobCrew } from './JobCrew';
 import { JobFacts } from './JobFacts';
 import { JobMenu } from './JobMenu';
@@ -55,6 +59,8 @@ export function JobDetail({ job }: { job: Job }): ReactNode {
     >
       <RefusedNotice id={job.id} />
       <JobFacts job={job} customer={customer} />
+      <OnMyWay job={job} />
+      <AccessNotes job={job} />
       {job.notes ? (
         <Section title="Notes">
           <Card>
@@ -62,9 +68,12 @@ export function JobDetail({ job }: { job: Job }): ReactNode {
           </Card>
         </Section>
       ) : null}
+      {manages && <JobNotes job={job} />}
       <JobCrew job={job} />
       {manages && <JobBilling job={job} customer={customer} />}
+      <JobChecklist job={job} />
       <JobPhotos job={job} />
+      {!manages && <JobNotes job={job} />}
       <JobHours jobId={job.id} />
       <DocumentsSection jobId={job.id} />
     </Screen>

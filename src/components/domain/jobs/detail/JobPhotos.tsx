@@ -1,23 +1,20 @@
-import type { ReactNode } from 'react';
-import { confirm, Section } from '@/components/ui';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button, confirm, Section } from '@/components/ui';
 import { mayRemovePhoto } from '@/domain/jobs/photos';
 import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import { useMe, useWorkspace } from '@/hooks/useSession';
-import type { Job } from '@contracts/jobs';
+import type { Job, PhotoStage } from '@contracts/jobs';
 import { LIMITS } from '@contracts/limits';
 import { PhotoGrid } from '../../media/PhotoGrid';
 
-const counted = ({ length }: string[]): string | undefined =>
-  length > 0 ? plural(length, 'photo') : undefined;
-
-/** Photos that the member cannot remove stand apart from those that they can. */
-export function JobPhotos({ job }: { job: Job }): ReactNode {
-  const { id, attachmentKeys } = job;
+/** The photos of one stage, or those of none. */
+function Photos({ job, title, stage }: { job: Job; title: string; stage?: PhotoStage }): ReactNode {
+  const { id, attachmentKeys, photoStages } = job;
   const { change } = useWorkspace();
   const me = useMe();
-  const own = attachmentKeys.filter((key) => mayRemovePhoto(job, key, me));
-  const others = attachmentKeys.filter((key) => !own.includes(key));
+  const shown = attachmentKeys.filter((key) => photoStages[key] === stage);
 
   const remove = useAction(async (key: string) => {
     const question = {
@@ -29,20 +26,39 @@ export function JobPhotos({ job }: { job: Job }): ReactNode {
   });
 
   return (
-    <>
-      {others.length > 0 && (
-        <Section title="Photos" aside={counted(others)}>
-          <PhotoGrid keys={others} />
-        </Section>
-      )}
-      <Section title={others.length > 0 ? 'Your photos' : 'Photos'} aside={counted(own)}>
+    <View role="group" aria-label={title}>
+      <Section title={title} aside={shown.length > 0 ? plural(shown.length, 'photo') : undefined}>
         <PhotoGrid
-          keys={own}
-          most={LIMITS.jobPhotos - others.length}
-          onAdd={(keys) => change('addJobPhotos', { id, keys })}
+          keys={shown}
+          most={LIMITS.jobPhotos - attachmentKeys.length + shown.length}
+          onAdd={(keys) => change('addJobPhotos', { id, keys, stage })}
           onRemove={remove.run}
+          removable={(key) => mayRemovePhoto(job, key, me)}
         />
       </Section>
+    </View>
+  );
+}
+
+/** A job with a checklist asks for before and after photos. On any other, its crew can choose to take them. */
+export function JobPhotos({ job }: { job: Job }): ReactNode {
+  const { assigneeIds, attachmentKeys, photoStages, checklist } = job;
+  const onCrew = assigneeIds.includes(useMe().id);
+  const [asked, setAsked] = useState(false);
+  const staged = asked || checklist.length > 0 || attachmentKeys.some((key) => photoStages[key]);
+  return (
+    <>
+      {(!staged || attachmentKeys.some((key) => !photoStages[key])) && <Photos job={job} title="Photos" />}
+      {staged && <Photos job={job} title="Before photos" stage="before" />}
+      {staged && <Photos job={job} title="After photos" stage="after" />}
+      {!staged && onCrew && (
+        <Button
+          kind="plain"
+          icon="images-outline"
+          label="Before and after photos"
+          onPress={() => setAsked(true)}
+        />
+      )}
     </>
   );
 }

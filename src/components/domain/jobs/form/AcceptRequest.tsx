@@ -4,9 +4,10 @@ import { toast } from '@/components/ui';
 import { proposedSpan } from '@/domain/jobs/times';
 import { jobDefaults } from '@/domain/requests/jobDefaults';
 import { usualStart } from '@/domain/requests/timeWindows';
+import { defaultsOf } from '@/domain/services/defaults';
 import { firstName } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';
-import { useOccasion, useTable } from '@/hooks/useRecords';
+import { useOccasion, useRecords, useTable } from '@/hooks/useRecords';
 import { useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';
 import { goBack } from '@/utils/goBack';
@@ -25,12 +26,16 @@ export function AcceptRequest({ request }: { request: BookingRequest }): ReactNo
   const customers = useTable('customers');
   const match = useCustomerChoice(request).customer;
   const customer = chosenId ? customers.get(chosenId) : match;
+  const [service] = useRecords('services', { name: request.serviceType });
+  const { durationMinutes: minutes, priceMinor, ...defaults } = defaultsOf(service);
 
   const proposed = {
     id: newId(),
     customerId: customer?.id ?? '',
     ...jobDefaults(request, customer),
-    ...proposedSpan({ day: preferredDate, time: usualStart(timeWindow) }, occasion),
+    ...defaults,
+    priceMinor: priceMinor ?? 0,
+    ...proposedSpan({ day: preferredDate, time: usualStart(timeWindow), minutes }, occasion),
   };
   const form = useEditor({
     initial: valuesOf(proposed, timeZone),

@@ -6,6 +6,7 @@ import { overlapsOf } from '@/domain/jobs/overlaps';
 import { useList } from '@/hooks/useFetched';
 import { useBusiness } from '@/hooks/useSession';
 import type { Member } from '@contracts/members';
+import { AwayNotices, useAway } from '../../crew/AwayNotices';
 import { useTeam } from '../useTeam';
 import { nameOnTeam } from '../wording';
 import type { JobEditor, JobValues } from './jobValues';
@@ -28,17 +29,19 @@ export function CrewField({ form }: { form: JobEditor }): ReactNode {
   const others = useList('jobs', { from: dayOf(start, timeZone), to: dayOf(end, timeZone) });
   const wholeTeam = { id: form.getValues('id'), start, end, assigneeIds: team.map(({ id }) => id) };
   const overlaps = span ? overlapsOf(wholeTeam, others.records) : [];
+  const away = useAway(span);
 
   function chip(member: Member): ReactNode {
     const selected = chosen.includes(member.id);
-    const busy = overlaps.some(({ memberId }) => memberId === member.id);
+    const isTheirs = ({ memberId }: { memberId: string }): boolean => memberId === member.id;
+    const hindrance = away.some(isTheirs) ? 'away' : overlaps.some(isTheirs) ? 'busy' : undefined;
     return (
       <View key={member.id} className="min-w-36 grow basis-[40%] desk:grow-0 desk:basis-[32.5%]">
         <ChoiceChip
           multiple
           label={nameOnTeam(member)}
-          count={busy ? 'busy' : undefined}
-          icon={busy ? undefined : selected ? 'checkmark-circle' : 'add'}
+          count={hindrance}
+          icon={hindrance ? undefined : selected ? 'checkmark-circle' : 'add'}
           selected={selected}
           onPress={() => set(selected ? chosen.filter((id) => id !== member.id) : [...chosen, member.id])}
         />
@@ -55,6 +58,7 @@ export function CrewField({ form }: { form: JobEditor }): ReactNode {
       >
         <ChoiceRow label={LABEL}>{team.map(chip)}</ChoiceRow>
       </FieldFrame>
+      <AwayNotices span={span} memberIds={chosen} />
       {team
         .filter(({ id }) => chosen.includes(id))
         .map(({ id, name }) => (

@@ -7,8 +7,10 @@ import { useBusiness, useFormat } from '@/hooks/useSession';
 import { LIMITS } from '@contracts/limits';
 import { CustomerField } from '../../customers/CustomerField';
 import { PhotoField } from '../../media/PhotoField';
+import { AddressField } from './AddressField';
 import { CrewField } from './CrewField';
 import type { JobEditor } from './jobValues';
+import { HourlyField, JobChecklistField, useServiceDefaults } from './ServiceFields';
 import { TimeFields, useTimes } from './TimeFields';
 
 interface JobFormProps {
@@ -25,9 +27,10 @@ export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode 
   const { serviceTypes } = useBusiness();
   const customers = useTable('customers');
   const { times, span } = useTimes(form);
-  const [customerId, serviceType] = useWatch({
+  const followService = useServiceDefaults(form);
+  const [customerId, serviceType, hourly] = useWatch({
     control: form.control,
-    name: ['customerId', 'serviceType'],
+    name: ['customerId', 'serviceType', 'hourly'],
   });
   // A job keeps a service that the business no longer offers.
   const services = serviceType ? [...new Set([...serviceTypes, serviceType, ''])] : serviceTypes;
@@ -61,7 +64,10 @@ export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode 
           name="serviceType"
           label="Service type"
           options={services.map((name) => ({ value: name, label: name || 'None' }))}
-          onChosen={(chosen) => chosen && suggest('title', serviceType, chosen)}
+          onChosen={(chosen) => {
+            if (chosen) suggest('title', serviceType, chosen);
+            followService(serviceType, chosen);
+          }}
         />
         <TextField form={form} name="title" label="Title" className="min-w-56 flex-1" />
       </FieldRow>
@@ -73,12 +79,20 @@ export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode 
           aside={span && format.weekday(times.day)}
           className="min-w-36 flex-1"
         />
-        <MoneyField form={form} name="priceMinor" label="Price" className="min-w-36 flex-1" />
+        <MoneyField
+          form={form}
+          name="priceMinor"
+          label="Price"
+          aside={hourly ? 'An hour' : undefined}
+          className="min-w-36 flex-1"
+        />
       </FieldRow>
+      <HourlyField form={form} />
       <TimeFields form={form} />
-      <TextField form={form} name="address" label="Address" />
+      <AddressField form={form} />
       <CrewField form={form} />
       <TextField form={form} name="notes" label="Notes" aside="The crew sees these" multiline />
+      <JobChecklistField form={form} />
       <PhotoField form={form} name="attachmentKeys" label="Attachments" most={LIMITS.jobPhotos} />
     </Screen>
   );

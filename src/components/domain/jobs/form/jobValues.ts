@@ -1,19 +1,24 @@
 /** What the job form holds, and how that becomes a job's fields and back. */
 import equal from 'fast-deep-equal';
 import { type JobTimes, type Span, spanOf, timesOf } from '@/domain/jobs/times';
+import { tasksIn } from '@/domain/services/defaults';
 import type { Editor } from '@/hooks/useEditor';
 import type { JobFields } from '@contracts/jobs';
+import { TASK_FIELDS } from '../../services/ChecklistField';
 
-export interface JobValues extends JobTimes, Omit<Required<JobFields>, 'start' | 'end' | 'priceMinor'> {
+export interface JobValues
+  extends JobTimes, Omit<Required<JobFields>, 'start' | 'end' | 'priceMinor' | 'checklist'> {
   id: string;
   priceMinor: number | null;
+  /** A task a line. */
+  checklist: string;
   /** The instants that the form opened with. Its fields show neither seconds nor which of a repeated hour is meant. */
   exact: Span;
 }
 
 export type JobEditor = Editor<JobValues>;
 
-export const FIELD_FOR = { start: 'day', end: 'endTime', keys: 'attachmentKeys' } as const;
+export const FIELD_FOR = { ...TASK_FIELDS, start: 'day', end: 'endTime', keys: 'attachmentKeys' } as const;
 
 export const valuesOf = (job: JobFields & { id: string }, timeZone: string): JobValues => ({
   id: job.id,
@@ -24,7 +29,7 @@ export const valuesOf = (job: JobFields & { id: string }, timeZone: string): Job
   assigneeIds: job.assigneeIds ?? [],
   priceMinor: job.priceMinor || null,
   hourly: job.hourly ?? false,
-  checklist: job.checklist ?? [],
+  checklist: job.checklist?.join('\n') ?? '',
   notes: job.notes ?? '',
   attachmentKeys: job.attachmentKeys ?? [],
   ...timesOf(job, timeZone),
@@ -32,8 +37,8 @@ export const valuesOf = (job: JobFields & { id: string }, timeZone: string): Job
 });
 
 export function fieldsOf(values: JobValues, timeZone: string): Required<JobFields> & { id: string } {
-  const { day, startTime, endTime, severalDays, endDay, exact, priceMinor, ...rest } = values;
+  const { day, startTime, endTime, severalDays, endDay, exact, priceMinor, checklist, ...rest } = values;
   const span = spanOf({ day, startTime, endTime, severalDays, endDay }, timeZone);
   const unmoved = equal(span, spanOf(timesOf(exact, timeZone), timeZone));
-  return { ...rest, ...(unmoved ? exact : span), priceMinor: priceMinor ?? 0 };
+  return { ...rest, ...(unmoved ? exact : span), priceMinor: priceMinor ?? 0, checklist: tasksIn(checklist) };
 }

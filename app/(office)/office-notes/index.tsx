@@ -1,0 +1,1 @@
+export { NoteList as default } from '@/components/domain/officeNotes/NoteList';

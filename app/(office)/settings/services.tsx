@@ -1,1 +1,0 @@
-export { ServicesForm as default } from '@/components/domain/settings/ServicesForm';

@@ -1,0 +1,1 @@
+export { NoteForm as default } from '@/components/domain/officeNotes/NoteForm';

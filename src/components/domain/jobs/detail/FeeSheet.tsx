@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { MoneyField, SaveFooter, Sheet } from '@/components/ui';
+import { patchBetween } from '@/domain/records/patch';
+import { useEditor } from '@/hooks/useEditor';
+import { useWorkspace } from '@/hooks/useSession';
+import type { Job } from '@contracts/jobs';
+
+export function FeeSheet({ job, onClose }: { job: Job; onClose(): void }): ReactNode {
+  const { change } = useWorkspace();
+  const form = useEditor({
+    initial: { cancellationFeeMinor: job.cancellationFeeMinor || null },
+    guarded: false,
+    save: ({ cancellationFeeMinor: fee }) =>
+      change('updateJob', { id: job.id, ...patchBetween(job, { cancellationFeeMinor: fee ?? 0 }) }),
+    done: onClose,
+  });
+  return (
+    <Sheet
+      title="Cancellation fee"
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={<SaveFooter form={form} label="Save fee" />}
+    >
+      <MoneyField
+        form={form}
+        name="cancellationFeeMinor"
+        label="Fee"
+        hint="Billed in place of the price. Leave it empty for no fee."
+        autoFocus
+      />
+    </Sheet>
+  );
+}
