@@ -25,7 +25,7 @@ export function NoteList(): ReactNode {
   const all = view === 'all';
   return (
     <Screen title="Notes from the crew" back="/" fixed>
-      <Segments options={VIEWS} value={view} onChange={setView} />
+      <Segments options={VIEWS} value={view} onChange={(chosen) => setView(chosen)} />
       <FlatList
         data={all ? notes.records : notes.records.filter(({ readAt }) => !readAt)}
         contentContainerClassName="gap-2.5 pb-6"

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { confirm, MoreMenu, toast } from '@/components/ui';
 import { UNDO, whyNoUndo } from '@/domain/jobs/status';
+import { isWanted } from '@/domain/messages/topics';
 import { useAction } from '@/hooks/useAction';
+import { useOccasion, useTable } from '@/hooks/useRecords';
 import { useWorkspace } from '@/hooks/useSession';
 import { goBack } from '@/utils/goBack';
 import type { Job, JobStatus } from '@contracts/jobs';
@@ -13,11 +15,14 @@ export function JobMenu({ job }: { job: Job }): ReactNode {
   const { change } = useWorkspace();
   const mark = useJobStatus(job);
   const before = UNDO[job.status];
+  const { business, now } = useOccasion();
+  const customer = useTable('customers').get(job.customerId);
+  const mailed = job.start > now && customer && isWanted(business, customer, 'visitCancelled');
 
   const cancel = useAction(async () => {
     const question = {
       title: 'Cancel this job?',
-      message: `The crew sees that it is cancelled. The customer is not told${job.invoiceId ? ', and the invoice stays as it is' : ''}.`,
+      message: `The crew sees that it is cancelled. The customer ${mailed ? 'gets a mail in about 10 minutes' : 'is not told'}${job.invoiceId ? ', and the invoice stays as it is' : ''}.`,
       action: 'Cancel job',
     };
     if (!(await confirm(question))) return;
