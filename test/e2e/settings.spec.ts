@@ -8,7 +8,7 @@ test('the profile, logo, tax and region are saved, and a locked currency says wh
   server,
   open,
 }) => {
-  const owner = await server.newOwner({ serviceTypes: ['Windows', 'Oven'] });
+  const owner = await server.newOwner();
   await addJob(owner);
   const page = await open('/app/settings', { as: owner });
 

@@ -8,6 +8,7 @@ import { addMs, DAY_MS } from '../calendar/days';
 import { type Context, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
 import { find, get, given, insert, need, notFound, remove, type Steps, update } from '../records/steps';
+import { keepSlotEmpty } from '../series/slots';
 import { ticksAfter } from './checklist';
 import { handSetAfter } from './handSet';
 import { linksOf } from './links';
@@ -96,7 +97,9 @@ export const jobOperations = {
     permission: 'jobs:manage',
     label: 'Job deleted',
     *run({ id }) {
-      return yield* remove('jobs', yield* need('jobs', id));
+      const job = yield* need('jobs', id);
+      yield* keepSlotEmpty(job);
+      return yield* remove('jobs', job);
     },
   }),
 

@@ -14,4 +14,9 @@ export function* relocateWork(
     'jobs',
     jobs.filter(concerned).map((job) => [job, fields]),
   );
+  const series = yield* find('series', { customerId });
+  yield* updateMany(
+    'series',
+    series.filter(concerned).map((one) => [one, fields]),
+  );
 }

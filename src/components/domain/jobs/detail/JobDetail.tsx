@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, Card, RoundButton, Screen, Section, Text } from '@/components/ui';
+import { isUnbilled } from '@/domain/billing/unbilled';
 import { customerName } from '@/domain/customers/names';
-import { awaitsInvoice, isOpen } from '@/domain/jobs/status';
-import { useTable } from '@/hooks/useRecords';
+import { isOpen } from '@/domain/jobs/status';
+import { useOccasion, useTable } from '@/hooks/useRecords';
 import { useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
+import { MoneyLeft } from '../../billing/MoneyLeft';
 import { DocumentsSection } from '../../documents/DocumentsSection';
 import { JobNotes } from '../../officeNotes/JobNotes';
 import { RefusedNotice } from '../../outbox/Unsent';
@@ -26,7 +28,7 @@ export function JobDetail({ job }: { job: Job }): ReactNode {
   const manages = useMay('jobs:manage');
   const customer = useTable('customers').get(job.customerId);
   const running = useOpenEntry();
-  const billable = awaitsInvoice(job) && customer !== undefined;
+  const billable = isUnbilled(job, customer, useOccasion()) && customer !== undefined;
 
   return (
     <Screen
@@ -74,6 +76,7 @@ export function JobDetail({ job }: { job: Job }): ReactNode {
       <JobChecklist job={job} />
       <JobPhotos job={job} />
       {!manages && <JobNotes job={job} />}
+      <MoneyLeft job={job} />
       <JobHours jobId={job.id} />
       <DocumentsSection jobId={job.id} />
     </Screen>
