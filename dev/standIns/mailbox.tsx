@@ -53,6 +53,13 @@ export async function startMailbox(pagePort = 0): Promise<Mailbox> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    // So that undelivered mail can be tried.
+    onRcptTo: ({ address }, _session, done) =>
+      done(
+        address.endsWith('.invalid')
+          ? Object.assign(new Error('No such mailbox'), { responseCode: 550 })
+          : null,
+      ),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then((parsed) => {
         const mail = { ...parsed, recipients: envelope.rcptTo.map(({ address }) => address) };

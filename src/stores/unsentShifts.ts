@@ -13,19 +13,30 @@ interface Shift extends Times {
   minutes: number;
 }
 
-function timesIn({ operation, input, madeAt }: Change): Times | undefined {
-  if (operation === 'clockIn' || operation === 'clockOut') return { [operation]: input.at ?? madeAt };
-  if (operation === 'proposeTimes') return { clockIn: input.clockIn, clockOut: input.clockOut } as Times;
+/** The times that a change gives, by entry. Moving on ends one entry and begins the next. */
+function timesIn({ operation, input, madeAt, id: changeId }: Change): [entryId: string, Times][] {
+  const {
+    id = changeId,
+    at = madeAt,
+    previousId,
+    clockIn,
+    clockOut,
+  } = input as Partial<Record<string, string>>;
+  if (operation === 'proposeTimes') return [[id, { clockIn, clockOut }]];
+  if (operation !== 'clockIn' && operation !== 'clockOut') return [];
+  const own: [string, Times] = [id, { [operation]: at }];
+  return previousId ? [[previousId, { clockOut: at }], own] : [own];
 }
 
 /** The worked time in these changes, each clock-in joined to its clock-out. */
 export function unsentShifts(changes: Change[]): Shift[] {
   const shifts = new Map<string, Shift>();
-  for (const change of changes.filter(timesIn)) {
-    const id = change.input.id ?? change.id;
-    const { clockIn, clockOut } = { ...shifts.get(id), ...timesIn(change) };
-    const minutes = clockIn && clockOut ? minutesBetween(clockIn, clockOut) : 0;
-    shifts.set(id, { clockIn, clockOut, minutes, subject: change.subject });
+  for (const change of changes) {
+    for (const [id, times] of timesIn(change)) {
+      const { clockIn, clockOut, subject = change.subject } = { ...shifts.get(id), ...times };
+      const minutes = clockIn && clockOut ? minutesBetween(clockIn, clockOut) : 0;
+      shifts.set(id, { clockIn, clockOut, minutes, subject });
+    }
   }
   return [...shifts.values()];
 }

@@ -21,3 +21,9 @@ jest.mock('@/services/api/httpApi', () => {
   const api = jest.requireActual('../fakeApi').fakeApi();
   return { httpApi: () => api };
 });
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: () => {},
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  getAllScheduledNotificationsAsync: async () => [],
+}));

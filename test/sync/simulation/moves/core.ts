@@ -67,6 +67,7 @@ export function moves({ member, dice, now, word, edit, photos, any, idOf, withAn
         title: word('Job'),
         ...slot(),
         assigneeIds: crew(),
+        checklist: ['Oven', 'Floors', 'Bins'],
         attachmentKeys: chance(0.1) ? photos(2) : [],
       }),
     ],

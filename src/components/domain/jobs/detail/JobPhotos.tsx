@@ -32,7 +32,8 @@ function Photos({ job, title, stage }: { job: Job; title: string; stage?: PhotoS
           keys={shown}
           most={LIMITS.jobPhotos - attachmentKeys.length + shown.length}
           onAdd={(keys) => change('addJobPhotos', { id, keys, stage })}
-          onRemove={shown.some((key) => mayRemovePhoto(job, key, me)) ? remove.run : undefined}
+          onRemove={remove.run}
+          removable={(key) => mayRemovePhoto(job, key, me)}
         />
       </Section>
     </View>
