@@ -6,14 +6,10 @@ import { LIMITS } from './limits';
 import { paymentIds } from './payments';
 import { baseRecord, stored } from './stored';
 
-export const billingSettingsSchema = z.object({});
-
-const TERMS = 'Enter a number of days from 0 to 365.';
-
 export const customerBillingSchema = z.object({
   invoicePer: z.enum(['visit', 'month'], 'Choose one invoice a visit, or one a month.'),
   taxRate: field.taxRate.nullable().describe("Null for the business's."),
-  termsDays: z.int(TERMS).min(0, TERMS).max(365, TERMS).nullable().describe("Null for the business's."),
+  termsDays: field.termsDays.nullable().describe("Null for the business's."),
 });
 export type CustomerBilling = z.infer<typeof customerBillingSchema>;
 

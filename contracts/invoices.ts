@@ -62,7 +62,7 @@ export const invoiceSchema = baseRecord.extend({
     .nullable()
     .describe('The last mail of it to the customer.'),
   undelivered: z
-    .enum(['no_email', 'refused'])
+    .enum(['no_email', 'refused', 'not_sent'])
     .nullable()
     .describe('Why it has not reached its customer, until it is mailed or handed over.'),
   importId: stored.id.nullable().describe('The import that brought it, if it was issued elsewhere.'),

@@ -133,7 +133,7 @@ test('the page that a phone prints has the figures, and what people typed stays 
   const typed = '<u>Mops & "Co"</u>';
   const device = deviceWithDraft({ name: typed, notes: typed, lines: [line(2, 4775, typed)], taxRate: 8.25 });
   device.send();
-  const html = invoiceHtml(device.view(), {});
+  const html = invoiceHtml([device.view()], {});
   assert.match(html, /\$95\.50.*\$7\.88.*\$103\.38.*<svg/s);
   assert.match(html, /&#60;u&#62;Mops &#38; &#34;Co/);
   assert.doesNotMatch(html, /<u>/);

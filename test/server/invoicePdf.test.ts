@@ -133,4 +133,5 @@ test('a busy mail server is tried again, and an address that it refuses is shown
   await owner.post(`/invoices/${id}/email`);
   await eventually(async () => (await owner.get(`/invoices/${id}`)).mail.state === 'failed');
   assert.deepEqual(replies, []);
+  assert.equal((await owner.get(`/invoices/${id}`)).undelivered, 'refused');
 });

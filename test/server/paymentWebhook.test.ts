@@ -156,6 +156,25 @@ test('money for an invoice that was marked paid meanwhile is flagged, and its re
   assert.deepEqual([status, paidMinor, balanceMinor], ['paid', 10338, 0]);
 });
 
+test('a flagged or disputed payment asks for review until it is refunded or dealt with, and a repeat does not ask again', async () => {
+  const { owner, stripe, invoice } = await payableInvoice(server);
+  const events = eventsOf(await stripe.checkout(invoice));
+  await owner.post(`/invoices/${invoice.id}/payments`);
+  async function after(event) {
+    await stripe.tell(event);
+    return (await owner.get('/payments')).items[0];
+  }
+  const { id, toReview } = await after(events.paid());
+  assert.equal(toReview, 'unwanted');
+  assert.equal((await after(events.refunded(2000, 1))).toReview, null);
+  assert.equal((await after(events.refundFailed(2000, 1, 2))).toReview, 'unwanted');
+  assert.equal((await owner.post(`/payments/${id}/dealt-with`)).toReview, null);
+
+  assert.equal((await after(events.disputed())).toReview, 'disputed');
+  await owner.post(`/payments/${id}/dealt-with`);
+  assert.equal((await after(events.disputed())).toReview, null);
+});
+
 test('a refund leaves an invoice paid, also where the money had come after an edit', async () => {
   const { owner, stripe, invoice } = await payableInvoice(server);
   const events = eventsOf(await stripe.checkout(invoice));

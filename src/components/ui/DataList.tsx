@@ -21,6 +21,8 @@ interface DataListProps<Item> {
   /** The same on a desk. */
   columns: Column<Item>[];
   onOpen(item: Item): void;
+  /** A control of its own before each item, such as a tick box. */
+  lead?(item: Item): ReactNode;
   /** Scrolls away above the items. */
   header?: ReactNode;
   empty: ReactElement;
@@ -56,13 +58,15 @@ export function DataList<Item extends { id: string }>({
   row,
   columns,
   onOpen,
+  lead,
   header,
   empty,
   loading,
   onEndReached,
 }: DataListProps<Item>): ReactNode {
   const desk = useDesk();
-  const sides = 'border-x border-line bg-white px-[17px]';
+  const sides = 'border-x border-line bg-white';
+  const inset = lead ? 'pr-[17px] pl-15' : 'px-[17px]';
 
   function drawCell(item: Item, { cell }: Column<Item>, index: number): ReactNode {
     const content = cell(item);
@@ -86,7 +90,7 @@ export function DataList<Item extends { id: string }>({
         <>
           {header ? <View className="gap-2.5 pb-2.5">{header}</View> : null}
           {desk && items.length > 0 && (
-            <View aria-hidden className={clsx(sides, 'rounded-t-card border-y')}>
+            <View aria-hidden className={clsx(sides, inset, 'rounded-t-card border-y')}>
               <Cells
                 columns={columns}
                 draw={({ title }) => (
@@ -102,23 +106,27 @@ export function DataList<Item extends { id: string }>({
       ListEmptyComponent={!loading || loading.state === 'ready' ? empty : null}
       ListFooterComponent={<View className="pt-2.5 pb-4">{loading && <LoadNotice of={loading} />}</View>}
       renderItem={({ item, index }) => (
-        <Pressable
-          role="button"
-          onPress={() => onOpen(item)}
-          className={clsx(
-            sides,
-            'hover:bg-soft active:bg-blue-fill',
-            index === 0 && !desk && 'rounded-t-card border-t',
-            index === items.length - 1 && 'rounded-b-card border-b',
-          )}
-        >
-          {index > 0 && <Rule />}
-          {desk ? (
-            <Cells columns={columns} draw={(column, place) => drawCell(item, column, place)} />
-          ) : (
-            row(item)
-          )}
-        </Pressable>
+        <View className="justify-center">
+          {lead && <View className="absolute left-[17px] z-10">{lead(item)}</View>}
+          <Pressable
+            role="button"
+            onPress={() => onOpen(item)}
+            className={clsx(
+              sides,
+              inset,
+              'hover:bg-soft active:bg-blue-fill',
+              index === 0 && !desk && 'rounded-t-card border-t',
+              index === items.length - 1 && 'rounded-b-card border-b',
+            )}
+          >
+            {index > 0 && <Rule />}
+            {desk ? (
+              <Cells columns={columns} draw={(column, place) => drawCell(item, column, place)} />
+            ) : (
+              row(item)
+            )}
+          </Pressable>
+        </View>
       )}
     />
   );

@@ -17,7 +17,7 @@ export { type Option, SelectBox } from './fields/SelectBox';
 export { SelectField } from './fields/SelectField';
 export { TextBox } from './fields/TextBox';
 export { EmailField, TextField } from './fields/TextField';
-export { TickField } from './fields/TickField';
+export { TickBox, TickField } from './fields/TickField';
 export { TimeField } from './fields/TimeField';
 export { Hero, HeroProgress } from './Hero';
 export { Icon, type IconName, IconTile } from './Icon';

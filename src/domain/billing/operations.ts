@@ -50,7 +50,10 @@ export const billingOperations = {
       if (!first) throw refusal('wrong_status', 'No invoice asks for this money. Invoice the visit first.');
       const { kind, receivedOn, note } = report;
       const amountMinor = input.amountMinor ?? report.amountMinor;
-      const invoices = [yield* issue(first, context), ...others];
+      // If the money pays only a part of a draft, its customer has yet to be told of the rest.
+      const own =
+        first.status === 'draft' ? yield* update('invoices', first, { undelivered: 'not_sent' }) : first;
+      const invoices = [yield* issue(own, context), ...others];
       yield* receiveSpread(invoices, { amountMinor, paymentIds, kind, receivedOn, note }, context);
       return yield* update('cashReports', report, { status: 'recorded' });
     },

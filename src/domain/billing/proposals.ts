@@ -1,5 +1,5 @@
 /** Turns unbilled visits into the invoices that would bill them. The review and the batch both work from here. */
-import type { Proposal, Snag } from '@contracts/billing';
+import { BATCH_VISITS, type Order, type Proposal, type Snag } from '@contracts/billing';
 import type { Customer } from '@contracts/customers';
 import type { Job } from '@contracts/jobs';
 import { LIMITS } from '@contracts/limits';
@@ -8,6 +8,7 @@ import { dayOf } from '../calendar/days';
 import { totalsOf } from '../invoices/totals';
 import { billableLine } from '../jobs/billable';
 import { groupBy, inChunks } from '../lists';
+import { sum } from '../money/amounts';
 import type { Occasion } from '../records/operation';
 import { runQuery } from '../records/query';
 import { find, type Steps } from '../records/steps';
@@ -82,3 +83,24 @@ export function proposalsFor(jobs: Job[], sources: Sources): Proposal[] {
 }
 
 export const isReady = ({ lines }: Proposal): boolean => lines.every(({ snag }) => !snag);
+
+export const visitsOn = (proposals: Proposal[]): string[] =>
+  proposals.flatMap(({ lines }) => lines.map(({ jobId }) => jobId));
+
+export const totalOf = (invoices: { totalMinor: number }[]): number =>
+  sum(invoices.map(({ totalMinor }) => totalMinor));
+
+/** Deals the orders, in their order, into calls that are each as full as the server allows. */
+export function inCalls(orders: Order[]): Order[][] {
+  const calls: Order[][] = [];
+  let room = 0;
+  for (const order of orders) {
+    if (order.jobIds.length > room) {
+      calls.push([]);
+      room = BATCH_VISITS;
+    }
+    calls[calls.length - 1].push(order);
+    room -= order.jobIds.length;
+  }
+  return calls;
+}

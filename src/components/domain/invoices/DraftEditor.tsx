@@ -17,6 +17,11 @@ import { InvoiceMenu } from './InvoiceMenu';
 import { PdfButton } from './PdfButton';
 import { sendNow } from './sendNow';
 import { type InvoiceValues, useInvoiceForm } from './useInvoiceForm';
+import { useInvoiceView } from './useInvoiceView';
+
+const DraftPdfButton = ({ invoice }: { invoice: Invoice }): ReactNode => (
+  <PdfButton view={useInvoiceView(invoice)} />
+);
 
 function SavedLine({ id, updatedAt }: Invoice): ReactNode {
   const { moment } = useFormat();
@@ -72,7 +77,7 @@ export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invo
           <LiveTotals form={form} />
           <View className="flex-row items-start gap-2.5">
             {invoice && !form.dirty ? (
-              <PdfButton invoice={invoice} />
+              <DraftPdfButton invoice={invoice} />
             ) : (
               <Button
                 kind="secondary"

@@ -22,6 +22,7 @@ import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Invoice, StatusFilter } from '@contracts/invoices';
+import { BillingLinks, invoiceVisits } from '../billing/BillingLinks';
 import { UnsentPill } from '../outbox/Unsent';
 import { INVOICE_STATUS } from '../statuses';
 import { AmountEnd } from './AmountEnd';
@@ -55,9 +56,10 @@ function NoInvoices({ status, searched }: { status?: StatusFilter; searched: boo
     <EmptyPanel
       icon="receipt-outline"
       title="No invoices yet"
-      detail="Create one here, or from a completed job."
+      detail="Create one here, or bill all your completed visits at once."
     >
       <Button icon="add" label="Create an invoice" onPress={newInvoice} />
+      <Button kind="secondary" label="Invoice visits" onPress={invoiceVisits} />
     </EmptyPanel>
   );
 }
@@ -134,7 +136,12 @@ export function InvoiceList({ status }: { status?: StatusFilter }): ReactNode {
         header={
           (status || Object.values(tallies).some(({ count }) => count > 0)) && (
             <>
-              {(desk || !searching) && <UnpaidHero {...tallies} />}
+              {(desk || !searching) && (
+                <>
+                  <UnpaidHero {...tallies} />
+                  <BillingLinks />
+                </>
+              )}
               <StatusChips chosen={status} tallies={tallies} whole={whole} />
             </>
           )

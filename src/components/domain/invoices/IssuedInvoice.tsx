@@ -25,6 +25,7 @@ import { useRecords, useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Invoice } from '@contracts/invoices';
 import { CashNotices } from '../billing/CashNotices';
+import { DeliveryButtons, whyUndelivered } from '../billing/DeliveryButtons';
 import { RefusedNotice } from '../outbox/Unsent';
 import { InvoicePayments } from '../payments/InvoicePayments';
 import { ReviewNotices } from '../payments/ReviewNotices';
@@ -44,6 +45,29 @@ function StandingNotice({ invoice }: { invoice: Invoice }): ReactNode {
       ? `${plural(daysBetween(dueDate, today), 'day')} late`
       : invoiceProgress(invoice, business, today);
   return <Notice {...INVOICE_STATUS[status]} title={title} />;
+}
+
+function Delivery({ invoice, cashLeft }: { invoice: Invoice; cashLeft: boolean }): ReactNode {
+  if (isUnpaid(invoice) && invoice.undelivered && !cashLeft) {
+    return (
+      <>
+        <Notice tone="amber" title="Not delivered" detail={whyUndelivered(invoice)} />
+        <DeliveryButtons invoice={invoice} />
+      </>
+    );
+  }
+  return (
+    <>
+      <MailNotice mail={invoice.mail} />
+      <Button
+        kind="secondary"
+        icon="paper-plane-outline"
+        label="Share or email"
+        whyNot={isUnpaid(invoice) && cashLeft && RECORD_CASH_FIRST}
+        onPress={() => router.setParams({ sheet: 'send' })}
+      />
+    </>
+  );
 }
 
 function Items({ lines, sums }: InvoiceView): ReactNode {
@@ -89,7 +113,7 @@ export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
         <>
           <TotalLine {...view.due} />
           <View className="flex-row items-center gap-2.5">
-            <PdfButton invoice={invoice} />
+            <PdfButton view={view} />
             {(isUnpaid(invoice) || cash.length > 0) && (
               <Button
                 icon="cash-outline"
@@ -130,18 +154,7 @@ export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
           </View>
         </View>
       </RowCard>
-      {status !== 'void' && (
-        <>
-          <MailNotice mail={invoice.mail} />
-          <Button
-            kind="secondary"
-            icon="paper-plane-outline"
-            label="Share or email"
-            whyNot={isUnpaid(invoice) && cash.length > 0 && RECORD_CASH_FIRST}
-            onPress={() => router.setParams({ sheet: 'send' })}
-          />
-        </>
-      )}
+      {status !== 'void' && <Delivery invoice={invoice} cashLeft={cash.length > 0} />}
       <InvoicePayments invoice={invoice} />
       <Items {...view} />
       {view.notes ? (

@@ -10,19 +10,22 @@ interface TickBoxProps {
   label: string;
   hint?: string;
   error?: string;
-  value: boolean;
+  /** `mixed` stands for several, of which some are ticked. */
+  value: boolean | 'mixed';
+  /** The box alone, with its label for screen readers. */
+  bare?: boolean;
   set(value: boolean): void;
 }
 
-export function TickBox({ label, hint, error, value, set }: TickBoxProps): ReactNode {
+export function TickBox({ label, hint, error, value, bare, set }: TickBoxProps): ReactNode {
   const note = error ?? hint;
   return (
     <Pressable
       role="checkbox"
       aria-checked={value}
       aria-label={label}
-      onPress={() => set(!value)}
-      className="min-h-target flex-row items-center gap-3 active:opacity-60"
+      onPress={() => set(value !== true)}
+      className="min-h-target min-w-target flex-row items-center gap-3 active:opacity-60"
     >
       <View
         className={clsx(
@@ -30,16 +33,18 @@ export function TickBox({ label, hint, error, value, set }: TickBoxProps): React
           value ? 'border-green bg-green' : 'border-outline bg-white',
         )}
       >
-        {value && <Icon name="checkmark" ink="white" size="medium" />}
+        {value && <Icon name={value === true ? 'checkmark' : 'remove'} ink="white" size="medium" />}
       </View>
-      <View className="flex-1">
-        <Text variant="value">{label}</Text>
-        {note ? (
-          <Text variant="small" ink={error ? 'red' : 'grey'}>
-            {note}
-          </Text>
-        ) : null}
-      </View>
+      {!bare && (
+        <View className="flex-1">
+          <Text variant="value">{label}</Text>
+          {note ? (
+            <Text variant="small" ink={error ? 'red' : 'grey'}>
+              {note}
+            </Text>
+          ) : null}
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -27,6 +27,7 @@ const styles = (margin?: number): Markup =>
   ${margin ? `@page { margin: ${margin}pt }` : ''}
   * { margin: 0; box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact }
   body { font: 10.5pt/1.5 system-ui, sans-serif; color: ${palette.ink}; overflow-wrap: anywhere }
+  article + article { break-before: page }
   p { white-space: pre-line }
   h1 { font-size: 27pt; line-height: 1.2; color: ${palette.blue} }
   h2, th { font-size: 9.5pt; letter-spacing: .7pt; text-transform: uppercase; color: ${palette.grey} }
@@ -69,13 +70,9 @@ const line = ({ description, qty, unitPrice, amount }: InvoiceView['lines'][numb
 const paragraph = (title: string, text: string): Part =>
   text && markup`<section><h2>${title}</h2><p>${text}</p></section>`;
 
-/** `logo` is a data URL. */
-export function invoiceHtml(view: InvoiceView, { logo, margin }: { logo?: string; margin?: number }): string {
+function sheet(view: InvoiceView, logo?: string): Markup {
   const { number, stamp, from, due, link } = view;
-  return markup`<!doctype html>
-<html lang="en">
-<head><meta charset="utf-8"><title>${view.title} ${number}</title><style>${styles(margin)}</style></head>
-<body>
+  return markup`<article>
   <header class="row">
     ${logo ? markup`<img alt="" src="${logo}">` : markup`<b class="monogram">${initials(from.name)}</b>`}
     <div class="grow">${party(from)}</div>
@@ -108,6 +105,17 @@ export function invoiceHtml(view: InvoiceView, { logo, margin }: { logo?: string
     </section>`
   }
   <footer class="row muted">${new Markup(markSvg())}<span class="grow">Made with Crewlark</span>${number}</footer>
-</body>
+</article>`;
+}
+
+/** Each begins on a page of its own. `logo` is a data URL. */
+export function invoiceHtml(
+  views: InvoiceView[],
+  { logo, margin }: { logo?: string; margin?: number },
+): string {
+  return markup`<!doctype html>
+<html lang="en">
+<head><meta charset="utf-8"><title>${views[0].title} ${views[0].number}</title><style>${styles(margin)}</style></head>
+<body>${views.map((view) => sheet(view, logo))}</body>
 </html>`.source;
 }

@@ -1,0 +1,1 @@
+export { NotDelivered as default } from '@/components/domain/billing/NotDelivered';

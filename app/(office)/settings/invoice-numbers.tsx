@@ -1,0 +1,1 @@
+export { InvoiceNumbers as default } from '@/components/domain/billing/InvoiceNumbers';

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Row, RowCard } from '@/components/ui';
+import { CASH_TO_RECORD, NOT_DELIVERED, PAYMENTS_TO_REVIEW } from '@/domain/billing/attention';
+import { plural } from '@/domain/text/words';
+import { useRecords } from '@/hooks/useRecords';
+
+export const invoiceVisits = (): void => router.push('/invoices/batch');
+
+/** Over the list of invoices: the work on many at once, and what waits for the admin. */
+export function BillingLinks(): ReactNode {
+  const undelivered = useRecords('invoices', NOT_DELIVERED).length;
+  const toReview =
+    useRecords('cashReports', CASH_TO_RECORD).length + useRecords('payments', PAYMENTS_TO_REVIEW).length;
+  return (
+    <>
+      {undelivered + toReview > 0 && (
+        <RowCard>
+          {toReview > 0 && (
+            <Row
+              icon="cash-outline"
+              tone="amber"
+              title={`${plural(toReview, 'payment')} to review`}
+              onPress={() => router.push('/payments/review')}
+            />
+          )}
+          {undelivered > 0 && (
+            <Row
+              icon="print-outline"
+              tone="amber"
+              title="Not delivered"
+              detail={plural(undelivered, 'invoice')}
+              onPress={() => router.push('/invoices/not-delivered')}
+            />
+          )}
+        </RowCard>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          kind="secondary"
+          label="Invoice visits"
+          onPress={invoiceVisits}
+          className="grow desk:grow-0"
+        />
+        <Button
+          kind="secondary"
+          label="Who owes what"
+          onPress={() => router.push('/owed')}
+          className="grow desk:grow-0"
+        />
+      </View>
+    </>
+  );
+}

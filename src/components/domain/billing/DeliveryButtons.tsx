@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, toast } from '@/components/ui';
+import { invoiceMessage } from '@/domain/invoices/message';
+import { invoiceView } from '@/domain/invoices/view';
+import { type Action, useAction } from '@/hooks/useAction';
+import { useTable } from '@/hooks/useRecords';
+import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';
+import { printInvoices } from '@/services/device/printInvoices';
+import { serverUrl } from '@/services/device/serverUrl';
+import { shareText } from '@/services/device/shareText';
+import { writeText } from '@/services/device/writeText';
+import { photoDataUrl } from '@/services/media';
+import type { Invoice } from '@contracts/invoices';
+import { sendNow } from '../invoices/sendNow';
+
+export const whyUndelivered = ({ undelivered, mail }: Invoice): string =>
+  ({
+    no_email: 'No email address',
+    refused: `The mail to ${mail?.to} was refused`,
+    not_sent: 'Not sent since the crew’s money was recorded',
+  })[undelivered!];
+
+export function usePrint(invoices: Invoice[]): Action<[]> {
+  const business = useBusiness();
+  return useAction(async () => {
+    const views = invoices.map((invoice) => invoiceView({ invoice, business, publicUrl: serverUrl }));
+    await printInvoices(views, business.logoKey ? await photoDataUrl(business.logoKey) : undefined);
+  });
+}
+
+/** The other ways to a customer. Only the admin knows whether a text or a print got there, so they say so. */
+export function DeliveryButtons({ invoice }: { invoice: Invoice }): ReactNode {
+  const { id, customerId, mail } = invoice;
+  const workspace = useWorkspace();
+  const business = useBusiness();
+  const online = useOnline();
+  const { phone, email } = useTable('customers').get(customerId) ?? {};
+  const print = usePrint([invoice]);
+  const text = useAction(() => {
+    const message = invoiceMessage(invoice, business, serverUrl);
+    return phone ? writeText(phone, message) : shareText(message, 'Message');
+  });
+  const mailIt = useAction(() =>
+    sendNow(workspace, id, 'email').then(() => toast.done(`On its way to ${email}`)),
+  );
+  const delivered = useAction(() => workspace.change('handOverInvoice', { id }));
+
+  return (
+    <View className="flex-row flex-wrap items-start gap-2">
+      <Button
+        kind="secondary"
+        icon="chatbubble-outline"
+        label="Text link"
+        onPress={text.run}
+        className="grow"
+      />
+      <Button
+        kind="secondary"
+        icon="print-outline"
+        label="Print"
+        busy={print.busy}
+        onPress={print.run}
+        className="grow"
+      />
+      {email && email !== mail?.to ? (
+        <Button
+          kind="secondary"
+          icon="mail-outline"
+          label="Email"
+          busy={mailIt.busy}
+          whyNot={!online && 'Needs a connection.'}
+          onPress={mailIt.run}
+          className="grow"
+        />
+      ) : null}
+      <Button kind="plain" icon="checkmark" label="Mark delivered" onPress={delivered.run} className="grow" />
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { Button, confirm, EmptyPanel, MoreMenu, Row, RowCard, Screen, Text } from '@/components/ui';
+import { CASH_TO_RECORD, NOT_DELIVERED } from '@/domain/billing/attention';
+import { cashWith } from '@/domain/billing/cash';
+import { matcher } from '@/domain/records/query';
+import { plural } from '@/domain/text/words';
+import { useAction } from '@/hooks/useAction';
+import { useRecords } from '@/hooks/useRecords';
+import { useFormat, useWorkspace } from '@/hooks/useSession';
+import type { Invoice } from '@contracts/invoices';
+import { DeliveryButtons, usePrint, whyUndelivered } from './DeliveryButtons';
+
+function Undelivered({ invoice, cashLeft }: { invoice: Invoice; cashLeft: boolean }): ReactNode {
+  const { id, number, parties, balanceMinor } = invoice;
+  return (
+    <RowCard>
+      <View
+        role="group"
+        aria-label={number!}
+        className="pb-1 desk:flex-row desk:items-center desk:gap-6 desk:pb-0"
+      >
+        <View className="desk:flex-1">
+          <Row
+            title={parties!.to.name}
+            detail={`${number} · ${whyUndelivered(invoice)}`}
+            end={<Text variant="figure">{useFormat().money(balanceMinor)}</Text>}
+            onPress={() => router.push(`/invoices/${id}`)}
+          />
+        </View>
+        {cashLeft ? (
+          <Button
+            kind="plain"
+            icon="cash-outline"
+            label="Record the money left first"
+            onPress={() => router.push(`/invoices/${id}?sheet=pay`)}
+          />
+        ) : (
+          <DeliveryButtons invoice={invoice} />
+        )}
+      </View>
+    </RowCard>
+  );
+}
+
+export function NotDelivered(): ReactNode {
+  const { change } = useWorkspace();
+  const invoices = useRecords('invoices', NOT_DELIVERED, { by: 'number' });
+  const reports = useRecords('cashReports', CASH_TO_RECORD);
+  const deliverable = invoices.filter((invoice) => !reports.some(matcher<'cashReports'>(cashWith(invoice))));
+  const printAll = usePrint(deliverable);
+  const markAll = useAction(async () => {
+    const title = `Mark ${plural(deliverable.length, 'invoice')} as delivered?`;
+    const message = 'Do this once you have texted, posted or handed over each of them.';
+    if (!(await confirm({ title, message, action: 'Mark all delivered', harmless: true }))) return;
+    for (const { id } of deliverable) await change('handOverInvoice', { id });
+  });
+
+  return (
+    <Screen
+      title="Not delivered"
+      subtitle="Not chased until they reach the customer"
+      back="/invoices"
+      wide
+      fixed
+      actions={
+        deliverable.length > 1 && (
+          <MoreMenu
+            title={plural(deliverable.length, 'invoice')}
+            items={[
+              { label: 'Print all', icon: 'print-outline', onPress: printAll.run },
+              { label: 'Mark all as delivered', icon: 'checkmark-done-outline', onPress: markAll.run },
+            ]}
+          />
+        )
+      }
+    >
+      <FlatList
+        data={invoices}
+        keyExtractor={({ id }) => id}
+        contentContainerClassName="gap-2.5 pb-4"
+        renderItem={({ item }) => <Undelivered invoice={item} cashLeft={!deliverable.includes(item)} />}
+        ListEmptyComponent={
+          <EmptyPanel
+            icon="mail-outline"
+            title="Nothing to deliver"
+            detail="An invoice with no email, or whose mail was refused, waits here to be texted or printed."
+          />
+        }
+      />
+    </Screen>
+  );
+}
