@@ -40,7 +40,7 @@ test('a sick day is covered with one confirmation, offline too, and the stand-in
 
   await button(office, 'Back').click();
   await expect(button(office.getByRole('row', { name: /Ana Reyes/ }), 'Ana is away')).toBeVisible();
-  await office.getByRole('link', { name: 'Home' }).click();
+  await button(office, 'Home').click();
   const waiting = text(office, "1 cleaner has not opened today's change");
   await expect(waiting).toBeVisible();
 

@@ -23,10 +23,6 @@ export const isOpen = ({ status }: Pick<Job, 'status'>): boolean => FORWARD[stat
 
 export const needsCleaner = (job: Job): boolean => isOpen(job) && job.assigneeIds.length === 0;
 
-/** Never so for staff, who are not shown `invoiceId`. */
-export const awaitsInvoice = ({ status, invoiceId, unbillable }: Job): boolean =>
-  status === 'completed' && invoiceId === null && !unbillable;
-
 export const whyNoUndo = ({ invoiceId }: Job): string | false =>
   Boolean(invoiceId) && 'This job has been invoiced. Void the invoice first.';
 

@@ -15,7 +15,7 @@ interface CalendarFrameProps {
   subtitle?: string;
   roomy: boolean;
   actions: ReactNode;
-  /** In the header at every width. */
+  /** It follows the actions, unless large text leaves a phone no room there. */
   menu: ReactNode;
   onUnit(unit: Unit): void;
   /** Without a day: today. */
@@ -65,7 +65,7 @@ export function CalendarFrame({
           <>
             {roomy && controls}
             {desk && actions}
-            {menu}
+            {(desk || !roomy) && menu}
           </>
         }
         wide
@@ -73,12 +73,13 @@ export function CalendarFrame({
       >
         {!roomy && controls}
         {!desk && (
-          <View className="flex-row flex-wrap items-center gap-[6px]">
+          <View className="flex-row flex-wrap items-center gap-[4px]">
             <RoundButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => step(-1)} />
             {today}
             <RoundButton icon="chevron-forward" label={`Next ${unit}`} onPress={() => step(1)} />
             <View className="grow" />
             {actions}
+            {roomy && menu}
           </View>
         )}
         <View className="flex-1 gap-2 pb-2 desk:pb-4">{children}</View>

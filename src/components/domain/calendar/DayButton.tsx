@@ -2,10 +2,11 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
+import { awayOn } from '@/domain/crew/absences';
 import { customerName } from '@/domain/customers/names';
 import { dayNumber } from '@/domain/schedule/periods';
 import { useToday } from '@/hooks/useNow';
-import { useTable } from '@/hooks/useRecords';
+import { useRecords, useTable } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';
 import { palette } from '@/theme/tokens';
 import { TINT_CLASS } from '@/theme/tones';
@@ -78,11 +79,12 @@ export function DayButton({ day, jobs, selected, outside, roomy, onPress }: DayB
   const format = useFormat();
   const isToday = useToday() === day;
   const summary = tally(jobs).map(({ words }) => words);
+  const away = awayOn({ from: day, to: day }, useRecords('absences')).length;
   return (
     <Pressable
       role="radio"
       aria-checked={selected}
-      aria-label={`${isToday ? 'Today, ' : ''}${format.day(day)}: ${summary.join(', ') || 'no jobs'}`}
+      aria-label={`${isToday ? 'Today, ' : ''}${format.day(day)}: ${summary.join(', ') || 'no jobs'}${away > 0 ? `, ${away} away` : ''}`}
       onPress={() => onPress(day)}
       className={clsx(
         'flex-1 gap-0.5 rounded-tile hover:bg-page active:opacity-60',
@@ -100,6 +102,11 @@ export function DayButton({ day, jobs, selected, outside, roomy, onPress }: DayB
           {dayNumber(day)}
         </Text>
       </View>
+      {away > 0 && (
+        <View className={clsx('absolute', roomy ? 'top-3 right-2' : 'top-0 right-0')}>
+          <Icon name="airplane" ink="grey" size="small" />
+        </View>
+      )}
       {roomy ? <Chips jobs={jobs} /> : <Dots jobs={jobs} />}
     </Pressable>
   );

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +9,6 @@ import { firstName, plural } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
-import { TINT_CLASS } from '@/theme/tones';
 import type { Job } from '@contracts/jobs';
 import { useCrew } from '../jobs/CrewLine';
 
@@ -57,16 +55,11 @@ export function CoverCard({ job, candidates, standIn, awayId, onChoose }: CoverC
     <Card
       onPress={() => router.push(`/jobs/${job.id}`)}
       actions={
-        <View
-          className={clsx(
-            'flex-row flex-wrap items-center justify-end gap-x-2 rounded-metric border px-3 py-1',
-            fine ? 'border-line bg-soft' : TINT_CLASS.amber,
-          )}
-        >
-          <View className="min-w-44 flex-1 flex-row items-center gap-2 py-1.5">
+        <View className="-mb-1.5 flex-row flex-wrap items-center justify-end gap-x-2 border-t border-line pt-1.5">
+          <View className="min-w-36 flex-1 flex-row items-center gap-2 py-1.5">
             {standIn ? <Avatar name={label} /> : <IconTile name="person-add-outline" tone="amber" />}
             <View className="flex-1">
-              <Text variant="strong" numberOfLines={2}>
+              <Text variant="value" ink={fine ? 'ink' : 'amber'} numberOfLines={2}>
                 {label}
               </Text>
               <Text variant="small" ink={!fine ? 'amber' : standIn.pastVisits > 0 ? 'green' : 'grey'}>
@@ -84,7 +77,7 @@ export function CoverCard({ job, candidates, standIn, awayId, onChoose }: CoverC
         </View>
       }
     >
-      <View className="-mb-1.5 gap-0.5">
+      <View className="-mb-1 gap-0.5">
         <Text variant="strong" numberOfLines={2}>
           {customerOf(job)}
         </Text>

@@ -12,6 +12,7 @@ import type { ScheduleNotice } from '@contracts/crew';
 import type { News } from './useScheduleNews';
 
 const MOST_NAMED = 4;
+const TIME_OFF_DAYS_AHEAD = 7;
 
 /** On a job's card: how it has changed. A cancelled one has its status to say so. */
 export function NewsPill({ notice: { seen, latest } }: { notice: ScheduleNotice }): ReactNode {
@@ -48,7 +49,7 @@ export function NewsSummary({ news }: { news: News }): ReactNode {
   }
   const counts = ['new', 'moved', 'cancelled', 'taken off'].flatMap((word) => {
     const count = notices.filter((notice) => wordFor(notice) === word).length;
-    return count > 0 ? `${count} ${word}` : [];
+    return count > 0 ? `${count}\u00A0${word}` : [];
   });
   const gone = notices.flatMap(({ seen, latest }) => (touches(listed, latest) ? [] : seen!.start)).sort();
   const named = gone.slice(0, MOST_NAMED).map((start) => format.moment(start, today));
@@ -64,12 +65,12 @@ export function NewsSummary({ news }: { news: News }): ReactNode {
   );
 }
 
-/** The member's own time off on the days that My Jobs lists. */
+/** The member's own time off, once it is near. The calendar has the rest. */
 export function MyTimeOff(): ReactNode {
   const format = useFormat();
   const today = useToday();
   const { memberId } = useWorkspace();
-  const { records } = useList('absences', { memberId, from: today, to: addDays(today, LISTED_DAYS) });
+  const { records } = useList('absences', { memberId, from: today, to: addDays(today, TIME_OFF_DAYS_AHEAD) });
   if (records.length === 0) return null;
   const days = records.map((absence) => daysAway(absence, format)).join(' · ');
   return <Notice tone="grey" icon="airplane" title="Your time off" detail={days} />;

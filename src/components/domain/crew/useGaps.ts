@@ -1,28 +1,21 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { Loading } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { needsCover } from '@/domain/crew/absences';
 import { type Gap, gapsIn, pastVisitsIn } from '@/domain/crew/cover';
+import { useAsked } from '@/hooks/useAsked';
 import { useList } from '@/hooks/useFetched';
-import { useOccasion, useRecords } from '@/hooks/useRecords';
-import { useOnline, useWorkspace } from '@/hooks/useSession';
+import { useOccasion, useRecords, useTable } from '@/hooks/useRecords';
 import { type Absence, crewEndpoints, type PastVisits } from '@contracts/crew';
 
 /** The server knows the whole history. Without it, the visits on this device have to do. Undefined while asking. */
 function usePastVisits({ memberId, from, to }: Absence): PastVisits[] | undefined {
-  const { ask, shown } = useWorkspace();
-  const online = useOnline();
-  const [pastVisits, setPastVisits] = useState<PastVisits[]>();
-  useEffect(() => {
-    let wanted = true;
-    void ask(crewEndpoints.pastVisits, { memberId, from, to })
-      .catch(() => ({ items: pastVisitsIn([...shown.getState().tables.jobs.values()]) }))
-      .then(({ items }) => wanted && setPastVisits(items));
-    return () => {
-      wanted = false;
-    };
-  }, [ask, shown, online, memberId, from, to]);
-  return pastVisits;
+  const { answer, state } = useAsked(crewEndpoints.pastVisits, { memberId, from, to });
+  const jobs = useTable('jobs');
+  return useMemo(
+    () => answer?.items ?? (state === 'loading' ? undefined : pastVisitsIn([...jobs.values()])),
+    [answer, state, jobs],
+  );
 }
 
 /** The visits that this time off leaves open, each with who could take it. None until that is known. */

@@ -2,14 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Icon, type IconName, Pill, Text } from '@/components/ui';
+import { isUnbilled } from '@/domain/billing/unbilled';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';
-import { awaitsInvoice } from '@/domain/jobs/status';
 import { useToday } from '@/hooks/useNow';
-import { useTable } from '@/hooks/useRecords';
-import { useBusiness, useFormat, useMay } from '@/hooks/useSession';
+import { useOccasion, useTable } from '@/hooks/useRecords';
+import { useFormat, useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import { UnsentPill } from '../outbox/Unsent';
+import { useCrewNotes } from '../places/useCrewNotes';
+import { priceInWords } from '../services/wording';
 import { JOB_STATUS } from '../statuses';
 import { CrewLine } from './CrewLine';
 
@@ -40,12 +42,14 @@ function Line({ icon, children }: { icon: IconName; children: string }): ReactNo
 export function JobCard({ job, under, next, lead, mark, actions }: JobCardProps): ReactNode {
   const format = useFormat();
   const today = useToday();
-  const { timeZone } = useBusiness();
+  const occasion = useOccasion();
+  const { timeZone } = occasion.business;
   const day = dayOf(job.start, timeZone);
   // Lists show it under today, which is not the day on which it began.
   const carriedOver = day < today && dayOf(job.end, timeZone) >= today;
   const showsCrew = useMay('jobs:manage') || job.assigneeIds.length > 1;
   const customer = useTable('customers').get(job.customerId);
+  const crewNotes = useCrewNotes(job);
   const inColumn = under === 'status';
 
   const when = [
@@ -60,7 +64,7 @@ export function JobCard({ job, under, next, lead, mark, actions }: JobCardProps)
   );
   const price = job.priceMinor ? (
     <Text variant="labelFigure" className="shrink-0">
-      {format.money(job.priceMinor)}
+      {priceInWords(job, format)}
     </Text>
   ) : null;
 
@@ -86,7 +90,8 @@ export function JobCard({ job, under, next, lead, mark, actions }: JobCardProps)
         )}
         <Line icon="time-outline">{when.filter(Boolean).join(' · ')}</Line>
         {job.address ? <Line icon="home-outline">{job.address}</Line> : null}
-        {awaitsInvoice(job) && <Line icon="receipt-outline">Not invoiced yet</Line>}
+        {lead && crewNotes ? <Line icon="key-outline">Has access notes</Line> : null}
+        {isUnbilled(job, customer, occasion) && <Line icon="receipt-outline">Not invoiced yet</Line>}
         <View className="flex-row items-center gap-2">
           {showsCrew && <CrewLine job={job} />}
           <UnsentPill id={job.id} />

@@ -23,6 +23,7 @@ import { useOpenEntry } from '../time/useOpenEntry';
 import { DayHero } from './DayHero';
 import { JobAgenda } from './JobAgenda';
 import { JobCard } from './JobCard';
+import { OnMyWay } from './OnMyWay';
 import { useMyJobsToday } from './useMyJobsToday';
 import { WorkButtons } from './WorkButtons';
 
@@ -61,7 +62,12 @@ function NextJob({ job, mark }: { job: Job; mark: ReactNode }): ReactNode {
       next
       mark={mark}
       lead={job.status === 'scheduled' ? due : 'Now'}
-      actions={<WorkButtons job={job} />}
+      actions={
+        <>
+          <WorkButtons job={job} />
+          <OnMyWay job={job} />
+        </>
+      }
     />
   );
 }
