@@ -21,7 +21,7 @@ export const absenceFilters = daysOfMember.partial();
 const bookingSchema = z.object({
   start: stored.instant,
   end: stored.instant,
-  site: z.string().describe('Differs when the customer or the address does, and reveals neither.'),
+  site: z.string().describe('Differs when the address does, without giving it.'),
 });
 /** When and where a job has one member working. Null: it is not theirs, or is cancelled. */
 export type Booking = z.infer<typeof bookingSchema> | null;

@@ -1,7 +1,6 @@
 /** Who is away when. Time off is counted in whole days of the business's calendar. */
 import type { Absence } from '@contracts/crew';
 import type { Job } from '@contracts/jobs';
-import type { Day } from '@contracts/stored';
 import { addMs, type DayRange, dayOf } from '../calendar/days';
 import type { Occasion } from '../records/operation';
 import type { Span } from '../schedule/periods';

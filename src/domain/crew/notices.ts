@@ -16,7 +16,7 @@ const fingerprint = (text: string): string =>
 /** It names no customer or address, since it stays with a member who is taken off the job. */
 export function bookingOf(memberId: string, job?: Job): Booking {
   if (!job?.assigneeIds.includes(memberId) || job.status === 'cancelled') return null;
-  return { start: job.start, end: job.end, site: fingerprint(job.customerId + job.address) };
+  return { start: job.start, end: job.end, site: fingerprint(job.address) };
 }
 
 export type ChangeKind = 'new' | 'moved' | 'relocated' | 'off';

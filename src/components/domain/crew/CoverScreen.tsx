@@ -19,7 +19,7 @@ import { firstName, plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import { useEditor } from '@/hooks/useEditor';
 import { useTable } from '@/hooks/useRecords';
-import { useFormat, useWorkspace } from '@/hooks/useSession';
+import { useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
 import { goBack } from '@/utils/goBack';
 import { type Absence, MOST_AT_ONCE } from '@contracts/crew';
 import { RefusedNotice } from '../outbox/Unsent';
@@ -58,6 +58,7 @@ export function CoverScreen({ absence }: { absence: Absence }): ReactNode {
   const { id, memberId, note } = absence;
   const { change } = useWorkspace();
   const format = useFormat();
+  const online = useOnline();
   const name = useTable('members').get(memberId)?.name ?? '';
   const { gaps, ...loading } = useGaps(absence);
 
@@ -70,7 +71,10 @@ export function CoverScreen({ absence }: { absence: Absence }): ReactNode {
       }
       return visits.length;
     },
-    done: (count) => toast.done(`${plural(count, 'visit')} reassigned`),
+    done: (count) =>
+      toast.done(
+        online ? `${plural(count, 'visit')} reassigned` : 'Saved. The crew is told once you are online',
+      ),
   });
   const chosen = useWatch({ control: form.control, name: 'chosen' });
   const plan = useMemo(() => planCover(gaps, chosen), [gaps, chosen]);
