@@ -48,6 +48,12 @@ export const customerEndpoints = {
     ),
     answer: customerSchema,
   },
+  merge: {
+    route: 'POST /customers/:id/merge',
+    summary: 'Merge another customer into this one, history and all',
+    input: z.object({ otherId: field.idOf('the other customer') }),
+    answer: customerSchema,
+  },
   remove: {
     route: 'DELETE /customers/:id',
     summary: 'Delete a customer who has no open invoice',

@@ -3,9 +3,9 @@ import { hash, randomUUID } from 'node:crypto';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { MultipartFile } from '@fastify/multipart';
+import multipart, { type MultipartFile } from '@fastify/multipart';
 import { Semaphore } from 'async-mutex';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { checkFile, type FileUse, isPhoto, mostBytes, tooLarge } from '@/domain/media/files';
 import { fieldRefusal, type Refusal } from '@contracts/refusal';
 import { redrawPhoto, type Renditions } from './photos';
@@ -24,36 +24,58 @@ export interface Received extends Renditions {
 const malformed = (): Refusal =>
   fieldRefusal('file', 'Send one file as multipart/form-data, in the field "file".');
 
-async function spool(request: FastifyRequest, use: FileUse, file: string): Promise<void> {
-  if (Number(request.headers['content-length']) > mostBytes(use) + ENVELOPE_BYTES) throw tooLarge(use);
-  const limits = { fileSize: mostBytes(use), files: 1, fields: 10, fieldSize: ENVELOPE_BYTES };
+export interface SizeLimit {
+  bytes: number;
+  refusal(): Refusal;
+}
+
+export async function acceptFiles(app: FastifyInstance): Promise<void> {
+  await app.register(multipart);
+  // So that a file sent as the bare body is told of multipart, and not of JSON.
+  app.addContentTypeParser('*', (_request, _body, done) => done(null));
+}
+
+/** Answers with the name that the sender gave the file. */
+async function spool(request: FastifyRequest, limit: SizeLimit, file: string): Promise<string> {
+  if (Number(request.headers['content-length']) > limit.bytes + ENVELOPE_BYTES) throw limit.refusal();
+  const limits = { fileSize: limit.bytes, files: 1, fields: 10, fieldSize: ENVELOPE_BYTES };
   let part: MultipartFile | undefined;
   try {
     for await (part of request.files({ limits })) await writeFile(file, part.file, { mode: 0o600 });
   } catch (error) {
     // A full disk is our fault, and the device must try again.
     if ((error as NodeJS.ErrnoException).syscall) throw error;
-    throw part?.file.truncated ? tooLarge(use) : malformed();
+    throw part?.file.truncated ? limit.refusal() : malformed();
   }
   if (part?.fieldname !== 'file') throw malformed();
+  return part.filename ?? '';
 }
 
-/** The file is in memory for as long as `keep` runs. */
-export async function receiveFile<T>(
+/** The file is on disk for as long as `read` runs. */
+export async function withSpooledFile<T>(
   request: FastifyRequest,
-  use: FileUse,
-  keep: (file: Received) => Promise<T>,
+  limit: SizeLimit,
+  read: (file: string, givenName: string) => Promise<T>,
 ): Promise<T> {
   const file = path.join(tmpdir(), `crewlark-upload-${randomUUID()}`);
   try {
-    await spool(request, use, file);
-    return await inMemory.runExclusive(async () => {
-      const bytes = await readFile(file);
-      const type = checkFile({ head: bytes, sizeBytes: bytes.length }, use);
-      const renditions = isPhoto(type) ? await redrawPhoto(file, type) : { mimeType: type, full: bytes };
-      return keep({ ...renditions, digest: hash('sha256', bytes, 'base64') });
-    });
+    return await read(file, await spool(request, limit, file));
   } finally {
     await rm(file, { force: true });
   }
 }
+
+/** The file is in memory for as long as `keep` runs. */
+export const receiveFile = <T>(
+  request: FastifyRequest,
+  use: FileUse,
+  keep: (file: Received) => Promise<T>,
+): Promise<T> =>
+  withSpooledFile(request, { bytes: mostBytes(use), refusal: () => tooLarge(use) }, (file) =>
+    inMemory.runExclusive(async () => {
+      const bytes = await readFile(file);
+      const type = checkFile({ head: bytes, sizeBytes: bytes.length }, use);
+      const renditions = isPhoto(type) ? await redrawPhoto(file, type) : { mimeType: type, full: bytes };
+      return keep({ ...renditions, digest: hash('sha256', bytes, 'base64') });
+    }),
+  );

@@ -6,6 +6,7 @@ import { Refusal } from '@contracts/refusal';
 import type { Instant } from '@contracts/stored';
 import { present } from '../access/present';
 import { type Permission, requirePermission } from '../access/roles';
+import { followMerges } from '../customers/merged';
 import type { Steps } from './steps';
 
 /** Where and when something happens. */
@@ -49,7 +50,7 @@ export const operation = <E extends Endpoint>(
 export function* perform(operation: Operation, input: object, context: MemberContext): Steps<unknown> {
   const { endpoint, kind, permission } = operation;
   requirePermission(context.actor, permission);
-  const answer = yield* operation.run(input, context);
+  const answer = yield* operation.run(yield* followMerges(input), context);
   const isRecord = endpoint.answer === KINDS[kind].schema && !(answer instanceof Refusal);
   return isRecord ? present(kind, answer as RecordOf<Kind>, context) : answer;
 }

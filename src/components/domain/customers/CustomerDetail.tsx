@@ -24,9 +24,11 @@ import { useRecords } from '@/hooks/useRecords';
 import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
 import { goBack } from '@/utils/goBack';
 import type { Customer } from '@contracts/customers';
+import { CustomerBilling } from '../billing/CustomerBilling';
 import { AddressFact, EmailFact, PhoneFact } from '../ContactFacts';
 import { DocumentsSection } from '../documents/DocumentsSection';
 import { RefusedNotice, UnsentPill } from '../outbox/Unsent';
+import { PlacesSection } from '../places/PlacesSection';
 import { CustomerHistory } from './CustomerHistory';
 
 function ContactCard({ customer }: { customer: Customer }): ReactNode {
@@ -104,6 +106,11 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
             title={name}
             items={[
               {
+                label: 'Merge with another',
+                icon: 'git-merge-outline',
+                onPress: () => router.push(`/customers/${id}/merge`),
+              },
+              {
                 label: 'Delete customer',
                 icon: 'trash-outline',
                 destructive: true,
@@ -119,6 +126,7 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
       <View className="gap-2.5 desk:flex-row desk:items-start desk:gap-6">
         <View className="gap-2.5 desk:flex-2">
           <ContactCard customer={customer} />
+          <PlacesSection customer={customer} />
           <Balances customerId={id} />
           <View className="flex-row flex-wrap gap-2.5">
             <Button
@@ -136,6 +144,7 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
               className="min-w-[45%] grow"
             />
           </View>
+          <CustomerBilling customer={customer} />
         </View>
         <View className="gap-2.5 desk:-mt-2 desk:flex-3">
           <CustomerHistory customerId={id} />

@@ -1,9 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FieldFrame, type FieldProps, SelectBox, useField } from '@/components/ui';
-import { byName, contactLine, customerName } from '@/domain/customers/names';
+import { customerName } from '@/domain/customers/names';
 import { useTable } from '@/hooks/useRecords';
 import type { Customer } from '@contracts/customers';
+import { customerOptions } from './customerOptions';
 import { NewCustomerSheet } from './NewCustomerSheet';
 
 interface CustomerFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
@@ -22,14 +23,7 @@ export function CustomerField<Values extends FieldValues>(props: CustomerFieldPr
   const customers = useTable('customers');
   const [newName, setNewName] = useState<string>();
   const options = useMemo(
-    () => [
-      ...(optional ? [{ value: '', label: emptyLabel }] : []),
-      ...byName(customers.values()).map((customer) => ({
-        value: customer.id,
-        label: customer.name,
-        detail: contactLine(customer),
-      })),
-    ],
+    () => [...(optional ? [{ value: '', label: emptyLabel }] : []), ...customerOptions(customers.values())],
     [customers, optional, emptyLabel],
   );
 

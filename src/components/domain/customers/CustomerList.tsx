@@ -8,6 +8,7 @@ import {
   type Column,
   DataList,
   EmptyPanel,
+  RoundButton,
   Row,
   Screen,
   SearchBox,
@@ -62,7 +63,12 @@ export function CustomerList(): ReactNode {
       back="/more"
       wide
       fixed
-      actions={<AddButton label="New customer" onPress={addCustomer} />}
+      actions={
+        <>
+          <RoundButton icon="cloud-upload-outline" label="Import" onPress={() => router.push('/imports')} />
+          <AddButton label="New customer" onPress={addCustomer} />
+        </>
+      }
     >
       <SearchBox placeholder="Name, email, phone or address" value={typed} onChangeText={setTyped} />
       <DataList
@@ -92,6 +98,12 @@ export function CustomerList(): ReactNode {
               detail="Add one yourself, or accept a booking request."
             >
               <Button icon="person-add-outline" label="Add a customer" onPress={addCustomer} />
+              <Button
+                kind="secondary"
+                icon="cloud-upload-outline"
+                label="Import from a file"
+                onPress={() => router.push('/imports/customers')}
+              />
             </EmptyPanel>
           )
         }

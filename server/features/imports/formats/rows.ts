@@ -1,0 +1,48 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { tooLargeToImport, tooManyRows } from '@/domain/imports/files';
+import { HEADER_DEPTH, type SheetRow } from '@/domain/imports/table';
+import { LIMITS } from '@contracts/limits';
+
+/** Housecall Pro writes seven columns for each address of the customer who has the most. */
+const MOST_COLUMNS = 5_000;
+/** As in a spreadsheet. */
+const LONGEST_CELL = 32_767;
+const STRETCH_MS = 4;
+
+/** Goes through many items without keeping other requests waiting. */
+export async function eachInStretches<T>(
+  items: Iterable<T> | AsyncIterable<T>,
+  visit: (item: T) => void,
+): Promise<void> {
+  let since = performance.now();
+  for await (const item of items) {
+    visit(item);
+    if (performance.now() - since < STRETCH_MS) continue;
+    await letOthersRun();
+    since = performance.now();
+  }
+}
+
+/** Exports write `="01234"` to keep a spreadsheet from dropping the zero. */
+const tidy = (cell: string): string =>
+  cell &&
+  cell
+    .slice(0, LONGEST_CELL)
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/\r\n?/g, '\n')
+    .replace(/\u00A0/g, ' ')
+    .trim();
+
+/** Numbers the rows and drops the empty ones. It stops as soon as they are too many, even with a title and a total. */
+export async function collectRows(lines: Iterable<string[]> | AsyncIterable<string[]>): Promise<SheetRow[]> {
+  const rows: SheetRow[] = [];
+  let row = 0;
+  await eachInStretches(lines, (line) => {
+    row++;
+    if (line.length > MOST_COLUMNS) throw tooLargeToImport(`has over ${MOST_COLUMNS} columns`);
+    const cells = line.map(tidy);
+    if (cells.some(Boolean)) rows.push({ row, cells });
+    if (rows.length > LIMITS.importRows + 2 * HEADER_DEPTH) throw tooManyRows();
+  });
+  return rows;
+}
