@@ -106,6 +106,7 @@ test('Home counts the day, and each thing that needs the owner leads to just tho
     page.getByRole('img', { name: /^Hours by day: \w+ 0.00, \w+ 17.00, \w+ 0.00, Today 2.50,/ }),
   ).toBeVisible();
 
+  await button(page, 'Show 2 more').click();
   const leadsTo = {
     'New requests: 1': '/requests',
     'Jobs today: 3': `/jobs?day=${today}`,

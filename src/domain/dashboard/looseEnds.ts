@@ -1,3 +1,4 @@
+import { CHARGEABLE } from '../billing/unbilled';
 import { addMonths, startOfDay } from '../calendar/days';
 import type { WorkingDays } from '../records/kindRules';
 import type { Where } from '../records/query';
@@ -10,10 +11,7 @@ export function looseEnds({
   from,
   to,
   timeZone,
-}: WorkingDays): [unstarted: Where<'jobs'>, unbilled: Where<'jobs'>] {
+}: WorkingDays): [unstarted: Where<'jobs'>, ...chargeable: Where<'jobs'>[]] {
   const start = { gte: startOfDay(addMonths(from, -MONTHS_BACK), timeZone), lt: startOfDay(to, timeZone) };
-  return [
-    { status: 'scheduled', start },
-    { status: 'completed', invoiceId: null, start },
-  ];
+  return [{ status: 'scheduled', start }, ...CHARGEABLE.map((chargeable) => ({ ...chargeable, start }))];
 }

@@ -15,11 +15,12 @@ import { AccountButton } from '../frame/AccountButton';
 import { DayHero } from '../jobs/DayHero';
 import { Counts } from './Counts';
 import { NeedsYou } from './NeedsYou';
+import { NoActivity } from './NoActivity';
+import { SettingUp } from './SettingUp';
 import { Shortcuts } from './Shortcuts';
 import { StillToday } from './StillToday';
 import { useFirstSync } from './useFirstSync';
 import { HoursChart, WeekHours } from './WeekHours';
-import { NoActivity, SettingUp } from './Welcome';
 
 const ACTIVITY: Kind[] = ['customers', 'requests', 'jobs', 'timeEntries', 'invoices'];
 
@@ -74,7 +75,8 @@ export function Dashboard(): ReactNode {
           <Counts today={today} jobs={jobs.records} entries={entries.records} />
           <View className="gap-2.5 desk:flex-row">
             <View className="gap-2.5 desk:flex-1">
-              {active ? <NeedsYou /> : <SettingUp />}
+              {active && <NeedsYou />}
+              <SettingUp />
               {desk && <StillToday today={today} jobs={jobs.records} />}
             </View>
             <View className="gap-2.5 desk:flex-1">

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Row, RowCard, Section } from '@/components/ui';
+import { type ReactNode, useState } from 'react';
+import { Button, Row, RowCard, Section } from '@/components/ui';
 import { plural } from '@/domain/text/words';
 import { NEED_KINDS, NEEDS, needTitle } from './needs';
 import { type Matter, useNeeds } from './useNeeds';
 
 const MOST_NAMED = 2;
+const MOST_ROWS = 6;
 
 function summaryOf(matters: Matter[]): string {
   if (matters.length === 1) return [matters[0].name, matters[0].detail()].filter(Boolean).join(' · ');
@@ -18,6 +19,8 @@ function summaryOf(matters: Matter[]): string {
 export function NeedsYou(): ReactNode {
   const needs = useNeeds();
   const kinds = NEED_KINDS.filter((kind) => needs[kind].length > 0);
+  const [unfolded, setUnfolded] = useState(false);
+  const shown = unfolded || kinds.length <= MOST_ROWS ? kinds : kinds.slice(0, MOST_ROWS - 1);
   return (
     <Section title="Needs you">
       <RowCard>
@@ -29,7 +32,7 @@ export function NeedsYou(): ReactNode {
             detail="Nothing is waiting for you."
           />
         )}
-        {kinds.map((kind) => {
+        {shown.map((kind) => {
           const matters = needs[kind];
           const { icon, tone, list = `/needs/${kind}` } = NEEDS[kind];
           return (
@@ -43,6 +46,13 @@ export function NeedsYou(): ReactNode {
             />
           );
         })}
+        {shown !== kinds && (
+          <Button
+            kind="plain"
+            label={`Show ${kinds.length - shown.length} more`}
+            onPress={() => setUnfolded(true)}
+          />
+        )}
       </RowCard>
     </Section>
   );

@@ -13,7 +13,48 @@ interface NeedLook {
 
 const LOOKS = {
   late: { one: 'job has not started', many: 'jobs have not started', icon: 'alarm-outline', tone: 'red' },
-  refunds: { one: 'payment to refund', many: 'payments to refund', icon: 'card-outline', tone: 'red' },
+  unopened: {
+    one: "cleaner has not opened today's change",
+    many: "cleaners have not opened today's changes",
+    icon: 'eye-off-outline',
+    tone: 'amber',
+  },
+  uncovered: { one: 'visit needs cover', many: 'visits need cover', icon: 'airplane-outline', tone: 'amber' },
+  notes: {
+    one: 'note from the crew',
+    many: 'notes from the crew',
+    icon: 'chatbox-ellipses-outline',
+    tone: 'amber',
+    list: '/office-notes',
+  },
+  mail: {
+    one: 'mail was not delivered',
+    many: 'mails were not delivered',
+    icon: 'paper-plane-outline',
+    tone: 'red',
+    list: '/messages?state=failed',
+  },
+  undelivered: {
+    one: 'invoice was not delivered',
+    many: 'invoices were not delivered',
+    icon: 'document-text-outline',
+    tone: 'red',
+    list: '/invoices/not-delivered',
+  },
+  payments: {
+    one: 'payment to review',
+    many: 'payments to review',
+    icon: 'card-outline',
+    tone: 'red',
+    list: '/payments/review',
+  },
+  cash: {
+    one: 'sum from the crew to record',
+    many: 'sums from the crew to record',
+    icon: 'cash-outline',
+    tone: 'amber',
+    list: '/payments/review',
+  },
   overdue: {
     one: 'overdue invoice',
     many: 'overdue invoices',
@@ -52,6 +93,7 @@ const LOOKS = {
     many: 'completed jobs to invoice',
     icon: 'receipt-outline',
     tone: 'green',
+    list: '/invoices/batch',
   },
 } satisfies Record<string, NeedLook>;
 

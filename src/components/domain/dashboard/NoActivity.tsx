@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmptyPanel, LoadNotice, Row, RowCard, Section } from '@/components/ui';
+import { Button, EmptyPanel, LoadNotice } from '@/components/ui';
 import { useList } from '@/hooks/useFetched';
 
 /**
@@ -33,32 +33,5 @@ export function NoActivity(): ReactNode {
         onPress={() => router.push('/customers/new')}
       />
     </EmptyPanel>
-  );
-}
-
-export function SettingUp(): ReactNode {
-  return (
-    <Section title="Finish setting up">
-      <RowCard>
-        <Row
-          icon="people-outline"
-          title="Invite your team"
-          detail="They join with a code"
-          onPress={() => router.push('/settings/team')}
-        />
-        <Row
-          icon="list-outline"
-          title="Check your services"
-          detail="Shown on your booking form"
-          onPress={() => router.push('/settings/services')}
-        />
-        <Row
-          icon="card-outline"
-          title="Choose how you get paid"
-          detail="By card, or with your own instructions"
-          onPress={() => router.push('/settings/payments')}
-        />
-      </RowCard>
-    </Section>
   );
 }
