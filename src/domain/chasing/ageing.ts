@@ -6,10 +6,10 @@ import { plural } from '../text/words';
 
 export const AGES = [
   { label: 'Not yet due', upToDays: 0 },
-  { label: '1–30 days', upToDays: 30 },
-  { label: '31–60 days', upToDays: 60 },
-  { label: '61–90 days', upToDays: 90 },
-  { label: 'Over 90 days', upToDays: Infinity },
+  { label: '1–30 days late', upToDays: 30 },
+  { label: '31–60 days late', upToDays: 60 },
+  { label: '61–90 days late', upToDays: 90 },
+  { label: 'Over 90 days late', upToDays: Infinity },
 ];
 
 type Owing = Pick<Invoice, 'customerId' | 'dueDate' | 'balanceMinor'>;

@@ -3,6 +3,7 @@ import type { Customer } from '@contracts/customers';
 import type { Invoice } from '@contracts/invoices';
 import type { Message } from '@contracts/messages';
 import { refusal } from '@contracts/refusal';
+import { CASH_TO_RECORD } from '../billing/attention';
 import { dayOf } from '../calendar/days';
 import { partiesOf, payUrl } from '../invoices/sending';
 import { UNPAID } from '../invoices/status';
@@ -61,9 +62,7 @@ export function statementView(
       unitPrice: money(invoice.totalMinor - invoice.balanceMinor),
       amount: money(invoice.balanceMinor),
     })),
-    sums: AGES.flatMap(({ label }, age) =>
-      byAge[age] > 0 ? { label: age > 0 ? `${label} late` : label, value: money(byAge[age]) } : [],
-    ),
+    sums: AGES.flatMap(({ label }, age) => (byAge[age] > 0 ? { label, value: money(byAge[age]) } : [])),
     due: { label: 'Balance', value: money(totalMinor) },
     currency: business.currency,
     notes: '',
@@ -79,6 +78,9 @@ export function* mailStatement(customerId: string, context: Context): Steps<Mess
   if (!email) throw refusal('no_email', 'This customer has no email address. Add one, or share the PDF.');
   if (!(yield* exists('invoices', unpaidOf(customerId)))) {
     throw refusal('wrong_status', 'This customer owes nothing, so there is no statement to send.');
+  }
+  if (yield* exists('cashReports', { ...CASH_TO_RECORD, customerId })) {
+    throw refusal('wrong_status', 'The crew has reported money from this customer. Record it first.');
   }
   return (yield* queueMessages('statement', [{ recipientId: customerId }], 'now', context))[0];
 }

@@ -2,7 +2,7 @@ import { type Message, messageEndpoints } from '@contracts/messages';
 import { operation } from '../records/operation';
 import { given, later, need, update } from '../records/steps';
 
-const wasNotDelivered = ({ state }: Message): boolean => state === 'failed' || state === 'dismissed';
+export const wasNotDelivered = ({ state }: Message): boolean => state === 'failed' || state === 'dismissed';
 
 // Two admins may settle the same mail, so one that has moved on meanwhile is left as it is.
 export const messagesOperations = {

@@ -1,0 +1,1 @@
+export { OwedList as default } from '@/components/domain/chasing/OwedList';

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ChoiceChip, ChoiceRow, Text } from '@/components/ui';
+import { reminderDays } from '@/domain/chasing/reminders';
+import { plural } from '@/domain/text/words';
+import { useAction } from '@/hooks/useAction';
+import { useBusiness, useWorkspace } from '@/hooks/useSession';
+
+const OFFERED = [1, 3, 7, 14, 28, 56];
+const LABEL = 'Remind this long after the due date';
+
+const inOrder = (days: number[]): number[] => [...new Set(days)].sort((a, b) => a - b);
+
+export function ReminderDays(): ReactNode {
+  const chosen = reminderDays(useBusiness());
+  const { change } = useWorkspace();
+  const toggle = useAction((days: number) =>
+    change('updateMessaging', {
+      reminderDays: chosen.includes(days)
+        ? chosen.filter((other) => other !== days)
+        : inOrder([...chosen, days]),
+    }),
+  );
+  return (
+    <View className="gap-2 py-3">
+      <Text variant="label">{LABEL}</Text>
+      <ChoiceRow label={LABEL}>
+        {inOrder([...OFFERED, ...chosen]).map((days) => (
+          <ChoiceChip
+            key={days}
+            multiple
+            label={days % 7 === 0 ? plural(days / 7, 'week') : plural(days, 'day')}
+            selected={chosen.includes(days)}
+            onPress={() => toggle.run(days)}
+          />
+        ))}
+      </ChoiceRow>
+      <Text variant="small" ink="muted">
+        Days that have passed already are not made up. For older debts, mail a statement.
+      </Text>
+    </View>
+  );
+}
