@@ -1,16 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
-import {
-  Avatar,
-  type Column,
-  DataList,
-  EmptyPanel,
-  Row,
-  RowCard,
-  Screen,
-  SearchBox,
-  Text,
-} from '@/components/ui';
+import { type Column, DataList, EmptyPanel, Row, RowCard, Screen, SearchBox, Text } from '@/components/ui';
 import { AGES, type Debt, debtOf, debtors, lateness } from '@/domain/chasing/ageing';
 import { reminderDays } from '@/domain/chasing/reminders';
 import { customerName } from '@/domain/customers/names';
@@ -96,9 +86,8 @@ export function OwedList(): ReactNode {
         columns={columns}
         row={(debtor) => (
           <Row
-            lead={<Avatar name={debtor.name} />}
             title={debtor.name}
-            detail={`${lateness(debtor.daysLate)}\n${plural(debtor.invoices, 'invoice')}`}
+            detail={`${lateness(debtor.daysLate)} · ${plural(debtor.invoices, 'invoice')}`}
             end={total(debtor)}
           />
         )}

@@ -16,10 +16,6 @@ const STATUSES: Record<Payment['status'], Status> = {
   refunded: { label: 'Refunded', icon: 'arrow-undo', tone: 'grey' },
 };
 
-/** The admin decides how much of it to give back, so any refund settles the matter. */
-export const awaitsRefund = ({ needsRefund, refundedMinor }: Payment): boolean =>
-  needsRefund && refundedMinor === 0;
-
 export function paymentStatus(payment: Payment): Status {
   if (payment.reversalReason) return { ...STATUSES.refunded, label: 'Reversed' };
   if (payment.disputed) return { label: 'Disputed', icon: 'alert-circle', tone: 'red' };
