@@ -24,6 +24,9 @@ jest.mock('@/services/api/httpApi', () => {
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: () => {},
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getLastNotificationResponse: () => null,
+  cancelAllScheduledNotificationsAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   getAllScheduledNotificationsAsync: async () => [],
 }));

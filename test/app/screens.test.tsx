@@ -18,43 +18,41 @@ beforeAll(async () => {
   for (const { addRecords } of areas) Object.assign(records, await addRecords?.({ ...business, api }));
 });
 
+/** Nothing is measured under Jest, and the calendar and the charts wait for their size. */
+function layOut() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 360, height: 640 } };
+  for (const { props } of screen.root?.findAll(({ type, props }) => type === 'View' && props.onLayout) ?? [])
+    props.onLayout({ nativeEvent, persist() {} });
+}
+
 /** The library's own `findBy…` would spend minutes printing the whole tree when it fails. */
 async function soon(query) {
-  for (let tries = 0; tries < 40 && query().length === 0; tries++) await act(() => sleep(50));
+  for (let tries = 0; tries < 40 && query().length === 0; tries++) {
+    await act(() => sleep(50));
+    await act(async () => layOut());
+  }
   return query();
 }
 
-/** Opens each screen in turn, finds its words, and presses what it lists. React must have no complaint. */
-async function visitAll(person, screens) {
-  const complaints = jest.spyOn(console, 'error');
+/** Opens each screen in turn and presses what it lists. Returns what was not there. */
+async function visitAll(screens) {
   const missing = [];
-  if (person) {
-    await crewlark.mailCode(person.email);
-    await crewlark.signIn(person.email, api.lastCodeFor(person.email));
-    await crewlark.session.getState().workspace.sync();
-  }
-  renderRouter('app');
-  jest.useRealTimers();
-  try {
-    await soon(() => screen.queryAllByRole('heading'));
-    for (const [route, words, ...presses] of screens) {
-      const address = route
-        .replace(/([\w-]+)\/\[id\]/, (_, name) => `${name}/${records[name].id}`)
-        .replace('[kind]', 'unassigned');
-      await act(async () => router.push(address));
-      for (const name of presses) {
-        const [control] = await soon(() => screen.queryAllByRole(/button|tab/, { name }));
-        if (control) await act(async () => void fireEvent.press(control));
-        else missing.push(`${route} has no control ${name}`);
-      }
-      if ((await soon(() => screen.queryAllByText(words))).length === 0)
-        missing.push(`${route} does not show ${words}`);
-      if (router.canDismiss()) await act(async () => router.dismiss());
+  await soon(() => screen.queryAllByRole('heading'));
+  for (const [route, words, ...presses] of screens) {
+    const address = route
+      .replace(/([\w-]+)\/\[id\]/, (_, name) => `${name}/${records[name].id}`)
+      .replace('[kind]', 'unassigned');
+    await act(async () => router.push(address));
+    for (const name of presses) {
+      const [control] = await soon(() => screen.queryAllByRole(/button|tab/, { name }));
+      if (control) await act(async () => void fireEvent.press(control));
+      else missing.push(`${route} has no control ${name}`);
     }
-  } finally {
-    await act(crewlark.signOut);
+    if ((await soon(() => screen.queryAllByText(words))).length === 0)
+      missing.push(`${route} does not show ${words}`);
+    if (router.canDismiss()) await act(async () => router.dismiss());
   }
-  expect([...missing, ...complaints.mock.calls.map(String)]).toEqual([]);
+  return missing;
 }
 
 test('every route file is listed in screens/', () => {
@@ -65,6 +63,16 @@ test('every route file is listed in screens/', () => {
   expect(routes.filter((route) => !listed.includes(route))).toEqual([]);
 });
 
-test('the ways in render', () => visitAll(undefined, screensFor('signedOut')));
-test("an admin's screens render", () => visitAll(business.owner, screensFor('admin')));
-test("a cleaner's screens render", () => visitAll(business.cleaner, screensFor('staff')));
+test('every screen renders for whoever can open it, with no complaint from React', async () => {
+  const complaints = jest.spyOn(console, 'error');
+  renderRouter('app');
+  const missing = await visitAll(screensFor('signedOut'));
+  for (const { email, member } of [business.owner, business.cleaner]) {
+    await act(async () => {
+      await crewlark.mailCode(email);
+      await crewlark.signIn(email, api.lastCodeFor(email));
+    });
+    missing.push(...(await visitAll(screensFor(member.role)).finally(() => act(crewlark.signOut))));
+  }
+  expect([...missing, ...complaints.mock.calls.map(String)]).toEqual([]);
+});

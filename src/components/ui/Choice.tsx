@@ -43,7 +43,7 @@ export function ChoiceChip({ label, selected, onPress, icon, count, multiple }: 
         {label}
       </Text>
       {count !== undefined && (
-        <Text variant="small" ink={ink}>
+        <Text variant="small" ink={ink} className="shrink-0">
           {count}
         </Text>
       )}

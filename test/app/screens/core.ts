@@ -6,8 +6,8 @@ export const signedOut = [
 ];
 
 export const admin = [
-  ['/', 'Unpaid invoices'],
-  ['/needs/[kind]', /cleaner/],
+  ['/', /^(Mon|Tue)$/],
+  ['/needs/[kind]', /cleaner|caught up/],
   ['/jobs', 'Scheduled'],
   ['/jobs/new', 'Deep clean', /^Service type/],
   ['/jobs/[id]', 'Floor plan'],

@@ -19,7 +19,7 @@ export async function addRecords({ owner, cleaner, job }) {
   return {
     'time-off': await owner.change('markAway', {
       id: newId(),
-      memberId: cleaner.memberId,
+      memberId: cleaner.member.id,
       ...days,
       note: 'Dentist',
     }),

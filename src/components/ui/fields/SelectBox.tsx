@@ -135,7 +135,7 @@ export function SelectBox({
       placeholderStyle={compact ? styles.compactText : !chosen && styles.placeholder}
       labelProps={{ numberOfLines: 1 }}
       props={{
-        role: 'button',
+        accessibilityRole: 'button',
         'aria-label': `${label}: ${chosen?.label ?? placeholder}`,
         'aria-expanded': open,
       }}
