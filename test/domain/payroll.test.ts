@@ -230,6 +230,7 @@ test('through any late hours, edits, approvals, reopenings and new periods, each
         );
       }
     }),
+    150,
   );
 });
 
@@ -245,6 +246,7 @@ test('however often the first day of the week moves, no day is in two weeks or i
         countOvertime(owner.all('timeEntries'), 60, null),
       );
     }),
+    150,
   );
 });
 

@@ -24,10 +24,10 @@ test('an owner sets up payroll, approves a week with overtime, exports it and re
   const page = await open('/app/payroll', { as: owner, viewport: DESK });
   await button(page, 'Set up payroll').click();
   await field(page, 'First day to pay').fill(lastWeek.from);
-  await field(page, 'After hours a week').fill('400');
+  await field(page, 'Weekly limit (hours)').fill('400');
   await button(page, 'Turn payroll on').click();
   await expect(page.getByRole('alert')).toHaveText('Enter 1 to 168 hours.');
-  await field(page, 'After hours a week').fill('40');
+  await field(page, 'Weekly limit (hours)').fill('40');
   await button(page, 'Turn payroll on').click();
 
   const anasRow = page.getByRole('button', { name: 'Ana Reyes' });

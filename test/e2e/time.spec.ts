@@ -60,9 +60,9 @@ test('offline, one tap starts a job and one moves on, with the time between paid
   await page.context().setOffline(true);
   for (const [time, tap] of [
     ['08:00', 'Start job and clock in'],
-    ['10:00', 'Complete and move on'],
+    ['10:00', 'Complete job and move on'],
     ['10:20', 'Start job'],
-    ['11:50', 'Complete and clock out'],
+    ['11:50', 'Complete job and clock out'],
   ]) {
     await page.clock.setFixedTime(at(time));
     await button(page, tap).click();

@@ -1,4 +1,4 @@
-import { overtimeWeeks } from '@/domain/payroll/overtime';
+import { overtimePayroll } from '@/domain/payroll/overtime';
 import { timeEndpoints } from '@contracts/time';
 import { router } from '../../http/serve';
 import { readSteps } from '../../records/runSteps';
@@ -12,7 +12,7 @@ export const timeFeature: Feature = {
     const { database } = services;
 
     serve(timeEndpoints.timesheets, 'time:manage', async (period, call) => ({
-      members: await (overtimeWeeks(call.business, period).length > 0
+      members: await (overtimePayroll(call.business)
         ? readSteps(database, call, readTotalsWithOvertime(period, call.business))
         : readTotals({ db: database.db, businessId: call.business.id }, period)),
     }));

@@ -6,8 +6,8 @@ import { addDays, type DayRange } from '../calendar/days';
 import type { Where } from '../records/query';
 import { find, type Steps } from '../records/steps';
 import { totalsOf } from '../time/wages';
-import { overtimeLines, withWholeWeeks } from './overtime';
-import { type Payroll, type PayWeek, payWeekOf, payWeeksEndingIn } from './periods';
+import { overtimeLines } from './overtime';
+import { type Payroll, type PayWeek, payWeekOf, payWeeksEndingIn, payWeeksWith } from './periods';
 
 export function payTotalsOf(lines: PayLine[]): PayTotals {
   const { minutes, wageMinor } = totalsOf(lines);
@@ -63,11 +63,8 @@ export const lateFor = ({ from }: PayPeriod): Where<'timeEntries'> => ({
 function weeksToSettle(payroll: Payroll, period: PayPeriod, late: TimeEntry[]): PayWeek[] {
   if (period.status !== 'next') return [];
   const lastDays = { from: addDays(period.from, -6), to: addDays(period.from, -1) };
-  const weeks = [
-    ...payWeeksEndingIn(payroll, lastDays).filter(({ from, ownFrom }) => ownFrom > from),
-    ...late.filter(({ day }) => day >= payroll.startsOn).map(({ day }) => payWeekOf(payroll, day)),
-  ];
-  return [...new Map(weeks.map((week) => [week.to, week])).values()];
+  const cutShort = payWeeksEndingIn(payroll, lastDays).filter(({ from, ownFrom }) => ownFrom > from);
+  return payWeeksWith(payroll, [...late, ...cutShort.map(({ to }) => ({ day: to }))]);
 }
 
 interface PayRule {
@@ -105,7 +102,7 @@ export function payRule(payroll: Payroll, period: PayPeriod, late: TimeEntry[]):
   ];
 
   return {
-    reach: withWholeWeeks(period, [...weeks, ...unsettled]),
+    reach: { from: (unsettled[0] ?? payWeekOf(payroll, from)).from, to },
     pay: (entries, payslips) =>
       [...new Set(entries.map(({ memberId }) => memberId))]
         .map((memberId) => {

@@ -2,11 +2,10 @@
 import type { Business } from '@contracts/business';
 import type { PayLine, PayTerms } from '@contracts/payroll';
 import type { TimeEntry } from '@contracts/time';
-import type { DayRange } from '../calendar/days';
 import { scaleAmount, sum } from '../money/amounts';
-import { payrollOf, type PayWeek, payWeeksEndingIn } from './periods';
+import { type Payroll, payrollOf, type PayWeek } from './periods';
 
-export type Hours = Pick<TimeEntry, 'day' | 'minutes' | 'wageRateMinor'>;
+type Hours = Pick<TimeEntry, 'day' | 'minutes' | 'wageRateMinor'>;
 
 const minutesIn = (worked: Hours[]): number => sum(worked.map(({ minutes }) => minutes));
 
@@ -45,17 +44,11 @@ export const overtimeLines = (all: Hours[], weeks: PayWeek[]): PayLine[] =>
     };
   });
 
-export const hasOvertime = (terms: PayTerms): boolean =>
-  terms.weeklyOvertimeMinutes !== null || terms.dailyOvertimeMinutes !== null;
-
-/** The weeks whose overtime belongs to a range of days. None for a business without it. */
-export function overtimeWeeks(business: Business, range: DayRange): PayWeek[] {
+/** The business's payroll, if it pays overtime or ever has. */
+export function overtimePayroll(business: Business): Payroll | undefined {
   const payroll = payrollOf(business);
-  return payroll ? payWeeksEndingIn(payroll, range).filter(({ terms }) => hasOvertime(terms)) : [];
+  const allTerms = payroll ? [payroll, ...payroll.pastTerms.map(({ terms }) => terms)] : [];
+  return allTerms.some((terms) => terms.weeklyOvertimeMinutes ?? terms.dailyOvertimeMinutes)
+    ? payroll
+    : undefined;
 }
-
-/** The range, reaching back to the start of each of these weeks. */
-export const withWholeWeeks = ({ from, to }: DayRange, weeks: PayWeek[]): DayRange => ({
-  from: weeks.reduce((first, week) => (week.from < first ? week.from : first), from),
-  to,
-});

@@ -93,3 +93,9 @@ export function payWeekOf(payroll: Payroll, day: Day): PayWeek {
 
 export const payWeeksEndingIn = (payroll: Payroll, { from, to }: DayRange): PayWeek[] =>
   endingIn({ from: laterOf(from, payroll.startsOn), to }, (day) => payWeekOf(payroll, day));
+
+/** The weeks in which any of this was worked, each once. */
+export function payWeeksWith(payroll: Payroll, worked: { day: Day }[]): PayWeek[] {
+  const weeks = [...new Set(worked.map(({ day }) => day))].sort().map((day) => payWeekOf(payroll, day));
+  return weeks.filter(({ to }, index) => to >= payroll.startsOn && to !== weeks[index - 1]?.to);
+}

@@ -11,7 +11,7 @@ export const withBreakStarted = (breaks: Break[], at: Instant): Break[] =>
 
 /** Ends each break that was going on at that time. If there was none, the device's clock has gone back. */
 export function withBreakEnded(breaks: Break[], at: Instant): Break[] {
-  const goingOn = breaks.filter(({ start, end }) => start <= at && at <= (end ?? at));
+  const goingOn = breaks.filter(({ start, end }) => (end ? end === at : start <= at));
   const ending = goingOn.length > 0 ? goingOn : breaks.filter(({ end }) => !end);
   return breaks.map((taken) => (ending.includes(taken) ? { ...taken, end: at } : taken));
 }

@@ -4,7 +4,8 @@ import type { PayLine, PayTotals } from '@contracts/payroll';
 import type { TimeEntry } from '@contracts/time';
 import type { DayRange } from '../calendar/days';
 import { hoursLines, payTotalsOf } from '../payroll/lines';
-import { overtimeLines, overtimeWeeks, withWholeWeeks } from '../payroll/overtime';
+import { overtimeLines, overtimePayroll } from '../payroll/overtime';
+import { payWeekOf, payWeeksWith } from '../payroll/periods';
 import type { Tables } from '../records/memory';
 import { runQuery } from '../records/query';
 
@@ -17,8 +18,10 @@ export interface Timesheet extends PayTotals {
 }
 
 /** The days whose entries a range's timesheets need: a week that ends in it may have begun before. */
-export const timesheetReach = (range: DayRange, business: Business): DayRange =>
-  withWholeWeeks(range, overtimeWeeks(business, range));
+export function timesheetReach({ from, to }: DayRange, business: Business): DayRange {
+  const payroll = overtimePayroll(business);
+  return { from: payroll ? payWeekOf(payroll, from).from : from, to };
+}
 
 /** One for each member, by name. A removed member keeps theirs. */
 export function timesheetsOf(
@@ -27,7 +30,10 @@ export function timesheetsOf(
   members: Tables['members'],
   business: Business,
 ): Timesheet[] {
-  const weeks = overtimeWeeks(business, range);
+  const payroll = overtimePayroll(business);
+  const weeks = payroll
+    ? payWeeksWith(payroll, inReach).filter(({ to }) => range.from <= to && to <= range.to)
+    : [];
   return [...members.values()]
     .map((member) => {
       const worked = runQuery<'timeEntries'>(inReach, {

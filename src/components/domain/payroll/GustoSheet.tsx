@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, LoadNotice, Notice, Sheet, Text } from '@/components/ui';
+import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { gustoHours } from '@/domain/payroll/gusto';
 import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';

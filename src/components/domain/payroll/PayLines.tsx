@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { combined } from '@/domain/payroll/lines';
 import type { Format } from '@/domain/text/format';
-import { totalsOf } from '@/domain/time/wages';
+import { totalsOf, wageFor } from '@/domain/time/wages';
 import { useFormat } from '@/hooks/useSession';
 import type { PayLine } from '@contracts/payroll';
 
@@ -13,6 +13,9 @@ function titleOf({ type, adjustment, day }: PayLine, format: Format): string {
   return `${adjustment ? 'Adjustment: overtime' : 'Overtime premium'}, week to ${date}`;
 }
 
+const isRoundedApart = ({ type, minutes, wageRateMinor, wageMinor }: PayLine): boolean =>
+  type === 'hours' && wageMinor !== wageFor(minutes, wageRateMinor);
+
 /** One member's pay as sums that anyone can check, the same for the office and for the member. */
 export function PayLines({ lines }: { lines: PayLine[] }): ReactNode {
   const format = useFormat();
@@ -21,7 +24,15 @@ export function PayLines({ lines }: { lines: PayLine[] }): ReactNode {
     <View className="gap-2">
       {sums.map((line, index) => (
         <View key={index}>
-          <Text variant="label">{titleOf(line, format)}</Text>
+          <Text variant="label">
+            {titleOf(line, format)}
+            {isRoundedApart(line) && (
+              <Text variant="small" ink="muted">
+                {' '}
+                · each entry rounded
+              </Text>
+            )}
+          </Text>
           <View className="flex-row flex-wrap justify-end gap-x-3">
             <Text variant="smallFigure" ink="muted" className="shrink grow">
               {format.number(line.minutes)} min × {format.money(line.wageRateMinor)}/h

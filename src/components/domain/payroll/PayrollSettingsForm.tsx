@@ -157,15 +157,25 @@ export function PayrollSettingsForm(): ReactNode {
           <NumberField
             form={form}
             name="weeklyHours"
-            label="After hours a week"
+            label="Weekly limit (hours)"
             className="min-w-36 flex-1"
           />
-          <NumberField form={form} name="dailyHours" label="After hours a day" className="min-w-36 flex-1" />
+          <NumberField
+            form={form}
+            name="dailyHours"
+            label="Daily limit (hours)"
+            className="min-w-36 flex-1"
+          />
         </FieldRow>
         <Text variant="small" ink="grey" className="px-0.5">
           Leave both empty for no overtime. With both, an hour counts only once.
         </Text>
-        <NumberField form={form} name="times" label="Times the wage" hint="1.5 is time and a half." />
+        <NumberField
+          form={form}
+          name="times"
+          label="Overtime rate (× the wage)"
+          hint="1.5 is time and a half."
+        />
       </Section>
       {payroll && !payroll.approvedThrough && (
         <Button

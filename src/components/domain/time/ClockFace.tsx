@@ -53,8 +53,8 @@ function Caption({ running }: { running: TimeEntry }): ReactNode {
       : `Unpaid break since ${format.time(onBreak.start)}`;
   }
   const unpaid = unpaidMinutes(running, now);
-  const when = `${day === today ? '' : `on ${format.day(day)} `}at ${format.time(clockIn)}`;
-  return `Clocked in ${when}${unpaid > 0 ? `, less ${format.number(unpaid)} min of break` : ''}`;
+  if (unpaid > 0) return `Since ${format.time(clockIn)}, less ${format.number(unpaid)} min on break`;
+  return `Clocked in ${day === today ? '' : `on ${format.day(day)} `}at ${format.time(clockIn)}`;
 }
 
 function statusOf(running?: TimeEntry): Status {

@@ -82,7 +82,7 @@ export function EntryLine({ entry }: { entry: TimeEntry }): ReactNode {
     >
       <View className="flex-row items-center gap-2.5">
         <View className="flex-1 desk:flex-row desk:flex-wrap desk:gap-x-2.5">
-          <View className="flex-row flex-wrap gap-x-2 desk:w-64 desk:max-w-full">
+          <View className="flex-row flex-wrap gap-x-2 desk:min-w-64 desk:max-w-full">
             <Text variant="label" className="min-w-12">
               {shortDay(entry.day, format)}
             </Text>

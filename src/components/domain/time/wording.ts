@@ -28,9 +28,9 @@ export const claimStatus = ({ source, status }: TimeClaim): Status =>
 export function timesOf(worked: Timed, format: Format): string {
   const { clockIn, clockOut } = worked;
   if (!clockOut) return `From ${format.time(clockIn)}`;
-  const breaks = breaksTaken(worked, clockOut).map(
-    ({ minutes, paid }) => `${minutes} min ${paid && worked.paidBreakMinutes ? 'paid break' : 'break'}`,
-  );
+  const breaks = breaksTaken(worked, clockOut)
+    .map(({ minutes, paid }) => `${minutes} min ${paid && worked.paidBreakMinutes ? 'paid break' : 'break'}`)
+    .map((words) => words.replaceAll(' ', '\u00A0'));
   return [format.timeRange(clockIn, clockOut), ...breaks].join(' · ');
 }
 
