@@ -6,7 +6,7 @@ import type { Day } from '@contracts/stored';
 import { clockTimeOf, dayOf, MINUTE_MS } from '../calendar/days';
 import { linksOf } from '../jobs/links';
 import { newJob } from '../jobs/newJob';
-import { scheduleJob } from '../jobs/operations';
+import { checkTimes, scheduleJob } from '../jobs/operations';
 import type { Span } from '../jobs/times';
 import type { Context } from '../records/operation';
 import { type Fields, insert, insertMany, need, type Steps, update } from '../records/steps';
@@ -16,14 +16,17 @@ import { horizonOf, isOver, type Slot, slotsThrough, slotsUntil, standingOf } fr
 import { pick } from './terms';
 import { HANDED_ON, newVisit, spanOn } from './visits';
 
-export type SeriesInput = InputOf<typeof seriesEndpoints.create>;
+type SeriesInput = InputOf<typeof seriesEndpoints.create>;
 type Times = Pick<Terms, 'startTime' | 'durationMinutes'>;
 type Outline = Rule & Times & { id: string };
 
-export const timesOfSpan = ({ start, end }: Span, timeZone: string): Times => ({
-  startTime: clockTimeOf(start, timeZone),
-  durationMinutes: Math.ceil((Date.parse(end) - Date.parse(start)) / MINUTE_MS),
-});
+export function timesOfSpan({ start, end }: Span, timeZone: string): Times {
+  checkTimes({ start, end });
+  return {
+    startTime: clockTimeOf(start, timeZone),
+    durationMinutes: Math.ceil((Date.parse(end) - Date.parse(start)) / MINUTE_MS),
+  };
+}
 
 function newSeries(
   model: Fields<'jobs'>,

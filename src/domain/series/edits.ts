@@ -1,6 +1,6 @@
 /** Each change to series that an admin can preview. These only plan: they read, and write nothing. */
 import type { Endpoint, InputOf } from '@contracts/endpoint';
-import { fieldRefusal, refusal } from '@contracts/refusal';
+import { fieldRefusal } from '@contracts/refusal';
 import type { Series, seriesEndpoints, Terms } from '@contracts/series';
 import type { Day } from '@contracts/stored';
 import { addDays, type DayRange } from '../calendar/days';
@@ -65,7 +65,7 @@ export function* planPause({ id, from, to }: Asked<Endpoints['pause']>, context:
 export function* planResume({ id, from }: Asked<Endpoints['resume']>, context: Context): Steps<Plan[]> {
   const before = yield* need('series', id);
   const lifted = pauseOn(before, from);
-  if (!lifted) throw refusal('wrong_status', 'This series is not paused on that day.');
+  if (!lifted) throw fieldRefusal('from', 'This series is not paused on that day.', 'wrong_status');
   const pauses = before.pauses
     .map((pause) => (pause === lifted ? { ...pause, to: addDays(from, -1) } : pause))
     .filter((pause) => pause.from <= pause.to);

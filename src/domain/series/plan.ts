@@ -69,7 +69,7 @@ function planOne(revision: Revision, visits: Job[], since: Day, departed: string
     const due = { before: dueBefore.get(visit.slot), after: dueAfter.get(slot) };
 
     if (isSettled(visit)) plan.edits.push({ visit, fields: { slot } });
-    else if (due.before && !due.after && isBlank(visit)) plan.removed.push(visit);
+    else if (due.before && !due.after && isBlank(visit) && visit.id !== edited?.id) plan.removed.push(visit);
     else {
       const edit = reviseVisit(visit, due, revision, departed);
       plan.edits.push({ ...edit, fields: { ...edit.fields, slot } });

@@ -35,7 +35,7 @@ function outcomeOf({ visit: was, fields, kept = [] }: VisitEdit): Outcome | [] {
   return { was, visit, effect, changed, kept: mainFields(kept) };
 }
 
-export const outcomesOf = ({ added, edits, removed }: Plan): Outcome[] => [
+const outcomesOf = ({ added, edits, removed }: Plan): Outcome[] => [
   ...added.map((visit) => whole(visit as Job, 'added')),
   ...removed.flatMap((visit) => (visit.status === 'cancelled' ? [] : whole(visit, 'removed'))),
   ...edits.flatMap(outcomeOf),

@@ -12,7 +12,7 @@ export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
 export const dayOfMonthOf = (day: Day): number => Number(day.slice(8));
 
 /** Which Tuesday of its month a Tuesday is. Not every month has a fifth, so that one is the last. */
-export const nthOf = (day: Day): Repeat['nth'] =>
+export const nthOf = (day: Day): NonNullable<Repeat['nth']> =>
   ([1, 2, 3, 4, LAST] as const)[Math.floor((dayOfMonthOf(day) - 1) / 7)];
 
 const daysUntil = (from: number, weekday: number): number => (weekday - from + 7) % 7;

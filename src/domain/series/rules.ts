@@ -87,3 +87,10 @@ export function withRule(
     .map((earlier) => ({ ...earlier, before: [earlier.before, pivot.day].sort()[0] }));
   return { ...series, ...rule, numbering: numberingAfter(pivot, rule, weekStartsOn), earlierRules };
 }
+
+/** The repeat by which the next visit is due on or after that day, with the series' end. */
+export function repeatOn(series: Series, day: Day): Repeat {
+  if (series.earlierRules.every(({ before }) => before <= day)) return series.repeat;
+  const { until, count } = series.repeat;
+  return given({ ...slotsUntil(series, (slot) => slot.day >= day).pop()!.rule.repeat, until, count });
+}

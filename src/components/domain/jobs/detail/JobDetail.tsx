@@ -12,6 +12,7 @@ import { DocumentsSection } from '../../documents/DocumentsSection';
 import { JobNotes } from '../../officeNotes/JobNotes';
 import { RefusedNotice } from '../../outbox/Unsent';
 import { AccessNotes } from '../../places/AccessNotes';
+import { VisitRepeats } from '../../series/VisitRepeats';
 import { ClockedInLine } from '../../time/ClockedInLine';
 import { JobHours } from '../../time/JobHours';
 import { useOpenEntry } from '../../time/useOpenEntry';
@@ -72,6 +73,7 @@ export function JobDetail({ job }: { job: Job }): ReactNode {
       ) : null}
       {manages && <JobNotes job={job} />}
       <JobCrew job={job} />
+      <VisitRepeats job={job} />
       {manages && <JobBilling job={job} customer={customer} />}
       <JobChecklist job={job} />
       <JobPhotos job={job} />

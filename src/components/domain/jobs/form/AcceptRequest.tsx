@@ -8,11 +8,11 @@ import { defaultsOf } from '@/domain/services/defaults';
 import { firstName } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';
 import { useOccasion, useRecords, useTable } from '@/hooks/useRecords';
-import { useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';
 import { goBack } from '@/utils/goBack';
 import type { BookingRequest } from '@contracts/requests';
 import { useCustomerChoice } from '../../requests/MatchedCustomer';
+import { useAcceptRequest } from '../../series/jobSaving';
 import { JobForm } from './JobForm';
 import { FIELD_FOR, fieldsOf, valuesOf } from './jobValues';
 
@@ -20,7 +20,7 @@ import { FIELD_FOR, fieldsOf, valuesOf } from './jobValues';
 export function AcceptRequest({ request }: { request: BookingRequest }): ReactNode {
   const { id, name, preferredDate, timeWindow } = request;
   const { customerId: chosenId } = useLocalSearchParams<{ customerId?: string }>();
-  const { change } = useWorkspace();
+  const accept = useAcceptRequest();
   const occasion = useOccasion();
   const { timeZone } = occasion.business;
   const customers = useTable('customers');
@@ -42,7 +42,7 @@ export function AcceptRequest({ request }: { request: BookingRequest }): ReactNo
     fieldFor: FIELD_FOR,
     save(values) {
       const { id: jobId, customerId, ...fields } = fieldsOf(values, timeZone);
-      return change('acceptRequest', {
+      return accept(values.repeat, {
         id,
         jobId,
         ...fields,

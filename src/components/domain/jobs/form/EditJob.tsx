@@ -5,6 +5,7 @@ import { useEditor } from '@/hooks/useEditor';
 import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { goBack } from '@/utils/goBack';
 import type { Job } from '@contracts/jobs';
+import { useEditJob } from '../../series/jobSaving';
 import { JobForm } from './JobForm';
 import { FIELD_FOR, fieldsOf, valuesOf } from './jobValues';
 
@@ -12,15 +13,15 @@ export function EditJob({ job }: { job: Job }): ReactNode {
   const { id } = job;
   const { change } = useWorkspace();
   const { timeZone } = useBusiness();
+  const edit = useEditJob(job);
 
   const form = useEditor({
-    initial: valuesOf(job, timeZone),
+    initial: { ...valuesOf(job, timeZone), repeat: edit.repeat },
     fieldFor: FIELD_FOR,
     async save(values, initial) {
       const before = fieldsOf(initial, timeZone);
       const { attachmentKeys, ...fields } = fieldsOf(values, timeZone);
-      const patch = patchBetween(before, fields, ['start', 'end']);
-      if (Object.keys(patch.was).length > 0) await change('updateJob', { ...patch, id });
+      await edit.save(patchBetween(before, fields, ['start', 'end']), values, initial);
 
       for (const key of before.attachmentKeys) {
         if (!attachmentKeys.includes(key)) await change('removeJobPhoto', { id, key });
@@ -33,5 +34,10 @@ export function EditJob({ job }: { job: Job }): ReactNode {
       goBack(`/jobs/${id}`);
     },
   });
-  return <JobForm form={form} title="Edit job" back={`/jobs/${id}`} />;
+  return (
+    <>
+      <JobForm form={form} title="Edit job" back={`/jobs/${id}`} />
+      {edit.sheet}
+    </>
+  );
 }

@@ -7,6 +7,9 @@ import { useBusiness, useFormat } from '@/hooks/useSession';
 import { LIMITS } from '@contracts/limits';
 import { CustomerField } from '../../customers/CustomerField';
 import { PhotoField } from '../../media/PhotoField';
+import { ReachField } from '../../series/ReachField';
+import { RepeatFields } from '../../series/RepeatFields';
+import { useSaveButton } from '../../series/jobSaving';
 import { AddressField } from './AddressField';
 import { CrewField } from './CrewField';
 import type { JobEditor } from './jobValues';
@@ -27,6 +30,7 @@ export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode 
   const { serviceTypes } = useBusiness();
   const customers = useTable('customers');
   const { times, span } = useTimes(form);
+  const saveButton = useSaveButton(form);
   const followService = useServiceDefaults(form);
   const [customerId, serviceType, hourly] = useWatch({
     control: form.control,
@@ -49,7 +53,8 @@ export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode 
   }
 
   return (
-    <Screen {...screen} footer={<SaveFooter form={form} label="Save job" />}>
+    <Screen {...screen} footer={<SaveFooter form={form} {...saveButton} />}>
+      <ReachField form={form} />
       <CustomerField
         form={form}
         name="customerId"
@@ -89,6 +94,7 @@ export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode 
       </FieldRow>
       <HourlyField form={form} />
       <TimeFields form={form} />
+      <RepeatFields form={form} />
       <AddressField form={form} />
       <CrewField form={form} />
       <TextField form={form} name="notes" label="Notes" aside="The crew sees these" multiline />

@@ -6,18 +6,18 @@ import { parseClockTime } from '@/domain/calendar/typed';
 import { proposedSpan } from '@/domain/jobs/times';
 import { useEditor } from '@/hooks/useEditor';
 import { useOccasion, useTable } from '@/hooks/useRecords';
-import { useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';
 import { goBack } from '@/utils/goBack';
 import * as field from '@contracts/fields';
+import { useCreateJob } from '../../series/jobSaving';
 import { JobForm } from './JobForm';
-import { FIELD_FOR, fieldsOf, valuesOf } from './jobValues';
+import { FIELD_FOR, valuesOf } from './jobValues';
 
 type Params = Partial<Record<'customerId' | 'day' | 'time' | 'assigneeId' | 'back', string>>;
 
 export function NewJob(): ReactNode {
   const { customerId = '', assigneeId, day, time = '', back } = useLocalSearchParams<Params>();
-  const { change } = useWorkspace();
+  const createJob = useCreateJob();
   const occasion = useOccasion();
   const { timeZone } = occasion.business;
 
@@ -32,7 +32,7 @@ export function NewJob(): ReactNode {
   const form = useEditor({
     initial: valuesOf(proposed, timeZone),
     fieldFor: FIELD_FOR,
-    save: (values) => change('createJob', fieldsOf(values, timeZone)),
+    save: createJob,
     done({ start }) {
       toast.done('Job saved');
       // The board turns to the new job's week and drops its filters, so that the job is there to see.

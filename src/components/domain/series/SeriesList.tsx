@@ -1,0 +1,140 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import {
+  AddButton,
+  Button,
+  ChoiceChip,
+  ChoiceRow,
+  type Column,
+  DataList,
+  EmptyPanel,
+  Pill,
+  Row,
+  Screen,
+  SearchBox,
+  Text,
+} from '@/components/ui';
+import { useList } from '@/hooks/useFetched';
+import { useToday } from '@/hooks/useNow';
+import { useSearch } from '@/hooks/useSearch';
+import { useFormat } from '@/hooks/useSession';
+import { HandOverSheet } from './HandOverSheet';
+import { keywordsOf, SEARCH_HINT, type SeriesLine, useSeriesLines } from './useSeriesLines';
+import { hasEnded, priceInWords, seriesStatus, useCrewNames } from './wording';
+
+const addSeries = (): void => router.push('/jobs/new');
+
+export function SeriesList(): ReactNode {
+  const format = useFormat();
+  const today = useToday();
+  const crewNames = useCrewNames();
+  const loading = useList('series', {});
+  const all = useSeriesLines(today);
+  const [typed, setTyped] = useState('');
+  const [showsEnded, setShowsEnded] = useState(false);
+  const [handingOver, setHandingOver] = useState(false);
+  const found = useSearch(all, keywordsOf, typed);
+  const those = (ended: boolean): SeriesLine[] =>
+    found.filter(({ series }) => hasEnded(series, today) === ended);
+
+  const price = ({ terms }: SeriesLine): ReactNode => (
+    <Text variant="labelFigure">{priceInWords(terms, format)}</Text>
+  );
+  const status = ({ series }: SeriesLine): ReactNode => <Pill {...seriesStatus(series, today)} />;
+  const columns: Column<SeriesLine>[] = [
+    { title: 'Customer', share: 3, cell: ({ customer }) => customer },
+    { title: 'Work', share: 3, cell: ({ terms }) => terms.title },
+    { title: 'Repeats', share: 5, cell: ({ repeats }) => repeats },
+    { title: 'Start', share: 1.5, cell: ({ terms }) => format.clockTime(terms.startTime) },
+    { title: 'Crew', share: 2, cell: ({ terms }) => crewNames(terms) },
+    { title: 'Status', share: 1.5, cell: status },
+    { title: 'Price', share: 1.5, alignEnd: true, cell: price },
+  ];
+
+  const tools = (
+    <View className="gap-2.5 desk:flex-row desk:flex-wrap desk:items-center">
+      <SearchBox
+        placeholder={SEARCH_HINT}
+        value={typed}
+        onChangeText={setTyped}
+        className="desk:min-w-72 desk:flex-1"
+      />
+      <ChoiceRow label="Status">
+        {[false, true].map((ended) => (
+          <ChoiceChip
+            key={String(ended)}
+            label={ended ? 'Ended' : 'Running'}
+            count={those(ended).length}
+            selected={ended === showsEnded}
+            onPress={() => setShowsEnded(ended)}
+          />
+        ))}
+      </ChoiceRow>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          kind="secondary"
+          icon="trending-up"
+          label="Raise prices"
+          onPress={() => router.push('/series/prices')}
+          className="grow"
+        />
+        <Button
+          kind="secondary"
+          icon="people-outline"
+          label="Hand over"
+          onPress={() => setHandingOver(true)}
+          className="grow"
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Recurring jobs"
+      back="/more"
+      wide
+      fixed
+      actions={<AddButton label="New job" onPress={addSeries} />}
+    >
+      <DataList
+        items={those(showsEnded)}
+        loading={loading}
+        header={all.length > 0 && tools}
+        columns={columns}
+        row={(line) => (
+          <Row
+            title={line.customer}
+            detail={`${line.repeats} · ${format.clockTime(line.terms.startTime)} · ${crewNames(line.terms)}`}
+            end={
+              <View className="items-end gap-1">
+                {price(line)}
+                {status(line)}
+              </View>
+            }
+          />
+        )}
+        onOpen={({ id }) => router.push(`/series/${id}`)}
+        empty={
+          all.length > 0 ? (
+            <EmptyPanel
+              icon="search-outline"
+              title="None here"
+              detail="Try other words, or the other list."
+            />
+          ) : (
+            <EmptyPanel
+              icon="repeat"
+              title="Nothing repeats yet"
+              detail="Choose how often under “Repeats” in a job’s form, and its visits fill the calendar by themselves."
+            >
+              <Button icon="add" label="Add a job" onPress={addSeries} />
+            </EmptyPanel>
+          )
+        }
+      />
+      {handingOver && <HandOverSheet onClose={() => setHandingOver(false)} />}
+    </Screen>
+  );
+}
