@@ -1,6 +1,6 @@
 import { addDays } from '@/domain/calendar/days';
 import { addJob } from '../support/callers';
-import { samplePath } from '../support/imports';
+import { importFile, samplePath } from '../support/imports';
 import { button, choose, DESK, expect, test, text } from './fixtures';
 
 async function chooseFile(page, file, label = 'Choose a file') {
@@ -67,6 +67,7 @@ test('two customers are merged, the other found by a phone typed as one run of d
 }) => {
   const owner = await server.newOwner();
   const { customerId } = await addJob(owner);
+  await importFile(owner, 'customers', ['Name', ...'ABCDEFGH'].join('\n'));
   const nell = await owner.post('/customers', { name: 'Nell Marsh', email: 'nell@example.com' });
   const page = await open(`/app/customers/${nell.id}`, { as: owner, viewport: DESK });
   await page.getByRole('button', { name: /^More/ }).click();

@@ -68,13 +68,16 @@ test('a file reads the same however it was saved', async () => {
         ]),
       ),
       capitals: stringify(rows.map((row) => (row === header ? row.map((cell) => cell.toUpperCase()) : row))),
-      workbook: workbook({ Prices: [['Standard clean', 120]], Clients: rows }),
+      mirrored: stringify([...rows, ['-----']].map((row) => header.map((_, at) => row[at]).reverse())),
+      floats: stringify(rows.map((row) => row.map((cell) => cell.replace(/^\d+$/, '$&.0')))),
     };
     const original = await shown(owner, sample(file));
     for (const [saving, content] of Object.entries(savings)) {
       assert.deepEqual(await shown(owner, content), original, `${file} with ${saving}`);
     }
   }
+  const book = workbook({ Prices: [['Standard clean', 120]], Clients: parse(sample('own-sheet.csv')) });
+  assert.deepEqual(await shown(owner, book), await shown(owner, sample('own-sheet.csv')));
   const cards = String(sample('phone-contacts.vcf'));
   assert.deepEqual(await shown(owner, `\uFEFF\n${cards.replaceAll('\r', '')}`), await shown(owner, cards));
 });

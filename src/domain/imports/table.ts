@@ -74,14 +74,14 @@ export function bestFitting<S extends Pick<Sheet, 'rows'>>(sheets: S[], recognis
 }
 
 const TOTAL = /^(grand |sub-?)?totals?( for .+|:?[\s\d]*(customers|clients|invoices|rows)?)$/i;
-const PRINTED_ON = /^((\w+ basis )?\w+day, .+ \d{1,2}:\d\d|(generated|exported|printed)\b|page \d|#)/i;
+const PRINTED_AT =
+  /^((\w+ basis )?\w+day, .+ \d{1,2}:\d\d|(generated|exported|printed)\b.*\d|page \d+( of \d+)?$|# )/i;
 
 /** A report's total, or the line that says when it was printed. */
 function isFooter(row: SheetRow): boolean {
   const [first, ...rest] = filled(row);
-  return TOTAL.test(first)
-    ? !rest.some((cell) => cell.includes('@'))
-    : !rest.length && PRINTED_ON.test(first);
+  if (TOTAL.test(first)) return !rest.some((cell) => cell.includes('@'));
+  return rest.length < 2 && PRINTED_AT.test(first);
 }
 
 export function tableIn<Use extends string>(

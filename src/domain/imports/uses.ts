@@ -17,7 +17,7 @@ export const COLUMN_USES = {
     mainPhone: 'Main phone',
     mobile: 'Mobile phone',
     phone: 'Phone',
-    phoneLabel: 'Kind of the next phone',
+    phoneLabel: 'Kind of phone',
     address: 'Address or street',
     billingAddress: 'Billing address, if no other',
     unit: 'Second street line',

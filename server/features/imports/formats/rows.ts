@@ -23,15 +23,19 @@ export async function eachInStretches<T>(
   }
 }
 
-/** Exports write `="01234"` to keep a spreadsheet from dropping the zero. */
+/** Programs write phones, postal codes and invoice numbers as `="01234"`, `1038.0` or `7.205550111E+09`. */
+function plainDigits(cell: string): string {
+  const [, decimals, exponent] = /^\d\.(\d{1,14})E\+(\d\d?)$/i.exec(cell) ?? [];
+  // With fewer decimals than that, digits are lost for good.
+  if (decimals?.length >= Number(exponent)) return String(Number(cell));
+  return cell.replace(/^="(.*)"$|^(\d+)\.0$/, '$1$2');
+}
+
 const tidy = (cell: string): string =>
-  cell &&
-  cell
-    .slice(0, LONGEST_CELL)
-    .replace(/^="(.*)"$/, '$1')
-    .replace(/\r\n?/g, '\n')
-    .replace(/\u00A0/g, ' ')
-    .trim();
+  cell && plainDigits(cell.slice(0, LONGEST_CELL).replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ').trim());
+
+/** A row of dashes is as empty as a blank one. */
+const saysSomething = (cell: string): boolean => /[^\s`=_*~|+.–—-]/.test(cell);
 
 /** Numbers the rows and drops the empty ones. It stops as soon as they are too many, even with a title and a total. */
 export async function collectRows(lines: Iterable<string[]> | AsyncIterable<string[]>): Promise<SheetRow[]> {
@@ -41,7 +45,7 @@ export async function collectRows(lines: Iterable<string[]> | AsyncIterable<stri
     row++;
     if (line.length > MOST_COLUMNS) throw tooLargeToImport(`has over ${MOST_COLUMNS} columns`);
     const cells = line.map(tidy);
-    if (cells.some(Boolean)) rows.push({ row, cells });
+    if (cells.some(saysSomething)) rows.push({ row, cells });
     if (rows.length > LIMITS.importRows + 2 * HEADER_DEPTH) throw tooManyRows();
   });
   return rows;

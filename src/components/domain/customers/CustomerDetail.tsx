@@ -27,6 +27,7 @@ import type { Customer } from '@contracts/customers';
 import { CustomerBilling } from '../billing/CustomerBilling';
 import { AddressFact, EmailFact, PhoneFact } from '../ContactFacts';
 import { DocumentsSection } from '../documents/DocumentsSection';
+import { CustomerMail } from '../messages/CustomerMail';
 import { RefusedNotice, UnsentPill } from '../outbox/Unsent';
 import { PlacesSection } from '../places/PlacesSection';
 import { CustomerHistory } from './CustomerHistory';
@@ -126,7 +127,6 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
       <View className="gap-2.5 desk:flex-row desk:items-start desk:gap-6">
         <View className="gap-2.5 desk:flex-2">
           <ContactCard customer={customer} />
-          <PlacesSection customer={customer} />
           <Balances customerId={id} />
           <View className="flex-row flex-wrap gap-2.5">
             <Button
@@ -144,7 +144,9 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
               className="min-w-[45%] grow"
             />
           </View>
+          <PlacesSection customer={customer} />
           <CustomerBilling customer={customer} />
+          <CustomerMail customer={customer} />
         </View>
         <View className="gap-2.5 desk:-mt-2 desk:flex-3">
           <CustomerHistory customerId={id} />

@@ -9,11 +9,15 @@ import type { BookingRequest } from '@contracts/requests';
 import { AmountEnd } from '../invoices/AmountEnd';
 import { JOB_STATUS, REQUEST_STATUS } from '../statuses';
 
-export function JobRow({ job: { id, title, start, status, priceMinor = 0 } }: { job: Job }): ReactNode {
+export function JobRow({
+  job: { id, title, start, status, hourly, priceMinor = 0 },
+}: {
+  job: Job;
+}): ReactNode {
   return (
     <Row
       title={title}
-      detail={useFormat().moment(start, useToday())}
+      detail={useFormat().moment(start, useToday()) + (hourly ? ' · Price per hour' : '')}
       end={<AmountEnd id={id} amountMinor={priceMinor} status={JOB_STATUS[status]} />}
       onPress={() => router.push(`/jobs/${id}`)}
     />

@@ -112,7 +112,7 @@ export function MergeScreen({ customer }: { customer: Customer }): ReactNode {
           <ChoiceField
             form={form}
             name="keep"
-            label="Where they differ, keep the details of"
+            label="Keep the details of"
             options={[
               { value: 'this', label: customer.name },
               { value: 'other', label: other.name === customer.name ? 'The other one' : other.name },

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { DataList, Fact, Pill, Row, Section, Sheet } from '@/components/ui';
+import { DataList, Fact, Pill, Row, Section, Sheet, Text } from '@/components/ui';
 import type { ImportPreview, ImportReport, ImportSubject } from '@contracts/imports';
 import { SUBJECTS } from './subjects';
 
@@ -43,7 +43,11 @@ export function PreviewRows({ subject, report, children }: PreviewRowsProps): Re
           ...headings.map(([title, share], index) => ({
             title,
             share,
-            cell: ({ cells }: PreviewRow) => cells[index].replaceAll('\n', ' · '),
+            cell: ({ cells }: PreviewRow) => (
+              <Text variant={index === 0 ? 'label' : 'small'} numberOfLines={2}>
+                {cells[index]}
+              </Text>
+            ),
           })),
           { title: 'Outcome', share: headings[0][1] * 0.6, alignEnd: true, cell: outcome },
         ]}

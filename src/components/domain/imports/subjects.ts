@@ -64,7 +64,7 @@ export const SUBJECTS: Record<ImportSubject, Wording> = {
     headings: { Invoice: 1, Customer: 2, Issued: 1, Due: 1, Total: 1, Balance: 1 },
     undoing: 'Its invoices are voided, except those that have been changed or have a payment.',
     result: { label: 'See invoices', href: '/invoices' },
-    next: { label: 'Next: invoice numbers', href: '/settings/invoicing' },
+    next: { label: 'Next: invoice numbers', href: '/settings/invoice-numbers' },
   },
 };
 

@@ -37,7 +37,7 @@ function groupsOf(columns: Column<CustomerUse>[]): Column<CustomerUse>[][] {
     const near = named.length > 0 ? named : groups;
     (near.filter(({ at }) => at < part.index).pop() ?? near[0]).columns.push(part);
   }
-  return groups.map((group) => group.columns);
+  return groups.sort((a, b) => turnOf(a.which) - turnOf(b.which)).map((group) => group.columns);
 }
 
 export function placeReader(

@@ -52,6 +52,10 @@ const otherColumn = byHeaders<CustomerUse>([
 
 export const whichAddress = (header: string): string => WHICH.exec(wordsOf(header))?.[1] ?? '';
 
+/** "E-mail 2" and "Additional emails" come after "Email", wherever their columns stand. */
+export const turnOf = (header: string): number =>
+  Number(/\d+/.exec(header)?.[0] ?? (/additional|other|alt|second/i.test(header) ? 2 : 1));
+
 export function recogniseCustomerColumn(words: string): CustomerUse | undefined {
   const plain = words.replace(WHOSE, '');
   const part = plain.replace(WHICH, '');

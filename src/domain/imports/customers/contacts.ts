@@ -1,7 +1,7 @@
 /** A row's emails and phone numbers, the one to use first. Several may share a cell. */
 import * as field from '@contracts/fields';
 import type { Column } from '../table';
-import type { CustomerUse } from './columns';
+import { type CustomerUse, turnOf } from './columns';
 
 export interface Sorted {
   usable: string[];
@@ -31,19 +31,32 @@ const BETWEEN_PHONES = /:::|[;\n]|,(?! ?(?:ext|x))| \/ | or |(?=(?:phone|mobile|
 /** A spreadsheet that took the number for a quantity has kept only its first digits: 6.08555E+09. */
 const ROUNDED = /^\d[.,]\d+e\+?\d+$/i;
 
+/** Or it has grouped the thousands. */
+const asTyped = (cell: string): string =>
+  /^\d{1,3}(,\d{3})+$/.test(cell) ? cell.replaceAll(',', '') : cell.normalize('NFKC');
+
 export function phoneReader(columns: Column<CustomerUse>[]): (cells: string[]) => Sorted {
-  const phones = columns.filter(({ use }) => PHONES.includes(use));
+  const labels = new Map(
+    columns.filter(({ use }) => use === 'phoneLabel').map(({ header, index }) => [turnOf(header), index]),
+  );
+  const phones = columns
+    .filter(({ use }) => PHONES.includes(use))
+    .map((column) => ({ ...column, labelAt: labels.get(turnOf(column.header)) }));
 
   return (cells) => {
     const listed = phones
       .filter(({ index }) => cells[index])
-      .flatMap(({ index, use }) =>
-        cells[index].split(BETWEEN_PHONES).map((piece) => {
-          const [, own = '', number] = /^(?:([a-z]+):)?'?(.*)$/is.exec(piece.trim())!;
-          const label = own || (columns[index - 1]?.use === 'phoneLabel' ? cells[index - 1] : '');
-          const rank = PHONES.indexOf(use === 'phone' && /mobile|cell|iphone/i.test(label) ? 'mobile' : use);
-          return { number: number.trim().replace(/^(\d{7,})\.0$/, '$1'), label, rank };
-        }),
+      .flatMap(({ index, use, labelAt }) =>
+        asTyped(cells[index])
+          .split(BETWEEN_PHONES)
+          .map((piece) => {
+            const [, own = '', number] = /^(?:([a-z]+):)?'?(.*)$/is.exec(piece.trim())!;
+            const label = own || (labelAt === undefined ? '' : cells[labelAt]);
+            const rank = PHONES.indexOf(
+              use === 'phone' && /mobile|cell|iphone/i.test(label) ? 'mobile' : use,
+            );
+            return { number: number.trim(), label, rank };
+          }),
       )
       .filter(({ number, label }) => !isNothing(number) && !/fax/i.test(label))
       .sort((a, b) => a.rank - b.rank);

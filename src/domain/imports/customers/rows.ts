@@ -3,7 +3,7 @@ import * as field from '@contracts/fields';
 import { checked, type Mention, quoted, RowFault } from '../importer';
 import { cellsByUse, type Column } from '../table';
 import { isAddressNote, isTrue, placeReader } from './addresses';
-import type { CustomerUse } from './columns';
+import { type CustomerUse, turnOf } from './columns';
 import { emailsIn, phoneReader } from './contacts';
 
 export interface ListedCustomer {
@@ -15,7 +15,9 @@ export interface ListedCustomer {
   places: { address: string; crewNotes: string }[];
 }
 
-const asLabel = (header: string): string => header[0].toUpperCase() + header.slice(1).toLowerCase();
+/** "4471" means nothing without its header, "Gate code". Plain notes need no label. */
+const labelFor = (header: string): string =>
+  /note|comment|memo|remark/i.test(header) ? '' : header[0].toUpperCase() + header.slice(1).toLowerCase();
 
 const labelled = (label: string, values: string[]): string[] =>
   values.length > 0 ? [`${label}: ${values.join(', ')}`] : [];
@@ -24,13 +26,15 @@ export function customerReader(
   columns: Column<CustomerUse>[],
   country: string,
 ): (cells: string[], mention: Mention) => ListedCustomer {
-  const byUse = cellsByUse(columns);
-  const phonesIn = phoneReader(columns);
+  const inTurn = [...columns].sort((a, b) => turnOf(a.header) - turnOf(b.header));
+  const byUse = cellsByUse(inTurn);
+  const phonesIn = phoneReader(inTurn);
   const placesIn = placeReader(columns, country);
   const [flags, forOffice, forCrew] = (['flag', 'officeNotes', 'crewNotes'] as const).map((use) =>
     columns
       .filter((column) => column.use === use && !isAddressNote(column))
-      .map((column) => ({ ...column, header: asLabel(column.header) })),
+      .map((column) => ({ ...column, header: labelFor(column.header) }))
+      .sort((a, b) => a.header.localeCompare(b.header)),
   );
 
   return (cells, mention) => {
@@ -40,13 +44,10 @@ export function customerReader(
     const name = first('name') || person || first('company');
     if (!name) throw new RowFault('There is no name.');
 
-    // "4471" means nothing without its header, "Gate code".
     const notesIn = (noteColumns: Column[]): string[] =>
       noteColumns
         .filter(({ index }) => cells[index])
-        .map(({ index, header }) =>
-          /note|comment|memo|^column/i.test(header) ? cells[index] : `${header}: ${cells[index]}`,
-        );
+        .map(({ index, header }) => (header ? `${header}: ${cells[index]}` : cells[index]));
     const emails = emailsIn(all('email'));
     const phones = phonesIn(cells);
     const raised = flags.filter(({ index }) => isTrue(cells[index] ?? '')).map(({ header }) => header);

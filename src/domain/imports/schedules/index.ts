@@ -75,7 +75,8 @@ export const scheduleImporter: Importer<UseOf<'schedules'>, Schedule> = {
     const scheduleOf = new Map(visits.map(({ id, seriesId }) => [id, ids.includes(id) ? id : seriesId]));
 
     const usedVisits = visits.filter(({ id }) => touched.has(id)).map(({ id }) => id);
-    for (const kind of kindsWith('jobId')) {
+    // A cleaner's notice of a new visit is the import's own doing.
+    for (const kind of kindsWith('jobId').filter((name) => name !== 'scheduleNotices')) {
       const records = yield* find(kind, { jobId: { in: [...scheduleOf.keys()] } });
       usedVisits.push(...records.map(({ jobId }) => jobId!));
     }

@@ -49,7 +49,10 @@ export function* scheduleReader(table: Table<UseOf<'schedules'>>, reading: Readi
       const service = services.get(fold(row.first('service')));
       const serviceType = service?.name ?? checked('The service', field.shortText, row.first('service'));
       const [, price, perHour] = /^(.*?)((?:\/| per | an ) ?h(?:ou)?r?)?$/is.exec(row.first('price'))!;
-      const crew = crewNamed(row.all('crew'), team);
+      const crew = crewNamed(
+        row.all('crew').map((cell) => checked('The cleaners', field.shortText, cell)),
+        team,
+      );
       const item: Schedule = {
         ...timingIn(row, service?.durationMinutes),
         customerId: customer.id,
