@@ -1,6 +1,6 @@
 import { type Absence, crewEndpoints } from '@contracts/crew';
 import { fieldRefusal } from '@contracts/refusal';
-import { daysBetween } from '../calendar/days';
+import { dayOf, daysBetween } from '../calendar/days';
 import { handSetAfter } from '../jobs/handSet';
 import { type Occasion, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
@@ -91,11 +91,12 @@ export const crewOperations = {
       if (members.length < ids.length) throw notFound('members');
       if (ids.includes(absence.memberId)) throw fieldRefusal('visits', 'Nobody can stand in for themselves.');
 
+      const { timeZone } = context.business;
       // A confirmation that waited offline must not undo what has happened to a visit since.
       const covered = yield* updateMany(
         'jobs',
         jobs
-          .filter((job) => needsCover(job, absence, context))
+          .filter((job) => needsCover(job, absence, dayOf(context.now, timeZone), timeZone))
           .map((job) => {
             const crew = {
               assigneeIds: crewWithStandIn(job, absence.memberId, standIns.get(job.id) ?? null),

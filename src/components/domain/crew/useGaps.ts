@@ -5,7 +5,9 @@ import { needsCover } from '@/domain/crew/absences';
 import { type Gap, gapsIn, pastVisitsIn } from '@/domain/crew/cover';
 import { useAsked } from '@/hooks/useAsked';
 import { useList } from '@/hooks/useFetched';
-import { useOccasion, useRecords, useTable } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useNow';
+import { useRecords, useTable } from '@/hooks/useRecords';
+import { useBusiness } from '@/hooks/useSession';
 import { type Absence, crewEndpoints, type PastVisits } from '@contracts/crew';
 
 /** The server knows the whole history. Without it, the visits on this device have to do. Undefined while asking. */
@@ -20,15 +22,15 @@ function usePastVisits({ memberId, from, to }: Absence): PastVisits[] | undefine
 
 /** The visits that this time off leaves open, each with who could take it. None until that is known. */
 export function useGaps(absence: Absence): Loading & { gaps: Gap[] } {
-  const occasion = useOccasion();
-  const { timeZone } = occasion.business;
+  const today = useToday();
+  const { timeZone } = useBusiness();
   const team = useRecords('members', { active: true }, { by: 'name' });
   const absences = useRecords('absences');
   const pastVisits = usePastVisits(absence);
   const theirs = useList('jobs', { from: absence.from, to: absence.to, assigneeId: absence.memberId });
   const visits = useMemo(
-    () => theirs.records.filter((job) => needsCover(job, absence, occasion)),
-    [theirs.records, absence, occasion],
+    () => theirs.records.filter((job) => needsCover(job, absence, today, timeZone)),
+    [theirs.records, absence, today, timeZone],
   );
 
   // A night shift reaches beyond the days off, and a stand-in must be free for all of it.
