@@ -1,15 +1,17 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Icon, type Status, Text } from '@/components/ui';
 import { awayOn } from '@/domain/crew/absences';
 import { customerName } from '@/domain/customers/names';
 import { dayNumber } from '@/domain/schedule/periods';
+import { firstName } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';
 import { useRecords, useTable } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';
 import { palette } from '@/theme/tokens';
 import { TINT_CLASS } from '@/theme/tones';
+import type { Absence } from '@contracts/crew';
 import { type Job, type JobStatus, jobStatusSchema } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
 import { JOB_STATUS } from '../statuses';
@@ -40,26 +42,29 @@ function Dots({ jobs }: { jobs: Job[] }): ReactNode {
   );
 }
 
-function Chips({ jobs }: { jobs: Job[] }): ReactNode {
+function Chips({ jobs, away }: { jobs: Job[]; away: Absence[] }): ReactNode {
   const customers = useTable('customers');
-  const chips =
+  const members = useTable('members');
+  const ofJobs =
     jobs.length > MOST_SHOWN
       ? tally(jobs)
       : jobs.map(({ status, customerId }) => ({ status, words: customerName(customers.get(customerId)) }));
-  return chips.map(({ status, words }, index) => {
-    const { icon, tone } = JOB_STATUS[status];
-    return (
-      <View
-        key={index}
-        className={clsx('flex-row items-center gap-0.5 rounded-full border px-0.5', TINT_CLASS[tone])}
-      >
-        <Icon name={icon} ink={tone} size="small" />
-        <Text variant="fine" ink={tone} numberOfLines={1} className="shrink">
-          {words}
-        </Text>
-      </View>
-    );
-  });
+  const chips: Status[] = ofJobs.map(({ status, words }) => ({ ...JOB_STATUS[status], label: words }));
+  if (away.length > 0) {
+    const who = away.length > 1 ? away.length : firstName(members.get(away[0].memberId)?.name ?? '');
+    chips.unshift({ label: `${who} away`, icon: 'airplane', tone: 'grey' });
+  }
+  return chips.map(({ label, icon, tone }, index) => (
+    <View
+      key={index}
+      className={clsx('flex-row items-center gap-0.5 rounded-full border px-0.5', TINT_CLASS[tone])}
+    >
+      <Icon name={icon} ink={tone} size="small" />
+      <Text variant="fine" ink={tone} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+    </View>
+  ));
 }
 
 interface DayButtonProps {
@@ -79,12 +84,13 @@ export function DayButton({ day, jobs, selected, outside, roomy, onPress }: DayB
   const format = useFormat();
   const isToday = useToday() === day;
   const summary = tally(jobs).map(({ words }) => words);
-  const away = awayOn({ from: day, to: day }, useRecords('absences')).length;
+  const away = awayOn({ from: day, to: day }, useRecords('absences'));
+  const plain = away.length > 0 ? 'border-dashed border-outline bg-grey-fill' : 'border-transparent';
   return (
     <Pressable
       role="radio"
       aria-checked={selected}
-      aria-label={`${isToday ? 'Today, ' : ''}${format.day(day)}: ${summary.join(', ') || 'no jobs'}${away > 0 ? `, ${away} away` : ''}`}
+      aria-label={`${isToday ? 'Today, ' : ''}${format.day(day)}: ${summary.join(', ') || 'no jobs'}${away.length > 0 ? `, ${away.length} away` : ''}`}
       onPress={() => onPress(day)}
       className={clsx(
         'flex-1 gap-0.5 rounded-tile hover:bg-page active:opacity-60',
@@ -95,19 +101,14 @@ export function DayButton({ day, jobs, selected, outside, roomy, onPress }: DayB
       <View
         className={clsx(
           'h-8 w-8 max-w-full items-center justify-center self-center rounded-full border',
-          selected ? 'border-blue bg-blue' : isToday ? 'border-brand bg-blue-fill' : 'border-transparent',
+          selected ? 'border-blue bg-blue' : isToday ? 'border-brand bg-blue-fill' : plain,
         )}
       >
         <Text variant={outside ? 'body' : 'strong'} ink={selected ? 'white' : outside ? 'grey' : 'ink'}>
           {dayNumber(day)}
         </Text>
       </View>
-      {away > 0 && (
-        <View className={clsx('absolute', roomy ? 'top-3 right-2' : 'top-0 right-0')}>
-          <Icon name="airplane" ink="grey" size="small" />
-        </View>
-      )}
-      {roomy ? <Chips jobs={jobs} /> : <Dots jobs={jobs} />}
+      {roomy ? <Chips jobs={jobs} away={away} /> : <Dots jobs={jobs} />}
     </Pressable>
   );
 }
