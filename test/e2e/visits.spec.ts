@@ -126,3 +126,21 @@ test('a note that is being typed as its job is deleted still reaches the office'
     .poll(async () => (await owner.get('/office-notes')).items)
     .toMatchObject([{ text: 'Nobody was home.', about: expect.stringContaining('Helen Marsh') }]);
 });
+
+test('an owner waives a re-clean, and puts a fee on a cancelled visit', async ({ server, open }) => {
+  const owner = await server.newOwner();
+  const path = `/jobs/${(await addJob(owner, { checklist: ['Inside oven'] })).id}`;
+  await owner.patch(path, { status: 'in_progress' });
+  const page = await open(`/app${path}`, { as: owner });
+  await tick(page, 'Don’t bill').click();
+  await expect.poll(() => owner.get(path)).toMatchObject({ unbillable: true });
+  await button(page, 'Complete job').click();
+  await expect(text(page, '1 task is not ticked')).toBeVisible();
+  await button(page, 'Not yet').click();
+
+  await owner.patch(path, { status: 'cancelled', unbillable: false });
+  await row(page, /^Cancellation fee/).click();
+  await field(page, 'Fee').fill('25');
+  await button(page, 'Save fee').click();
+  await expect.poll(() => owner.get(path)).toMatchObject({ cancellationFeeMinor: 2500 });
+});

@@ -155,6 +155,28 @@ test('work booked at an address joins its new place and follows a correction, un
   assert.deepEqual(await whereIs(coming), ['31 Dune Ln', null]);
 });
 
+test('a series and its visits follow a corrected address', async () => {
+  const owner = await server.newOwner({ timeZone });
+  const { id } = await owner.post('/customers', { name: 'Walter Kim' });
+  const series = await owner.post('/series', {
+    customerId: id,
+    title: 'Clean',
+    address: '3 Dune Ln',
+    firstDate: addDays(today, 1),
+    startTime: '09:00',
+    durationMinutes: 60,
+    repeat: { every: 4, unit: 'week' },
+  });
+  await owner.patch(`/customers/${id}`, { address: '3 Dune Ln' });
+  await owner.patch(`/places/${id}`, { crewNotes: CODE });
+  await owner.patch(`/places/${id}`, { address: '31 Dune Ln' });
+  const work = [await owner.get(`/series/${series.id}`), ...(await owner.get('/jobs')).items];
+  assert.deepEqual(
+    new Set(work.flatMap(({ address, placeId }) => [address, placeId])),
+    new Set(['31 Dune Ln', id]),
+  );
+});
+
 test("a blank or repeated address, a stale edit, another business's customer and deleting the first place are refused", async () => {
   const { owner, id } = await home();
   const add = (caller, address) => caller.send('POST', '/places', { customerId: id, address });

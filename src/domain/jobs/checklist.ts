@@ -6,6 +6,8 @@ type Tick = Job['ticks'][number];
 export const tickOf = ({ ticks }: Job, task: string): Tick | undefined =>
   ticks.find((tick) => tick.task === task);
 
+export const tasksLeft = (job: Job): string[] => job.checklist.filter((task) => !tickOf(job, task));
+
 /** The first to tick a task keeps the credit. A tick for a task that the office has since removed does nothing. */
 export function ticksAfter(job: Job, task: string, done: boolean, by: string): Tick[] {
   if (!done) return job.ticks.filter((tick) => tick.task !== task);

@@ -2,6 +2,7 @@
 import type { Customer } from '@contracts/customers';
 import type { Place } from '@contracts/places';
 import { type Fields, get, insert, type Steps, update } from '../records/steps';
+import { adoptWork } from './work';
 
 export const isFirstPlace = ({ id, customerId }: Place): boolean => id === customerId;
 
@@ -18,6 +19,6 @@ export const firstPlaceOf = (
 export function* keepFirstPlace(customer: Customer): Steps<void> {
   const { id, ...fields } = firstPlaceOf(customer);
   const place = yield* get('places', id);
-  if (place) yield* update('places', place, { address: fields.address });
+  if (place) yield* adoptWork(yield* update('places', place, { address: fields.address }));
   else if (fields.address) yield* insert('places', id, fields);
 }

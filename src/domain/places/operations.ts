@@ -3,9 +3,9 @@ import { fieldRefusal, refusal } from '@contracts/refusal';
 import { operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
 import { find, get, insert, need, remove, type Steps, update } from '../records/steps';
-import { placeAt, sameAddress } from './addresses';
+import { placeAt } from './addresses';
 import { isFirstPlace } from './firstPlace';
-import { relocateWork } from './work';
+import { adoptWork, relocateWork } from './work';
 
 /** What follows from a place's new address: the customer's own if it is their first, and work already booked there. */
 function* settleAddress(place: Place): Steps<void> {
@@ -14,11 +14,7 @@ function* settleAddress(place: Place): Steps<void> {
     throw fieldRefusal('address', 'This customer has that address already.', 'already_exists');
   }
   if (isFirstPlace(place)) yield* update('customers', yield* need('customers', id), { address });
-  yield* relocateWork(
-    customerId,
-    (work) => (work.placeId ? work.placeId === id : sameAddress(work.address, address)),
-    { placeId: id, address },
-  );
+  yield* relocateWork(customerId, ({ placeId }) => placeId === id, { address });
 }
 
 export const placeOperations = {
@@ -35,6 +31,7 @@ export const placeOperations = {
         ? yield* update('places', blank, fields)
         : yield* insert('places', customer.address ? (id ?? newId()) : customerId, fields);
       yield* settleAddress(place);
+      yield* adoptWork(place);
       return place;
     },
   }),
@@ -48,6 +45,7 @@ export const placeOperations = {
       refuseConflict('places', before, { was, ...fields }, context);
       const place = yield* update('places', before, fields);
       if (place.address !== before.address) yield* settleAddress(place);
+      yield* adoptWork(place);
       return place;
     },
   }),

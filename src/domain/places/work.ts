@@ -1,5 +1,7 @@
 import type { Job } from '@contracts/jobs';
+import type { Place } from '@contracts/places';
 import { find, type Steps, updateMany } from '../records/steps';
+import { sameAddress } from './addresses';
 
 type Whereabouts = Pick<Job, 'placeId' | 'address'>;
 
@@ -20,3 +22,7 @@ export function* relocateWork(
     series.filter(concerned).map((one) => [one, fields]),
   );
 }
+
+/** Work that was booked at an address before that became this place's gets its notes from now on. */
+export const adoptWork = ({ id, customerId, address }: Place): Steps<void> =>
+  relocateWork(customerId, (work) => !work.placeId && sameAddress(work.address, address), { placeId: id });

@@ -27,7 +27,7 @@ export function DayHero({ title, jobs, detail }: DayHeroProps): ReactNode {
           {planned === 0 ? 'No jobs today' : `${done} of ${plural(planned, 'job')} done`}
         </Text>
         {planned > 0 && (
-          <Text variant="strong" ink="white">
+          <Text variant="strong" ink="white" className="shrink-0">
             {Math.floor((100 * done) / planned)}%
           </Text>
         )}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button, confirm, toast } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
+import { tasksLeft } from '@/domain/jobs/checklist';
+import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useFormat } from '@/hooks/useSession';
@@ -13,27 +15,33 @@ export function WorkButtons({ job, quiet }: { job: Job; quiet?: boolean }): Reac
   const format = useFormat();
   const day = dayOf(job.start, useBusiness().timeZone);
   const early = useToday() < day && job.status === 'scheduled';
+  const left = tasksLeft(job);
 
-  const take = useAction(async (run: () => Promise<unknown>, outcome: string) => {
-    const question = {
-      title: 'Start this job early?',
-      message: `It is scheduled for ${format.day(day)}.`,
-      action: 'Start now',
-      cancel: 'Not yet',
-      harmless: true,
-    };
-    if (early && !(await confirm(question))) return;
+  const startEarly = {
+    title: 'Start this job early?',
+    message: `It is scheduled for ${format.day(day)}.`,
+    action: 'Start now',
+  };
+  const leaveTasks = {
+    title: `${plural(left.length, 'task is', 'tasks are')} not ticked`,
+    message: left.join('\n'),
+    action: 'Complete anyway',
+  };
+
+  const take = useAction(async (run: () => Promise<unknown>, outcome: string, completes?: boolean) => {
+    const question = early ? startEarly : completes && left.length > 0 && leaveTasks;
+    if (question && !(await confirm({ ...question, cancel: 'Not yet', harmless: true }))) return;
     await outlastDoubleTap(run().then(() => toast.done(outcome)));
   });
 
-  return useWorkSteps(job).map(([label, icon, run, outcome], index) => (
+  return useWorkSteps(job).map(([label, icon, run, outcome, completes], index) => (
     <Button
       key={index}
       kind={index > 0 ? 'plain' : quiet ? 'secondary' : 'primary'}
       label={label}
       icon={index > 0 ? undefined : icon}
       busy={take.busy}
-      onPress={() => take.run(run, outcome)}
+      onPress={() => take.run(run, outcome, completes)}
     />
   ));
 }

@@ -6,9 +6,23 @@ import { useJobClock } from '../time/useJobClock';
 import { useJobStatus } from './useJobStatus';
 import { useMyJobsToday } from './useMyJobsToday';
 
-type WorkStep = [label: string, icon: IconName, run: () => Promise<unknown>, outcome: string];
+type WorkStep = [
+  label: string,
+  icon: IconName,
+  run: () => Promise<unknown>,
+  outcome: string,
+  completes?: boolean,
+];
 
 const TRAVELLING = 'Your travel is on the clock';
+
+const completing = (label: string, run: () => Promise<unknown>, outcome: string): WorkStep => [
+  label,
+  'checkmark',
+  run,
+  outcome,
+  true,
+];
 
 /**
  * What this member can do to take the job forward, the likeliest first. For its crew each step moves their
@@ -30,11 +44,11 @@ export function useWorkSteps(job: Job): WorkStep[] {
   } else if (running?.jobId !== job.id) {
     if (!isOpen(job)) return [];
     if (inCrew) steps.push(['Clock in to this job', 'stopwatch-outline', () => start(job), 'Clocked in']);
-    steps.push(['Complete job', 'checkmark', () => mark('completed'), 'Job completed']);
+    steps.push(completing('Complete job', () => mark('completed'), 'Job completed'));
   } else if (isOpen(job)) {
     if (anotherToday)
-      steps.push(['Complete job and move on', 'checkmark', () => complete(job, 'travel'), TRAVELLING]);
-    steps.push(['Complete job and clock out', 'checkmark', () => complete(job, 'clockOut'), 'Clocked out']);
+      steps.push(completing('Complete job and move on', () => complete(job, 'travel'), TRAVELLING));
+    steps.push(completing('Complete job and clock out', () => complete(job, 'clockOut'), 'Clocked out'));
   } else {
     // A partner's Complete, or a cancellation, has left this member's clock running.
     if (anotherToday) steps.push(['Move on', 'arrow-forward', () => switchTo({ travel: true }), TRAVELLING]);

@@ -23,7 +23,7 @@ export function NoteCard({ note, children }: NoteCardProps): ReactNode {
   const markRead = useAction(() => change('readOfficeNote', { id }));
   return (
     <Card
-      look={toRead ? 'next' : 'plain'}
+      look={toRead && !children ? 'next' : 'plain'}
       actions={
         toRead && (
           <Button

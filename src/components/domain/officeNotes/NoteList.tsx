@@ -44,7 +44,7 @@ export function NoteList(): ReactNode {
             />
           )
         }
-        ListFooterComponent={<LoadNotice of={notes} />}
+        ListFooterComponent={all ? <LoadNotice of={notes} /> : null}
       />
     </Screen>
   );

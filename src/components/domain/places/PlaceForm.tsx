@@ -59,7 +59,7 @@ export function PlaceForm({ customerId, place }: { customerId: string; place?: P
         form={form}
         name="address"
         label="Address"
-        hint={place && 'Visits still to be done here follow a change.'}
+        hint={place && 'Changing it also updates the visits still to come.'}
       />
       <TextField
         form={form}

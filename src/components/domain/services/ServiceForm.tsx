@@ -18,7 +18,7 @@ import { patchBetween } from '@/domain/records/patch';
 import { tasksIn } from '@/domain/services/defaults';
 import { useAction } from '@/hooks/useAction';
 import { useEditor } from '@/hooks/useEditor';
-import { useWorkspace } from '@/hooks/useSession';
+import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';
 import { goBack } from '@/utils/goBack';
 import type { Service } from '@contracts/services';
@@ -67,6 +67,7 @@ const fieldsOf = ({
 
 export function ServiceForm({ service }: { service?: Service }): ReactNode {
   const { change } = useWorkspace();
+  const { serviceTypes } = useBusiness();
   const [id] = useState(service?.id ?? newId);
 
   function leave(outcome: string): void {
@@ -85,6 +86,14 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
   });
   const [pricing, hours] = useWatch({ control: form.control, name: ['pricing', 'hours'] });
 
+  const listFirst = useAction(async (name: string) => {
+    await change(
+      'updateBusiness',
+      patchBetween({ serviceTypes }, { serviceTypes: [...new Set([name, ...serviceTypes])] }),
+    );
+    toast.done(`${name} is listed first`);
+  });
+
   const remove = useAction(async () => {
     const message = 'It leaves your booking form and the job form. Existing jobs stay as they are.';
     if (!(await confirm({ title: 'Remove this service?', message, action: 'Remove' }))) return;
@@ -102,6 +111,11 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
           <MoreMenu
             title={service.name}
             items={[
+              serviceTypes[0] !== service.name && {
+                label: 'List it first',
+                icon: 'arrow-up-outline',
+                onPress: () => listFirst.run(service.name),
+              },
               { label: 'Remove service', icon: 'trash-outline', destructive: true, onPress: remove.run },
             ]}
           />

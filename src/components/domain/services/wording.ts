@@ -6,4 +6,4 @@ export const priceInWords = (
   { money }: Format,
 ): string => (priceMinor ? `${money(priceMinor)}${hourly ? '/h' : ''}` : '');
 
-export const HOURLY_HINT = 'Billed for each hour that each cleaner clocks on the job.';
+export const HOURLY_HINT = 'Billed for every hour that each cleaner clocks.';

@@ -18,25 +18,19 @@ import { FeeSheet } from './FeeSheet';
 
 export const createInvoiceFor = ({ id }: Job): void => router.push(`/invoices/new?jobId=${id}`);
 
-function Amount({ words, none }: { words: string; none: string }): ReactNode {
-  return words ? <Text variant="figure">{words}</Text> : <Text ink="muted">{none}</Text>;
+function Amount({ words }: { words: string }): ReactNode {
+  return words ? <Text variant="figure">{words}</Text> : <Text ink="muted">Not set</Text>;
 }
 
 function HourlyTotal({ job }: { job: Job }): ReactNode {
   const { money } = useFormat();
   const line = billableLine(job, useList('timeEntries', { jobId: job.id }).records);
-  return (
-    <Row
-      title="Comes to"
-      detail={line.description}
-      end={<Text variant="figure">{money(lineAmount(line))}</Text>}
-    />
-  );
+  return <Row title="Comes to" detail={line.description} end={<Amount words={money(lineAmount(line))} />} />;
 }
 
 /** What only the office sees: the price, the invoice, the customer's record and the request that it came from. */
 export function JobBilling({ job, customer }: { job: Job; customer?: Customer }): ReactNode {
-  const { id, unbillable = false, cancellationFeeMinor: fee } = job;
+  const { id, unbillable = false, cancellationFeeMinor: fee = 0 } = job;
   const format = useFormat();
   const { change } = useWorkspace();
   const [settingFee, setSettingFee] = useState(false);
@@ -50,12 +44,13 @@ export function JobBilling({ job, customer }: { job: Job; customer?: Customer })
   return (
     <Section title="Customer and billing">
       <RowCard>
-        <Row title="Price" end={<Amount words={priceInWords(job, format)} none="Not set" />} />
+        <Row title="Price" end={<Amount words={priceInWords(job, format)} />} />
         {job.hourly && job.status === 'completed' && <HourlyTotal job={job} />}
-        {cancelled && (
+        {cancelled && (fee > 0 || !job.invoiceId) && (
           <Row
             title="Cancellation fee"
-            end={<Amount words={fee ? format.money(fee) : ''} none={job.invoiceId ? 'None' : 'Add'} />}
+            detail={job.invoiceId ? null : 'Billed with the other unbilled visits'}
+            end={fee > 0 ? <Amount words={format.money(fee)} /> : undefined}
             onPress={job.invoiceId ? undefined : () => setSettingFee(true)}
           />
         )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RowCard, Section, toast } from '@/components/ui';
 import { TickBox } from '@/components/ui/fields/TickField';
-import { tickOf } from '@/domain/jobs/checklist';
+import { tasksLeft, tickOf } from '@/domain/jobs/checklist';
 import { firstName } from '@/domain/text/words';
 import { useTable } from '@/hooks/useRecords';
 import { useMe, useWorkspace } from '@/hooks/useSession';
@@ -19,7 +19,7 @@ export function JobChecklist({ job }: { job: Job }): ReactNode {
     const tick = tickOf(job, task);
     const other = tick && tick.by !== me.id ? members.get(tick.by) : undefined;
     return (
-      <View key={task} className="py-1">
+      <View key={task} className="py-1.5">
         <TickBox
           label={task}
           hint={other && `Done by ${firstName(other.name)}`}
@@ -32,9 +32,9 @@ export function JobChecklist({ job }: { job: Job }): ReactNode {
     );
   }
 
-  const ticked = checklist.filter((task) => tickOf(job, task));
+  const ticked = checklist.length - tasksLeft(job).length;
   return (
-    <Section title="Checklist" aside={`${ticked.length} of ${checklist.length} done`}>
+    <Section title="Checklist" aside={`${ticked} of ${checklist.length} done`}>
       <RowCard>{checklist.map(row)}</RowCard>
     </Section>
   );
