@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
+import { addMs, DAY_MS } from '@/domain/calendar/days';
 import { invoiceMessage } from '@/domain/invoices/message';
 import { asOf } from '@/domain/kinds';
 import { need, type Steps, update } from '@/domain/records/steps';
@@ -42,7 +43,7 @@ const paced = <T>(draw: () => Promise<T>): Promise<T> =>
     return drawn;
   });
 
-/** A mail server that is away is tried again. One that refuses for good is shown on the invoice. */
+/** A mail server that is away is tried again for a day. After that, or a refusal for good, the invoice is undelivered. */
 export async function mailInvoice(
   services: Services,
   { businessId, invoiceId, mail }: { businessId: string; invoiceId: string; mail: InvoiceMail },
@@ -62,6 +63,7 @@ export async function mailInvoice(
     'A PDF of the invoice is attached.',
     [business.name, business.phone].filter(Boolean).join('\n'),
   ];
+  const lastTry = services.clock() > addMs(mail.at, DAY_MS);
   const state = await services.mail
     .send({
       id: mail.id,
@@ -74,7 +76,8 @@ export async function mailInvoice(
     })
     .then(
       () => 'sent' as const,
-      (error: { permanent?: boolean }) => (error.permanent ? ('failed' as const) : Promise.reject(error)),
+      (error: { permanent?: boolean }) =>
+        error.permanent || lastTry ? ('failed' as const) : Promise.reject(error),
     );
   await services.writer.inBusiness(businessId, { action: 'mailInvoice' }, (tx, { now }) =>
     tx.run(noteOutcome(invoiceId, { ...mail, state, at: now })),

@@ -58,10 +58,7 @@ function Proposed({ invoice, choice, leaveFor }: ProposedProps): ReactNode {
           <Visit key={line.jobId} line={line} leaveFor={leaveFor} />
         ))}
         <View className="py-3">
-          <SumLine
-            label={`Total with ${taxName} (${format.number(taxRate)}%)`}
-            value={format.money(totalMinor)}
-          />
+          <SumLine label={`Total · ${taxName} ${format.number(taxRate)}%`} value={format.money(totalMinor)} />
         </View>
       </RowCard>
       <CashNotices reports={cash} />

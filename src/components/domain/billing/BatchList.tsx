@@ -79,7 +79,7 @@ interface BatchListProps {
 
 /** A row for each customer, which opens their invoices. */
 export function BatchList({ choice, loading, notices }: BatchListProps): ReactNode {
-  const { money, month } = useFormat();
+  const format = useFormat();
   const [typed, setTyped] = useState('');
   const [openId, setOpenId] = useState<string>();
   const matches = searchFor(typed);
@@ -97,10 +97,9 @@ export function BatchList({ choice, loading, notices }: BatchListProps): ReactNo
   }
 
   function summaryOf({ invoices }: CustomerBatch): string {
-    const [first] = invoices;
-    const billedAs =
-      invoices.length === 1 && first.month ? month(first.month) : plural(invoices.length, 'invoice');
-    return `${plural(visitsOn(invoices).length, 'visit')} · ${billedAs}`;
+    const [{ month, lines }] = invoices;
+    const period = month ? format.month(month) : format.date(lines[0].day);
+    return `${plural(visitsOn(invoices).length, 'visit')} · ${invoices.length > 1 ? `${invoices.length} invoices` : period}`;
   }
 
   function amountOf({ invoices }: CustomerBatch): ReactNode {
@@ -111,7 +110,7 @@ export function BatchList({ choice, loading, notices }: BatchListProps): ReactNo
           Left out
         </Text>
       );
-    return <Text variant="figure">{money(totalOf(chosen))}</Text>;
+    return <Text variant="figure">{format.money(totalOf(chosen))}</Text>;
   }
 
   const remarksOn = (customer: CustomerBatch): ReactNode => <Remarks customer={customer} choice={choice} />;
@@ -135,7 +134,7 @@ export function BatchList({ choice, loading, notices }: BatchListProps): ReactNo
               <SearchBox placeholder="Customer" value={typed} onChangeText={setTyped} />
             )}
             {shown.length > 1 && (
-              <View className="px-4.5">
+              <View className="px-[18px]">
                 <TickBox
                   label={`All ${shown.length} customers`}
                   {...ticking(shown.flatMap(({ invoices }) => invoices))}

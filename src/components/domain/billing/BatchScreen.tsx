@@ -27,7 +27,7 @@ function whatHappens({ customers, chosen, isChosen, isHeld }: BatchChoice): stri
       `${plural(held, 'stays a draft', 'stay drafts')} until you record the money that was reported.`,
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 function BatchReview({ to, onStart }: { to?: Day; onStart(orders: Order[]): void }): ReactNode {
@@ -45,7 +45,15 @@ function BatchReview({ to, onStart }: { to?: Day; onStart(orders: Order[]): void
   async function send(): Promise<void> {
     const orders = choice.orders();
     const title = `Send ${invoices} for ${money(totalOf(chosen))}?`;
-    if (await confirm({ title, message: whatHappens(choice), action: 'Send invoices', harmless: true }))
+    if (
+      await confirm({
+        title,
+        message: whatHappens(choice),
+        action: 'Send invoices',
+        cancel: 'Not yet',
+        harmless: true,
+      })
+    )
       onStart(orders);
   }
 

@@ -8,48 +8,46 @@ import { useRecords } from '@/hooks/useRecords';
 
 export const invoiceVisits = (): void => router.push('/invoices/batch');
 
-/** Over the list of invoices: the work on many at once, and what waits for the admin. */
-export function BillingLinks(): ReactNode {
+/** Inside the unpaid total: the work on many invoices at once. */
+export function BillingButtons(): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2 pt-2.5">
+      <Button kind="secondary" label="Invoice visits" onPress={invoiceVisits} className="grow desk:grow-0" />
+      <Button
+        kind="secondary"
+        label="Who owes what"
+        onPress={() => router.push('/owed')}
+        className="grow desk:grow-0"
+      />
+    </View>
+  );
+}
+
+/** What waits for the admin, if anything does. */
+export function BillingQueues(): ReactNode {
   const undelivered = useRecords('invoices', NOT_DELIVERED).length;
   const toReview =
     useRecords('cashReports', CASH_TO_RECORD).length + useRecords('payments', PAYMENTS_TO_REVIEW).length;
+  if (undelivered + toReview === 0) return null;
   return (
-    <>
-      {undelivered + toReview > 0 && (
-        <RowCard>
-          {toReview > 0 && (
-            <Row
-              icon="cash-outline"
-              tone="amber"
-              title={`${plural(toReview, 'payment')} to review`}
-              onPress={() => router.push('/payments/review')}
-            />
-          )}
-          {undelivered > 0 && (
-            <Row
-              icon="print-outline"
-              tone="amber"
-              title="Not delivered"
-              detail={plural(undelivered, 'invoice')}
-              onPress={() => router.push('/invoices/not-delivered')}
-            />
-          )}
-        </RowCard>
+    <RowCard>
+      {toReview > 0 && (
+        <Row
+          icon="cash-outline"
+          tone="amber"
+          title={`${plural(toReview, 'payment')} to review`}
+          onPress={() => router.push('/payments/review')}
+        />
       )}
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          kind="secondary"
-          label="Invoice visits"
-          onPress={invoiceVisits}
-          className="grow desk:grow-0"
+      {undelivered > 0 && (
+        <Row
+          icon="print-outline"
+          tone="amber"
+          title="Not delivered"
+          detail={plural(undelivered, 'invoice')}
+          onPress={() => router.push('/invoices/not-delivered')}
         />
-        <Button
-          kind="secondary"
-          label="Who owes what"
-          onPress={() => router.push('/owed')}
-          className="grow desk:grow-0"
-        />
-      </View>
-    </>
+      )}
+    </RowCard>
   );
 }

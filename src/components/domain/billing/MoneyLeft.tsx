@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Pill, Row, RowCard, type Status } from '@/components/ui';
 import { useList } from '@/hooks/useFetched';
 import { useUnsentChange } from '@/hooks/useRecords';
@@ -26,7 +25,7 @@ function ReportRow({ report, onPress }: { report: CashReport; onPress?(): void }
     <Row
       title={title}
       detail={dismissReason ? `${dismissReason} · ${detail}` : detail}
-      end={<View>{pill}</View>}
+      end={pill}
       onPress={onPress}
     />
   );

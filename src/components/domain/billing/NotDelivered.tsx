@@ -60,7 +60,7 @@ export function NotDelivered(): ReactNode {
   return (
     <Screen
       title="Not delivered"
-      subtitle="Not chased until they reach the customer"
+      subtitle="Until they are, none is chased"
       back="/invoices"
       wide
       fixed

@@ -59,7 +59,7 @@ export function PaymentsToReview(): ReactNode {
   return (
     <Screen
       title="Payments to review"
-      subtitle="Money the crew found, and flagged card payments"
+      subtitle="Left at a visit, or flagged online"
       back="/invoices"
       wide
       fixed

@@ -22,7 +22,7 @@ import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Invoice, StatusFilter } from '@contracts/invoices';
-import { BillingLinks, invoiceVisits } from '../billing/BillingLinks';
+import { BillingQueues, invoiceVisits } from '../billing/BillingLinks';
 import { UnsentPill } from '../outbox/Unsent';
 import { INVOICE_STATUS } from '../statuses';
 import { AmountEnd } from './AmountEnd';
@@ -139,7 +139,7 @@ export function InvoiceList({ status }: { status?: StatusFilter }): ReactNode {
               {(desk || !searching) && (
                 <>
                   <UnpaidHero {...tallies} />
-                  <BillingLinks />
+                  <BillingQueues />
                 </>
               )}
               <StatusChips chosen={status} tallies={tallies} whole={whole} />

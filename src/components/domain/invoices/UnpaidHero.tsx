@@ -4,6 +4,7 @@ import { Hero, HeroProgress, Text } from '@/components/ui';
 import type { Tallies } from '@/domain/invoices/tallies';
 import { plural } from '@/domain/text/words';
 import { useFormat } from '@/hooks/useSession';
+import { BillingButtons } from '../billing/BillingLinks';
 
 export function UnpaidHero({ sent, overdue }: Tallies): ReactNode {
   const { money } = useFormat();
@@ -27,6 +28,7 @@ export function UnpaidHero({ sent, overdue }: Tallies): ReactNode {
           </Text>
         ))}
       </View>
+      <BillingButtons />
     </Hero>
   );
 }
