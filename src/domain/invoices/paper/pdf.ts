@@ -9,7 +9,7 @@ import { featuresOf, printable, typefacesFor } from './typefaces';
 const BADGE = 48;
 const LOGO_WIDTH = 110;
 const GAP = 12;
-const TITLE_WIDTH = 130;
+const TITLE_WIDTH = 145;
 const DATES_WIDTH = 190;
 const SUMS_WIDTH = 270;
 const QR = 72;
