@@ -7,6 +7,10 @@ import { httpApi } from '@/services/api/httpApi';
 import { crewlark } from '@/services/crewlark';
 import { seed } from '../fakeApi/seed';
 
+// Reanimated's mock, which the router's helper installs, gives this hook no `get`.
+const reanimated = jest.requireMock('react-native-reanimated');
+reanimated.useScrollOffset = () => reanimated.useSharedValue(0);
+
 const api = httpApi();
 const areas = readdirSync(`${__dirname}/screens`).map((file) => jest.requireActual(`./screens/${file}`));
 const screensFor = (role) => areas.flatMap((area) => area[role] ?? []);
@@ -18,11 +22,15 @@ beforeAll(async () => {
   for (const { addRecords } of areas) Object.assign(records, await addRecords?.({ ...business, api }));
 });
 
+const measured = new WeakSet();
+
 /** Nothing is measured under Jest, and the calendar and the charts wait for their size. */
 function layOut() {
   const nativeEvent = { layout: { x: 0, y: 0, width: 360, height: 640 } };
-  for (const { props } of screen.root?.findAll(({ type, props }) => type === 'View' && props.onLayout) ?? [])
-    props.onLayout({ nativeEvent, persist() {} });
+  for (const view of screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
+    if (!measured.has(view)) view.props.onLayout({ nativeEvent, persist() {} });
+    measured.add(view);
+  }
 }
 
 /** The library's own `findBy…` would spend minutes printing the whole tree when it fails. */

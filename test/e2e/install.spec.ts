@@ -2,10 +2,7 @@ import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 import { samplePhoto } from '../support/files';
 import { middayBusiness } from '../support/midday';
-import { button, expect, test, text } from './fixtures';
-
-const keptForOffline = (page) =>
-  expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+import { button, expect, keptForOffline, test, text } from './fixtures';
 
 test('installed, the web app takes a cleaner through a day of restarts with no network', async ({
   server,

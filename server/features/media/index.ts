@@ -1,18 +1,16 @@
-import multipart from '@fastify/multipart';
 import { isPhoto } from '@/domain/media/files';
 import { mediaEndpoints, uploadQuery } from '@contracts/media';
 import { routeOptions, router } from '../../http/serve';
 import type { Feature } from '../../services';
 import { needVisibleUpload, openUpload } from './read';
+import { acceptFiles } from './receive';
 import { sweepUploads } from './sweep';
 import { takeUpload } from './upload';
 
 export const mediaFeature: Feature = {
   async routes(app, services) {
     const serve = router(app, services);
-    await app.register(multipart);
-    // So that a file sent as the bare body is told of multipart, and not of JSON.
-    app.addContentTypeParser('*', (_request, _body, done) => done(null));
+    await acceptFiles(app);
 
     const upload = routeOptions(mediaEndpoints.upload, 'anyone');
     app.route({
