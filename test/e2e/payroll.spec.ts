@@ -16,7 +16,7 @@ async function newCrew(server) {
   return { ...business, ana, lastWeek: { from: addDays(today, -10), to: addDays(today, -4) } };
 }
 
-test('an owner sets up payroll, approves a week with overtime, exports it and reopens it', async ({
+test('an owner sets up payroll, approves a week with overtime, exports it, and reopens it to add a break', async ({
   server,
   open,
 }) => {
@@ -54,6 +54,21 @@ test('an owner sets up payroll, approves a week with overtime, exports it and re
   await expect(text(page, 'It had been approved at $920.00')).toContainText('Wrong rate');
   await page.context().setOffline(true);
   await expect(text(page, 'Approving needs a connection.')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Add a break').click();
+  await field(page, 'Break from').fill('12:00');
+  await field(page, 'Break until').fill('11:30');
+  await field(page, 'Reason for the change').fill('Lunch');
+  await button(page, 'Save entry').click();
+  await expect(text(page, 'A break ends after its start')).toBeVisible();
+  await field(page, 'Break until').fill('13:00');
+  await button(page, 'Save entry').click();
+  await expect(text(page, '180 min × $20.00/h × 50%')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => owner.get(`/payroll?day=${lastWeek.to}`))
+    .toMatchObject({ members: [{ wageMinor: 89000 }] });
 });
 
 test('a shift with a break, clocked offline while its week is approved, is paid in the next', async ({

@@ -25,11 +25,7 @@ export const firstOpenDay = ({ approvedThrough, startsOn }: PayrollSettings): Da
   approvedThrough ? addDays(approvedThrough, 1) : startsOn;
 
 /** The whole period that holds a day. Fortnights are counted from the week of `since`. */
-export function usualPeriod(
-  { frequency, weekStartsOn }: Pick<PayTerms, 'frequency' | 'weekStartsOn'>,
-  day: Day,
-  since = day,
-): DayRange {
+function usualPeriod({ frequency, weekStartsOn }: PayTerms, day: Day, since: Day): DayRange {
   switch (frequency) {
     case 'weekly':
       return weekOf(day, weekStartsOn);

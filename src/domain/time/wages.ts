@@ -21,7 +21,7 @@ export const paidBreakMinutesFor = ({ payroll }: Business, entry?: Timed): numbe
 
 export type Timed = Pick<Worked, 'clockIn' | 'clockOut' | 'breaks'> & { paidBreakMinutes?: number };
 
-export interface TakenBreak {
+interface TakenBreak {
   start: Instant;
   end: Instant;
   minutes: number;

@@ -32,11 +32,14 @@ export function usePay(literalPeriod: PayPeriod, memberId?: string): Pay {
   const worked = useList('timeEntries', reach);
   const payslips = useList('payslips', reach);
   const { state, retry } = rule && worked.state === 'ready' ? payslips : worked;
+  const members = useMemo(() => {
+    // An adjustment is a difference, so it waits for both sides: with one missing it could even be negative.
+    const unsure = payroll && period.status === 'next' && state !== 'ready';
+    const known = unsure ? payRule(payroll, { ...period, status: 'later' }, []) : rule;
+    return known?.pay(worked.records, payslips.records) ?? [];
+  }, [payroll, period, rule, state, worked.records, payslips.records]);
   return {
-    members: useMemo(
-      () => rule?.pay(worked.records, payslips.records) ?? [],
-      [rule, worked.records, payslips.records],
-    ),
+    members,
     entries: useMemo(() => worked.records.filter(({ day }) => day >= from), [worked.records, from]),
     state,
     retry,

@@ -132,7 +132,6 @@ interface SumLinesProps {
 }
 
 export function SumLines({ sheet: { entries, overtime }, onAdd }: SumLinesProps): ReactNode {
-  const format = useFormat();
   return (
     <View className="gap-1 py-3">
       <PayLines lines={[...hoursLines(entries), ...overtime]} />
