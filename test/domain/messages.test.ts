@@ -67,7 +67,7 @@ test('whatever is done to their visits, one mail brings the customer from what t
 
       const [added, taken] = [[], []];
       for (const paragraph of text.split('\n\n')) {
-        for (const [, day, was] of paragraph.matchAll(/^- \w+, Apr (\d+)(?:.*was \w+, Apr (\d+))?/gm)) {
+        for (const [, day, was] of paragraph.matchAll(/^(?:- )?\w+, Apr (\d+)(?:.*was \w+, Apr (\d+))?/gm)) {
           (paragraph.includes('cancelled') ? taken : added).push(day);
           if (was) taken.push(was);
         }

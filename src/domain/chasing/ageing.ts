@@ -2,6 +2,7 @@
 import type { Invoice } from '@contracts/invoices';
 import type { Day } from '@contracts/stored';
 import { daysBetween } from '../calendar/days';
+import { groupBy } from '../lists';
 import { plural } from '../text/words';
 
 export const AGES = [
@@ -36,9 +37,7 @@ export function debtOf(unpaid: Owing[], today: Day): Debt {
 
 /** Each has its customer's id. The longest overdue come first, then the largest. */
 export function debtors(unpaid: Owing[], today: Day): (Debt & { id: string })[] {
-  const byCustomer: Record<string, Owing[]> = {};
-  for (const invoice of unpaid) (byCustomer[invoice.customerId] ??= []).push(invoice);
-  return Object.entries(byCustomer)
+  return [...groupBy(unpaid, ({ customerId }) => customerId)]
     .map(([id, invoices]) => ({ id, ...debtOf(invoices, today) }))
     .sort((a, b) => b.daysLate - a.daysLate || b.totalMinor - a.totalMinor);
 }

@@ -2,7 +2,7 @@
 import type { Job } from '@contracts/jobs';
 import type { Topic } from '@contracts/messages';
 import type { Instant } from '@contracts/stored';
-import { addMs } from '../calendar/days';
+import { addMs, DAY_MS } from '../calendar/days';
 import type { Context } from '../records/operation';
 import { find, type Steps } from '../records/steps';
 import type { Compose } from './letter';
@@ -11,21 +11,34 @@ import { isOn } from './topics';
 import { type NetChange, visitChangeWords } from './visitWords';
 
 const TOPICS: Topic[] = ['visitConfirmed', 'visitMoved', 'visitCancelled'];
+const FAR_END_MS = 20 * 7 * DAY_MS;
+
+type JobChange = { before?: Job; after?: Job };
 
 /** When this customer can expect the crew, if at all. */
 const startFor = (customerId: string, job?: Job): Instant | null =>
   job?.customerId === customerId && job.status !== 'cancelled' ? job.start : null;
 
-export function* hearOfJobs(changes: { before?: Job; after?: Job }[], context: Context): Steps<void> {
+/** Any edit of a series also tops it up at its far end. Alone, as after a change of price, that is no news. */
+const isTopUp = ({ before, after }: JobChange, now: Instant): boolean =>
+  !before && Boolean(after!.seriesId) && after!.start > addMs(now, FAR_END_MS);
+
+export function* hearOfJobs(changes: JobChange[], context: Context): Steps<void> {
   if (!TOPICS.some((topic) => isOn(context.business, topic))) return;
   const news = changes.flatMap(({ before, after }) =>
     [...new Set([before, after].flatMap((job) => job?.customerId ?? []))].flatMap((customerId) => {
       const [known, latest] = [startFor(customerId, before), startFor(customerId, after)];
       const ahead = [known, latest].some((start) => start && start > context.now);
-      return ahead && known !== latest ? { customerId, id: (after ?? before)!.id, known } : [];
+      if (!ahead || known === latest) return [];
+      return { customerId, id: (after ?? before)!.id, known, topUp: isTopUp({ before, after }, context.now) };
     }),
   );
-  yield* tellCustomers({ kind: 'visitChange', topics: TOPICS, when: 'whenQuiet' }, news, context);
+  const concerned = new Set(news.flatMap(({ customerId, topUp }) => (topUp ? [] : customerId)));
+  yield* tellCustomers(
+    { kind: 'visitChange', topics: TOPICS, when: 'whenQuiet' },
+    news.filter(({ customerId }) => concerned.has(customerId)),
+    context,
+  );
 }
 
 /** `standing` are those of the known visits that are still on, in order of time. */

@@ -6,7 +6,7 @@ import { dayOf } from '../calendar/days';
 import { formatFor } from '../text/format';
 import { type Letter, lines } from './letter';
 
-export type Visit = Pick<Job, 'start' | 'serviceType' | 'address'>;
+export type Visit = Pick<Job, 'start' | 'serviceType' | 'address' | 'seriesId'>;
 
 /** Each list is in order of time. */
 export interface NetChange {
@@ -27,42 +27,46 @@ function when(start: Instant, business: Business): string {
 const described = ({ start, serviceType, address }: Visit, business: Business): string =>
   [when(start, business), serviceType, address].filter(Boolean).join(' · ');
 
+/** Given a `rest` to stand for what is left out, a long list is cut short. */
+function listed(items: string[], rest?: string): string[] {
+  const shown = rest && items.length > MOST_LISTED ? [...items.slice(0, MOST_LISTED), rest] : items;
+  return shown.length > 1 ? shown.map((item) => `- ${item}`) : shown;
+}
+
+/** A count would suggest that an endless series ends. */
+const restOfSeries = (visits: Visit[]): string | undefined =>
+  visits.every(({ seriesId }) => seriesId) ? 'and your later regular visits likewise' : undefined;
+
 /** `next` is the customer's next visit, which is named after a cancellation. */
 export function visitChangeWords(
   { confirmed, moved, cancelled }: NetChange,
   next: Instant | undefined,
   business: Business,
 ): Letter {
-  function part<V extends { start: Instant }>(
-    visits: V[],
+  const at = (start: Instant): string => when(start, business);
+
+  function part(
+    visits: { start: Instant }[],
     [one, many]: string[],
-    describe: (visit: V) => string,
+    items: string[],
   ): { subject: string; text: string }[] {
     if (visits.length === 0) return [];
-    const heading = visits.length === 1 ? `Your visit ${one}` : `Your visits ${many}`;
-    const listed = visits.length > MOST_LISTED + 1 ? visits.slice(0, MOST_LISTED) : visits;
-    const lastDay = formatFor(business).date(dayOf(visits[visits.length - 1].start, business.timeZone));
-    const text = lines(
-      `${heading}:`,
-      ...listed.map((visit) => `- ${describe(visit)}`),
-      listed !== visits && `- and ${visits.length - listed.length} more, up to ${lastDay}`,
-    );
-    return [
-      {
-        subject: `${heading}${visits.length === 1 ? ':' : ', from'} ${when(visits[0].start, business)}`,
-        text,
-      },
-    ];
+    const [heading, joint] =
+      visits.length === 1 ? [`Your visit ${one}`, ':'] : [`Your visits ${many}`, ', from'];
+    return [{ subject: `${heading}${joint} ${at(visits[0].start)}`, text: lines(`${heading}:`, ...items) }];
   }
 
+  const calledOff = cancelled.map(({ start }) => at(start));
+  const moves = moved.map(({ start, from }) => `${at(start)} (was ${at(from)})`);
+  const bookings = confirmed.map((visit) => described(visit, business));
   const parts = [
-    ...part(cancelled, ['is cancelled', 'are cancelled'], ({ start }) => when(start, business)),
     ...part(
-      moved,
-      ['has moved', 'have moved'],
-      ({ start, from }) => `${when(start, business)} (was ${when(from, business)})`,
+      cancelled,
+      ['is cancelled', 'are cancelled'],
+      listed(calledOff, `and ${cancelled.length - MOST_LISTED} more`),
     ),
-    ...part(confirmed, ['is confirmed', 'are confirmed'], (visit) => described(visit, business)),
+    ...part(moved, ['has moved', 'have moved'], listed(moves, restOfSeries(moved))),
+    ...part(confirmed, ['is confirmed', 'are confirmed'], listed(bookings, restOfSeries(confirmed))),
   ];
   const outlook = next ? `Your next visit is on ${when(next, business)}.` : 'You have no other visit booked.';
   return {
@@ -79,7 +83,7 @@ export const visitReminderWords = (visits: Visit[], business: Business): Letter 
   paragraphs: [
     lines(
       `A reminder of your ${visits.length === 1 ? 'visit' : 'visits'}:`,
-      ...visits.map((visit) => `- ${described(visit, business)}`),
+      ...listed(visits.map((visit) => described(visit, business))),
     ),
     IF_UNSUITABLE,
   ],

@@ -26,13 +26,14 @@ export function ReminderDays(): ReactNode {
       <Text variant="label">{LABEL}</Text>
       <ChoiceRow label={LABEL}>
         {inOrder([...OFFERED, ...chosen]).map((days) => (
-          <ChoiceChip
-            key={days}
-            multiple
-            label={days % 7 === 0 ? plural(days / 7, 'week') : plural(days, 'day')}
-            selected={chosen.includes(days)}
-            onPress={() => toggle.run(days)}
-          />
+          <View key={days} className="min-w-[30%] grow flex-row desk:min-w-0 desk:grow-0">
+            <ChoiceChip
+              multiple
+              label={days % 7 === 0 ? plural(days / 7, 'week') : plural(days, 'day')}
+              selected={chosen.includes(days)}
+              onPress={() => toggle.run(days)}
+            />
+          </View>
         ))}
       </ChoiceRow>
       <Text variant="small" ink="muted">

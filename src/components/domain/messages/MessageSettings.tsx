@@ -30,11 +30,7 @@ export function MessageSettings(): ReactNode {
     >
       <RefusedNotice id={business.id} />
       {!business.replyToEmail && (
-        <Notice
-          tone="amber"
-          title="Replies cannot reach you yet"
-          detail="Your profile has no reply-to email."
-        >
+        <Notice tone="amber" title="No reply-to email" detail="Answers cannot reach you without one.">
           <Button kind="secondary" label="Add one" onPress={() => router.push('/settings/profile')} />
         </Notice>
       )}
