@@ -106,7 +106,8 @@ test('Home counts the day, and each thing that needs the owner leads to just tho
     page.getByRole('img', { name: /^Hours by day: \w+ 0.00, \w+ 17.00, \w+ 0.00, Today 2.50,/ }),
   ).toBeVisible();
 
-  await button(page, 'Show 2 more').click();
+  await expect(text(page, "1 cleaner has not opened today's change")).toBeVisible();
+  await button(page, 'Show 3 more').click();
   const leadsTo = {
     'New requests: 1': '/requests',
     'Jobs today: 3': `/jobs?day=${today}`,
