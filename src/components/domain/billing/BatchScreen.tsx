@@ -111,7 +111,7 @@ function BatchReview({ to, onStart }: { to?: Day; onStart(orders: Order[]): void
         )
       }
     >
-      {!online && !review ? (
+      {!online && listed.length === 0 ? (
         <EmptyPanel
           icon="cloud-offline-outline"
           title="This needs a connection"

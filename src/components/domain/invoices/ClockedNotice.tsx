@@ -21,7 +21,7 @@ export function ClockedNotice({ form, job }: { form: InvoiceForm; job: Job }): R
   if (billed === line.qty) return null;
   return (
     <Notice tone="blue" icon="time" title="This job is priced by the hour" detail={line.description}>
-      <Button kind="secondary" label="Bill these hours" onPress={bill} />
+      <Button kind="secondary" label="Use as first line" onPress={bill} />
     </Notice>
   );
 }
