@@ -9,6 +9,7 @@ import { distinctNames, offerServices } from './services';
 function* holdsAmounts(): Steps<boolean> {
   return (
     (yield* exists('invoices', {})) ||
+    (yield* exists('cashReports', {})) ||
     (yield* exists('wageRates', {})) ||
     (yield* exists('services', { priceMinor: { gt: 0 } })) ||
     (yield* exists('jobs', { priceMinor: { gt: 0 } })) ||

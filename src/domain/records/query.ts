@@ -51,7 +51,8 @@ const PASSES: Record<Operator, (value: never, operand: never) => boolean> = {
   is: (value, operand) => value === operand,
   not: (value, operand) => !equal(value, operand),
   in: (value, operand: unknown[]) => operand.includes(value),
-  has: (value: unknown[], operand) => value.includes(operand),
+  // A role's copy of a record may lack the field.
+  has: (value: unknown[] = [], operand) => value.includes(operand),
   gt: (value, operand) => value !== null && value > operand,
   gte: (value, operand) => value !== null && value >= operand,
   lt: (value, operand) => value !== null && value < operand,
