@@ -1,20 +1,12 @@
 /** Browser tests run against the production build: `npm run build` first. */
 import { test as base, expect } from '@playwright/test';
-import { savedSession } from '@/persistence/savedSession';
+import { signedInStorage } from '@dev/signedInStorage';
 import { newSurroundings, spawnServer } from '@dev/surroundings';
 import { callersOf } from '../support/callers';
 
 export { expect };
 export const PHONE = { width: 360, height: 780 };
 export const DESK = { width: 1440, height: 900 };
-
-/** What signing in leaves in a browser's storage. */
-async function storageOf({ email, token, member, business }) {
-  const items = new Map();
-  const store = { setItem: (key, value) => items.set(key, value), removeItem: (key) => items.delete(key) };
-  await savedSession(store, store).write({ email, token, member, business });
-  return [...items].map(([name, value]) => ({ name, value }));
-}
 
 export const test = base.extend({
   /** The production server, with the same callers as in the server's tests. */
@@ -34,7 +26,7 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await provide(async (path, { as: person, ...options } = {}) => {
-      const origins = person ? [{ origin: server.url, localStorage: await storageOf(person) }] : [];
+      const origins = person ? [{ origin: server.url, localStorage: await signedInStorage(person) }] : [];
       const context = await browser.newContext({
         baseURL: server.url,
         viewport: PHONE,
