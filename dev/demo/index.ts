@@ -15,6 +15,7 @@ import { startSession } from '@server/features/accounts/sessions';
 import type { AppOptions } from '@server/services';
 import { DEMO_CREW, DEMO_CUSTOMERS, DEMO_OWNER, DEMO_REQUESTS } from './people';
 import { drawRoom } from './pictures';
+import { addRoutine } from './routine';
 import { type Actor, actorWith, createStage, type Stage } from './stage';
 import { bookVisits, type Cast } from './visits';
 
@@ -37,6 +38,7 @@ async function playHistory(
     ownerName: DEMO_OWNER.name,
     currency: 'USD',
     country: 'US',
+    serviceTypes: [],
     defaultTaxRate: 8.25,
     timeZone,
   });
@@ -87,6 +89,7 @@ async function playHistory(
     });
   }
 
+  await addRoutine(cast, addDays(today, DAYS_BOOKED + 1));
   await bookVisits(cast, { from: addDays(today, -DAYS_OF_HISTORY), to: addDays(today, DAYS_BOOKED) });
   await stage.play();
   return owner.call(businessEndpoints.update, { name: 'Harbor Shine Cleaning' });

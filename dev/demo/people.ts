@@ -13,10 +13,29 @@ export const DEMO_CREW = [
   { ...login('Tom Okafor'), hourlyWageMinor: 1950 },
 ];
 
-const STANDARD = { serviceType: 'Standard clean', minutes: 150, priceMinor: 11000 };
-const DEEP = { serviceType: 'Deep clean', minutes: 210, priceMinor: 18000 };
-const OFFICE = { serviceType: 'Office clean', minutes: 180, priceMinor: 16000 };
-const MOVE_OUT = { serviceType: 'Move-out clean', minutes: 240, priceMinor: 26000 };
+const HOME_TASKS = ['Kitchen counters and sink', 'Bathrooms', 'Vacuum and mop floors'];
+
+const STANDARD = { serviceType: 'Standard clean', minutes: 150, priceMinor: 11000, checklist: HOME_TASKS };
+const DEEP = {
+  serviceType: 'Deep clean',
+  minutes: 210,
+  priceMinor: 18000,
+  checklist: [...HOME_TASKS, 'Inside the oven', 'Wipe the baseboards'],
+};
+const OFFICE = {
+  serviceType: 'Office clean',
+  minutes: 180,
+  priceMinor: 16000,
+  checklist: ['Desks and screens', 'Kitchen and washrooms', 'Empty the bins'],
+};
+const MOVE_OUT = {
+  serviceType: 'Move-out clean',
+  minutes: 240,
+  priceMinor: 26000,
+  checklist: [...HOME_TASKS, 'Inside all cupboards'],
+};
+
+export const DEMO_SERVICES = [STANDARD, DEEP, OFFICE, MOVE_OUT];
 
 export const DEMO_CUSTOMERS = [
   { name: 'Helen Marsh', street: '16 Driftwood Ave', usual: STANDARD, note: 'Keep the cat indoors.' },

@@ -49,6 +49,11 @@ function work({ stage }: Cast, cleaner: Actor, job: Job, serial: number, forgets
   stage.at(addMs(job.start, ((serial % 7) - 3) * MINUTE_MS), async () => {
     const entry = await cleaner.call(timeEndpoints.clockIn, { jobId: job.id });
     await cleaner.call(jobEndpoints.update, { id: job.id, status: 'in_progress' });
+    for (const [index, task] of job.checklist.entries()) {
+      stage.at(addMs(job.start, (index + 1) * 30 * MINUTE_MS), () =>
+        cleaner.call(jobEndpoints.tick, { id: job.id, task, done: true }),
+      );
+    }
     const done = addMs(job.end, ((serial % 23) - 14) * MINUTE_MS);
     stage.at(done, () => cleaner.call(jobEndpoints.update, { id: job.id, status: 'completed' }));
     stage.at(forgetsClock ? addMs(job.start, 17 * HOUR_MS) : done, () =>
@@ -65,7 +70,7 @@ export async function bookVisits(cast: Cast, days: DayRange): Promise<void> {
     const visits = day === today || weekday % 6 ? START_TIMES.length - (weekday % 3) : weekday / 3;
     for (const [slot, time] of START_TIMES.slice(0, visits).entries()) {
       const serial = count++;
-      const { usual, note } = DEMO_CUSTOMERS[serial % customerIds.length];
+      const { usual } = DEMO_CUSTOMERS[serial % customerIds.length];
       const cleaner = crew[slot % crew.length];
       const start = instantAt(day, time, timeZone);
       const job = await owner.call(jobEndpoints.create, {
@@ -74,7 +79,6 @@ export async function bookVisits(cast: Cast, days: DayRange): Promise<void> {
         title: usual.serviceType,
         start,
         end: addMs(start, usual.minutes * MINUTE_MS),
-        notes: note,
         assigneeIds: day > today && serial % 29 === 0 ? [] : [cleaner.id],
       });
       if (serial % 31 === 30) {

@@ -1,0 +1,28 @@
+/** What makes the demo's weeks repeat: its services, the notes for the crew, and a few series. */
+import { addDays } from '@/domain/calendar/days';
+import { placeEndpoints } from '@contracts/places';
+import { seriesEndpoints } from '@contracts/series';
+import { serviceEndpoints } from '@contracts/services';
+import type { Day } from '@contracts/stored';
+import { DEMO_CUSTOMERS, DEMO_SERVICES } from './people';
+import type { Cast } from './visits';
+
+export async function addRoutine({ owner, crew, customerIds }: Cast, seriesFrom: Day): Promise<void> {
+  for (const { serviceType: name, minutes: durationMinutes, ...service } of DEMO_SERVICES) {
+    await owner.call(serviceEndpoints.create, { ...service, name, durationMinutes });
+  }
+  for (const [index, { usual, note }] of DEMO_CUSTOMERS.entries()) {
+    if (!note) continue;
+    await owner.call(placeEndpoints.update, { id: customerIds[index], crewNotes: note });
+    await owner.call(seriesEndpoints.create, {
+      ...usual,
+      customerId: customerIds[index],
+      title: usual.serviceType,
+      assigneeIds: [crew[index % crew.length].id],
+      firstDate: addDays(seriesFrom, index % 7),
+      startTime: index % 2 ? '13:00' : '09:00',
+      durationMinutes: usual.minutes,
+      repeat: { every: 1 + (index % 2), unit: 'week' },
+    });
+  }
+}
