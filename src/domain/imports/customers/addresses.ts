@@ -2,9 +2,9 @@
 import countries from 'i18n-iso-countries';
 import { addressKeyOf } from '../../places/addresses';
 import { cellsByUse, type Column } from '../table';
-import { type CustomerUse, whichAddress } from './columns';
+import { type CustomerUse, turnOf, whichAddress } from './columns';
 
-export interface ListedPlace {
+interface AddressCells {
   address: string;
   crewNotes: string[];
   officeNotes: string[];
@@ -43,7 +43,7 @@ function groupsOf(columns: Column<CustomerUse>[]): Column<CustomerUse>[][] {
 export function placeReader(
   columns: Column<CustomerUse>[],
   country: string,
-): (cells: string[]) => ListedPlace[] {
+): (cells: string[]) => AddressCells[] {
   const groups = groupsOf(columns).map((group) => ({ group, byUse: cellsByUse(group) }));
   const names = countries.getName(country, 'en', { select: 'all' }) ?? [];
   const atHome = [country, countries.alpha2ToAlpha3(country) ?? '', ...names].map(addressKeyOf);
