@@ -34,7 +34,11 @@ const settingsSchema = z
     APP_SECRET: z.string(needs('32 random characters or more')).min(32),
     SMTP_URL: z.url({ protocol: /^smtps?$/, ...needs('an address like smtp://user:password@host:587') }),
     MAIL_FROM: z.string(needs('a sender like "Crewlark <mail@example.com>"')).regex(/[^\s@<]+@[^\s@>]+/),
-    MEDIA_DIR: z.string(needs('the folder that holds uploads')),
+    MEDIA_DIR: z.string().optional(),
+    S3_URL: baseAddress.optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
     TRUST_PROXY: wholeNumber(10).default(0),
     STRIPE_API_URL: secureAddress.default('https://api.stripe.com'),
     ASSISTANT_URL: baseAddress.optional(),
@@ -44,9 +48,15 @@ const settingsSchema = z
       .enum(['max_tokens', 'max_completion_tokens'], 'must be max_tokens or max_completion_tokens.')
       .optional(),
   })
-  .refine((settings) => !settings.ASSISTANT_URL || settings.ASSISTANT_MODEL, {
-    path: ['ASSISTANT_MODEL'],
-    message: 'is missing. ASSISTANT_URL needs the name of a model.',
+  .superRefine((settings, { addIssue }) => {
+    function demand(name: keyof typeof settings, why: string): void {
+      if (!settings[name]) addIssue({ code: 'custom', path: [name], message: `is missing. ${why}` });
+    }
+    if (settings.ASSISTANT_URL) demand('ASSISTANT_MODEL', 'ASSISTANT_URL needs the name of a model.');
+    if (!settings.S3_URL)
+      return demand('MEDIA_DIR', 'It must be the folder that holds uploads, unless S3_URL is set.');
+    demand('S3_ACCESS_KEY_ID', 'S3_URL needs it.');
+    demand('S3_SECRET_ACCESS_KEY', 'S3_URL needs it.');
   });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
+import { refusal } from '@contracts/refusal';
 
 /** Where uploads live. A name is `<business id>/<file>`, made by the server and never by a caller. */
 export interface MediaStore {
@@ -22,5 +23,19 @@ export function folderStore(folder: string): MediaStore {
     },
     open: async (name) => (await open(path.join(folder, name))).createReadStream(),
     remove: (name) => rm(path.join(folder, name), { recursive: true, force: true }),
+  };
+}
+
+/** Whatever goes wrong in a store is answered with 503, so that devices try again. */
+export function reportingOutages(store: MediaStore): MediaStore {
+  function outage(cause: unknown): never {
+    throw Object.assign(refusal('unavailable', 'Files cannot be reached just now. Try again in a moment.'), {
+      cause,
+    });
+  }
+  return {
+    put: (name, bytes) => store.put(name, bytes).catch(outage),
+    open: (name) => store.open(name).catch(outage),
+    remove: (name) => store.remove(name).catch(outage),
   };
 }

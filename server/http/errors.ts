@@ -26,7 +26,7 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
   // Drizzle wraps the driver's error in one that quotes the query's values.
   const cause = error.cause instanceof Error ? error.cause : error;
   const { status, problem } = error instanceof Refusal ? error : toRefusal(cause);
-  if (status >= 500 && !(error instanceof Refusal)) {
+  if (status >= 500 && !(cause instanceof Refusal)) {
     request.log.error(`${request.method} ${request.routeOptions.url}: ${cause.stack}`);
   }
   if (problem.retryAfter) reply.header('Retry-After', problem.retryAfter);
