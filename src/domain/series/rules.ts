@@ -72,7 +72,8 @@ export function withRule(
   const [pivot, previous] = slotsUntil(series, ({ day }) => day >= from).reverse();
   const start = asked.firstDate ?? pivot.day;
   const wanted = completeRepeat(asked.repeat ?? repeat, start, weekStartsOn);
-  if (start === pivot.day && equal(withoutEnd(wanted), withoutEnd(pivot.rule.repeat))) {
+  // A new end alone leaves a rule that is planned for later in place.
+  if (!asked.firstDate && equal(withoutEnd(wanted), withoutEnd(pivot.rule.repeat))) {
     checkEnd(wanted, openingDay(series));
     return { ...series, repeat: given({ ...repeat, until: wanted.until, count: wanted.count }) };
   }
