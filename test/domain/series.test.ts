@@ -269,10 +269,7 @@ test('random edits never lose or double a visit, and never undo what was set by 
     days: between(0, 20),
     repeat: repeats,
   });
-  holds(
-    fc.property(settings, repeats, fc.array(edit, { maxLength: 16, size: 'max' }), playEdits),
-    Number(process.env.RUNS ?? 150),
-  );
+  holds(fc.property(settings, repeats, fc.array(edit, { maxLength: 16, size: 'max' }), playEdits), 150);
 });
 
 test('a raise is rounded to the cent, or up to a whole amount of the currency', () => {

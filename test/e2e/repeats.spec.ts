@@ -146,4 +146,12 @@ test('a request becomes weekly visits, which are moved from one on, skipped, pau
   await button(page, 'Resume').click();
   await button(page, 'Resume visits').click();
   await expectDays(2, 17, 24);
+
+  await page.goto('/app/calendar');
+  await button(page, 'More actions').click();
+  await button(page, 'Move or skip this day').click();
+  await field(page, 'Day').fill(day(2));
+  await expect(sheet(page)).toContainText('Moves to Tomorrow');
+  await button(page, 'Confirm changes').click();
+  await expectDays(1, 17, 24);
 });

@@ -110,6 +110,7 @@ test('an impossible change, or one that names a record of another business, is r
     [400, 'firstDate', `/series/${id}/edit`, { from, firstDate: '2027-03-09' }],
     [400, 'from', `/series/${id}/edit`, { from: '2927-03-16' }],
     [400, 'repeat.until', `/series/${id}/edit`, { from, repeat: { ...WEEKLY, until: '2027-03-01' } }],
+    [400, 'repeat.count', `/series/${id}/edit`, { from, repeat: { ...WEEKLY, count: 1 } }],
     [400, 'to', `/series/${id}/pause`, { from, to: '2027-03-15' }],
     [409, 'from', `/series/${id}/resume`, { from }],
     [404, 'memberId', '/series/hand-over', { from, memberId: stranger, toMemberId: ana }],
@@ -227,7 +228,7 @@ test('coming visits keep their local time in a new time zone, and stop when the 
   assert.deepEqual((await series.visits()).slice(0, 2).map(when), ['02-23 14:00', '03-02 17:00']);
 
   await owner.delete(`/customers/${customer.id}`);
-  await server.tasksDone();
+  await server.runTask('keepSeriesAhead');
   assert.deepEqual(going(await series.visits()).map(when), ['02-23 14:00']);
 });
 
@@ -266,6 +267,20 @@ test('many prices are raised in one step, and repeating the request later change
     ...Array(12).fill(8000),
     ...Array(10).fill(9000),
   ]);
+});
+
+test('a raise leaves a higher price that is planned for later', async () => {
+  const { owner, addSeries } = await newOffice();
+  const series = await addSeries({ repeat: { ...WEEKLY, count: 3 } });
+  await series.post('edit', { from: '2027-03-23', priceMinor: 9000 });
+  await owner.post('/series/prices', {
+    from: '2027-03-16',
+    prices: [{ seriesId: series.id, priceMinor: 8400 }],
+  });
+  assert.deepEqual(
+    (await series.visits()).map(({ priceMinor }) => priceMinor),
+    [8000, 8400, 9000],
+  );
 });
 
 test('a whole day is moved or skipped, and no later edit of a series undoes that', async () => {

@@ -106,6 +106,14 @@ export function* planHandOver(
   );
 }
 
+/** A higher price that is already planned for a later day stays. */
+function withPrice(series: Series, from: Day, priceMinor: number): Series {
+  const current = termsOn(series, from).priceMinor;
+  return withTerms(series, from, (terms) =>
+    terms.priceMinor > Math.max(current, priceMinor) ? {} : { priceMinor },
+  );
+}
+
 /** Takes the new prices and not the rise, so that running it twice raises nothing twice. */
 export function* planPrices(
   { from, prices }: Asked<Endpoints['setPrices']>,
@@ -118,7 +126,7 @@ export function* planPrices(
   return yield* planRevisions(
     chosen.map((before) => ({
       before,
-      after: withTerms(before, from, () => ({ priceMinor: priceOf.get(before.id) })),
+      after: withPrice(before, from, priceOf.get(before.id)!),
       from,
     })),
     context,

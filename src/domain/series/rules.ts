@@ -69,9 +69,13 @@ export function withRule(
   { business }: Occasion,
 ): Series {
   const { weekStartsOn, repeat, firstDate, numbering } = series;
-  const [pivot, previous] = slotsUntil(series, ({ day }) => day >= from).reverse();
+  const slots = slotsUntil(series, ({ day }) => day >= from).reverse();
+  const [pivot, previous] = slots;
   const start = asked.firstDate ?? pivot.day;
   const wanted = completeRepeat(asked.repeat ?? repeat, start, weekStartsOn);
+  if (wanted.count && wanted.count < slots.length) {
+    throw fieldRefusal('repeat.count', `This is visit ${slots.length} of the series. Enter at least that.`);
+  }
   // A new end alone leaves a rule that is planned for later in place.
   if (!asked.firstDate && equal(withoutEnd(wanted), withoutEnd(pivot.rule.repeat))) {
     checkEnd(wanted, openingDay(series));

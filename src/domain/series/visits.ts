@@ -13,8 +13,9 @@ import { pick, termsOn } from './terms';
 export const HANDED_ON = handedOn.keyof().options;
 const TIMES = ['startTime', 'durationMinutes'] as const;
 
-/** A link belongs to its text, and "by the hour" to its price: they are set by hand together. */
+/** Fields that count as set by hand when another is, and the other way round. */
 const GOES_WITH: Record<string, string> = {
+  customerId: 'address',
   placeId: 'address',
   serviceId: 'serviceType',
   hourly: 'priceMinor',

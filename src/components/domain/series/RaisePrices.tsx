@@ -31,7 +31,7 @@ import { parseInput } from '@contracts/refusal';
 import { seriesEndpoints } from '@contracts/series';
 import { NEEDS_CONNECTION } from './usePlan';
 import { useReview } from './useReview';
-import { keywordsOf, SEARCH_HINT, type SeriesLine, useSeriesLines } from './useSeriesLines';
+import { keywordsOf, type SeriesLine, useSeriesLines } from './useSeriesLines';
 import { hasEnded, priceInWords } from './wording';
 
 const WAYS = [
@@ -110,12 +110,7 @@ export function RaisePrices(): ReactNode {
       <Section title="Recurring jobs" aside={`${count} of ${lines.length} chosen`} />
       {lines.length > 1 && (
         <View className="flex-row flex-wrap items-center justify-end">
-          <SearchBox
-            placeholder={SEARCH_HINT}
-            value={typed}
-            onChangeText={setTyped}
-            className="min-w-44 flex-1"
-          />
+          <SearchBox placeholder="Search" value={typed} onChangeText={setTyped} className="min-w-44 flex-1" />
           {found.length > 0 && (
             <Button
               kind="plain"

@@ -104,7 +104,7 @@ export function RepeatFields({ form }: { form: JobEditor }): ReactNode {
               form={form}
               name="repeat.count"
               label="Visits in all"
-              hint="Skipped visits count too."
+              hint="From the very first visit, skipped ones included."
             />
           )}
         </>

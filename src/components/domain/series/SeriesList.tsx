@@ -20,7 +20,7 @@ import { useToday } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSearch';
 import { useFormat } from '@/hooks/useSession';
 import { HandOverSheet } from './HandOverSheet';
-import { keywordsOf, SEARCH_HINT, type SeriesLine, useSeriesLines } from './useSeriesLines';
+import { keywordsOf, type SeriesLine, useSeriesLines } from './useSeriesLines';
 import { hasEnded, priceInWords, seriesStatus, useCrewNames } from './wording';
 
 const addSeries = (): void => router.push('/jobs/new');
@@ -55,7 +55,7 @@ export function SeriesList(): ReactNode {
   const tools = (
     <View className="gap-2.5 desk:flex-row desk:flex-wrap desk:items-center">
       <SearchBox
-        placeholder={SEARCH_HINT}
+        placeholder="Customer, cleaner, service or day"
         value={typed}
         onChangeText={setTyped}
         className="desk:min-w-72 desk:flex-1"
@@ -64,7 +64,7 @@ export function SeriesList(): ReactNode {
         {[false, true].map((ended) => (
           <ChoiceChip
             key={String(ended)}
-            label={ended ? 'Ended' : 'Running'}
+            label={ended ? 'Ended' : 'Current'}
             count={those(ended).length}
             selected={ended === showsEnded}
             onPress={() => setShowsEnded(ended)}

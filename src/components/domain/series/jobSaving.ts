@@ -77,7 +77,7 @@ export function useEditJob({ id, seriesId, start }: Job): JobEdit {
       throw fieldRefusal('customerId', 'A series stays with its customer. End it, and start another.');
     }
     const repeat = repeatOf(values.repeat);
-    const redated = values.day !== initial.day;
+    const redated = values.day !== initial.day || values.repeat.unit !== initial.repeat.unit;
     return review({
       ...fields,
       ...(start && end && timesOfSpan({ start, end }, timeZone)),

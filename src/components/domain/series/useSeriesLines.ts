@@ -19,7 +19,6 @@ export interface SeriesLine {
 }
 
 export const keywordsOf = ({ keywords }: SeriesLine): string => keywords;
-export const SEARCH_HINT = 'Customer, cleaner, service or day';
 
 /** Every series as it is on that day, by customer. */
 export function useSeriesLines(day: Day): SeriesLine[] {
