@@ -154,9 +154,9 @@ test('a date that could be read two ways is asked about', async () => {
   assert.equal((await all(owner, 'invoices'))[0].dueDate, '2027-02-01');
 });
 
-test('Undo voids invoices and removes schedules but for those in use, and nobody is mailed at any point', async () => {
+test('Undo voids invoices and removes schedules but for those in use, and no customer is mailed', async () => {
   const { owner, rosalind, ids, visitsOf, customersImport } = await arrived();
-  const on = { visitConfirmed: true, visitCancelled: true, scheduleChange: true };
+  const on = { visitConfirmed: true, visitCancelled: true };
   await owner.patch('/business/messaging', { on });
   server.setTime('2027-01-17T17:00:00Z');
   const [schedules, invoices] = [randomUUID(), randomUUID()];

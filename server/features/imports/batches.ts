@@ -4,10 +4,12 @@ import { v5 as uuidFrom } from 'uuid';
 import { IMPORTERS } from '@/domain/imports/importers';
 import { insert, update } from '@/domain/records/steps';
 import type { Import } from '@contracts/imports';
-import { prepared } from '../../db/database';
+import type { Kind } from '@contracts/kinds';
+import { type Db, prepared } from '../../db/database';
 import { activity } from '../../db/tables';
-import type { Scope } from '../../records/storage';
+import { type Scope, STORAGE } from '../../records/storage';
 import type { MemberCause, Writer } from '../../records/writer';
+import type { Services } from '../../services';
 
 /** What an import adds has ids that follow from its own, so Undo needs no list of them. */
 function* batchesOf({ id, subject }: Import, count: number): Generator<{ from: number; ids: string[] }> {
@@ -21,22 +23,35 @@ function* batchesOf({ id, subject }: Import, count: number): Generator<{ from: n
   }
 }
 
+const ANALYSED_AFTER_BATCHES = [1, 8, 64];
+
+/**
+ * Plans that were made while a table was nearly empty scan all of a business's rows for each foreign key.
+ * PostgreSQL would notice the growth by itself only after the import.
+ */
+async function refreshStatistics(db: Db, kinds: Kind[]): Promise<void> {
+  const tables = kinds.map((kind) => sql`${STORAGE[kind].table} (business_id, id)`);
+  await db.execute(sql`analyze (skip_locked) ${sql.join(tables, sql`, `)}`);
+}
+
 export async function saveImport(
-  writer: Writer,
+  { database, writer }: Services,
   cause: MemberCause,
   { id, ...named }: Pick<Import, 'id' | 'subject' | 'fileName'>,
   items: unknown[],
 ): Promise<void> {
+  const { add, batchSize, kinds } = IMPORTERS[named.subject];
   const planned = items.length;
   let record = await writer.asMember(cause, (tx) =>
     tx.run(insert('imports', id, { ...named, status: 'running', planned, created: 0, spared: 0 })),
   );
   try {
     for (const { from, ids } of batchesOf(record, planned)) {
+      if (ANALYSED_AFTER_BATCHES.includes(from / batchSize)) await refreshStatistics(database.db, kinds);
       const batch = ids.map((itemId, index) => ({ id: itemId, item: items[from + index] }));
       const created = from + ids.length;
       record = await writer.asMember(cause, async (tx, context) => {
-        await tx.run(IMPORTERS[record.subject].add(batch, id, context));
+        await tx.run(add(batch, id, context));
         return tx.run(update('imports', record, { created, status: created < planned ? 'running' : 'done' }));
       });
     }

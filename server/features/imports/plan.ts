@@ -14,7 +14,7 @@ import { readSteps } from '../../records/runSteps';
 import { notDeleted, select, toConditions } from '../../records/select';
 import type { Scope } from '../../records/storage';
 import { readSheets } from './formats';
-import { eachInStretches } from './formats/rows';
+import { draining, eachInStretches } from './formats/rows';
 
 const PREVIEW_ROWS = 100;
 
@@ -81,7 +81,7 @@ export async function planImport(
   const directory = await directoryOf({ db: database.db, businessId: business.id });
   const reading = { business, now, directory, options: { ...given, dateOrder } };
   const reader = await readSteps(database, reading, importer.reader(table, reading));
-  await eachInStretches(table.rows, ({ row, cells }) => {
+  await eachInStretches(draining(table.rows), ({ row, cells }) => {
     const problem = (message: string): void => void report.problems.push({ row, message });
     const remark = (message: string): void => void report.remarks.push({ row, message });
     try {

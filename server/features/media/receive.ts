@@ -24,7 +24,7 @@ export interface Received extends Renditions {
 const malformed = (): Refusal =>
   fieldRefusal('file', 'Send one file as multipart/form-data, in the field "file".');
 
-export interface SizeLimit {
+interface SizeLimit {
   bytes: number;
   refusal(): Refusal;
 }

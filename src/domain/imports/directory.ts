@@ -13,29 +13,35 @@ export interface Person {
   id?: string;
 }
 
-type Keys = Record<'name' | 'email' | 'phone' | 'street' | 'reference', string>;
-type Entry = Keys & { person: Person };
+type Key = 'name' | 'email' | 'phone' | 'reference';
+type Entry = Record<Key, string> & { person: Person };
 
-const keysOf = ({ name, email, phoneKey, address, reference = '' }: Person): Keys => ({
-  name: nameKeyOf(name) || name,
-  email: email ?? '',
-  phone: phoneKey ?? '',
-  street: addressKeyOf(address?.split(',')[0]),
-  reference,
+const entryOf = (person: Person): Entry => ({
+  name: nameKeyOf(person.name) || person.name,
+  email: person.email ?? '',
+  phone: person.phoneKey ?? '',
+  reference: person.reference ?? '',
+  person,
 });
+
+export const streetOf = ({ address }: Pick<Person, 'address'>): string =>
+  addressKeyOf(address?.split(',')[0]);
+
+const livesElsewhere = (a: Entry, b: Entry): boolean =>
+  Boolean(a.person.address && b.person.address) && streetOf(a.person) !== streetOf(b.person);
 
 /**
  * An email makes a match. So does a phone, unless both name and email say that it is only shared, and so does a
  * name that nothing contradicts. Two that the old product kept apart must agree in name and in email or phone.
  */
-function areOne(a: Keys, b: Keys): boolean {
-  const same = (key: keyof Keys): boolean => a[key] !== '' && a[key] === b[key];
-  const differ = (key: keyof Keys): boolean => a[key] !== '' && b[key] !== '' && a[key] !== b[key];
+function areOne(a: Entry, b: Entry): boolean {
+  const same = (key: Key): boolean => a[key] !== '' && a[key] === b[key];
+  const differ = (key: Key): boolean => a[key] !== '' && b[key] !== '' && a[key] !== b[key];
   if (differ('reference')) return same('name') && (same('email') || same('phone'));
   return (
     same('email') ||
     (same('phone') && !(differ('email') && differ('name'))) ||
-    (same('name') && !differ('email') && !differ('phone') && !differ('street'))
+    (same('name') && !differ('email') && !differ('phone') && !livesElsewhere(a, b))
   );
 }
 
@@ -49,24 +55,29 @@ export interface Directory {
 }
 
 export function createDirectory(): Directory {
-  const alike = new Map<string, Entry[]>();
-  const signsOf = ({ name, email, phone, street }: Keys): string[] =>
-    [email, phone, street && `${name}\n${street}`, name].filter(Boolean);
+  // Nearly every sign is one person's, and 150,000 lists of one would double the memory.
+  const alike = new Map<string, Entry | Entry[]>();
+  const withSign = (sign: string): Entry[] => ([] as Entry[]).concat(alike.get(sign) ?? []);
+
+  /** The street tells apart those whose name is too common. */
+  const signsOf = ({ name, email, phone, person }: Entry): string[] =>
+    [email, phone, withSign(name).length === MOST_ALIKE ? `${name}\n${streetOf(person)}` : '', name].filter(
+      Boolean,
+    );
 
   return {
     add(person) {
-      const entry = { ...keysOf(person), person };
+      const entry = entryOf(person);
       for (const sign of signsOf(entry)) {
-        const entries = alike.get(sign);
-        if (!entries) alike.set(sign, [entry]);
-        else if (entries.length < MOST_ALIKE) entries.push(entry);
+        const others = withSign(sign);
+        if (others.length < MOST_ALIKE) alike.set(sign, others.length === 0 ? entry : [...others, entry]);
       }
     },
     find(person) {
-      const keys = keysOf(person);
-      return signsOf(keys)
-        .flatMap((sign) => alike.get(sign) ?? [])
-        .filter((entry) => areOne(keys, entry))
+      const sought = entryOf(person);
+      return signsOf(sought)
+        .flatMap(withSign)
+        .filter((entry) => areOne(sought, entry))
         .map((entry) => entry.person);
     },
   };

@@ -1,6 +1,7 @@
 /** What each subject brings to an import. The server reads the file, asks for a verdict on each row, and saves. */
 import type * as z from 'zod';
 import type { ImportOptions, ImportPreview } from '@contracts/imports';
+import type { Kind } from '@contracts/kinds';
 import type { Context, Occasion } from '../records/operation';
 import type { Steps } from '../records/steps';
 import type { Directory } from './directory';
@@ -60,6 +61,8 @@ export interface Importer<Use extends string = string, Item = unknown> {
   needs: Use[][];
   dates: Use[];
   reader(table: Table<Use>, reading: Reading): Steps<Reader<Item>>;
+  /** The kinds of record that it adds. */
+  kinds: Kind[];
   /** How many items make about 200 records. */
   batchSize: number;
   add(items: { id: string; item: Item }[], importId: string, context: Context): Steps<void>;

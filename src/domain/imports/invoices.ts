@@ -83,6 +83,7 @@ export const invoiceImporter: Importer<UseOf<'invoices'>, OpenInvoice> = {
     };
   },
 
+  kinds: ['invoices'],
   batchSize: 200,
   *add(items, importId, context) {
     yield* carryOver(yield* withCustomers(items), importId, context);

@@ -23,6 +23,12 @@ export async function eachInStretches<T>(
   }
 }
 
+/** Empties the list as it goes, so that what has been dealt with takes no more memory. */
+export function* draining<T>(items: T[]): Generator<T> {
+  items.reverse();
+  while (items.length > 0) yield items.pop()!;
+}
+
 /** Programs write phones, postal codes and invoice numbers as `="01234"`, `1038.0` or `7.205550111E+09`. */
 function plainDigits(cell: string): string {
   const [, decimals, exponent] = /^\d\.(\d{1,14})E\+(\d\d?)$/i.exec(cell) ?? [];

@@ -26,10 +26,11 @@ function textOf(cell) {
 
 async function readSheets() {
   if (unpackedBytes() > mostUnpacked) return null;
-  return (await readWorkbook(bytes)).map(({ sheet, data }) => {
-    for (const cells of data) cells.forEach((cell, index) => (cells[index] = textOf(cell)));
-    return { name: sheet.trim(), rows: data };
-  });
+  // A row as one text is far cheaper to hand over than its cells.
+  return (await readWorkbook(bytes)).map(({ sheet, data }) => ({
+    name: sheet.trim(),
+    rows: data.map((cells) => JSON.stringify(cells.splice(0).map(textOf))),
+  }));
 }
 
 void readSheets().then((sheets) => parentPort.postMessage(sheets));

@@ -5,16 +5,20 @@ import { Mutex } from 'async-mutex';
 import { tooLargeToImport } from '@/domain/imports/files';
 import type { Sheet } from '@/domain/imports/table';
 import { refusal } from '@contracts/refusal';
-import { collectRows } from './rows';
+import { collectRows, draining } from './rows';
 
-/** 50,000 rows of a dozen filled columns unpack to about 30 MB. */
-const MOST_UNPACKED_MB = 48;
+/** 50,000 rows of five filled columns unpack to about 25 MB. */
+const MOST_UNPACKED_MB = 40;
 const THREAD_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 8 };
 const TIMEOUT_MS = 30_000;
 
 const turn = new Mutex();
 
-type Workbook = { name: string; rows: string[][] }[];
+type Workbook = { name: string; rows: string[] }[];
+
+function* cellsOf(rows: string[]): Generator<string[]> {
+  for (const json of draining(rows)) yield JSON.parse(json);
+}
 
 /** In a thread, so that a small file which unpacks huge takes neither the server's time nor its memory. Null for such a file. */
 async function readInThread(bytes: Buffer): Promise<Workbook | null> {
@@ -41,6 +45,6 @@ export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   const workbook = await turn.runExclusive(() => readInThread(bytes));
   if (!workbook) throw tooLargeToImport(`unpacks to over ${MOST_UNPACKED_MB} MB`);
   const sheets: Sheet[] = [];
-  for (const { name, rows } of workbook) sheets.push({ name, rows: await collectRows(rows) });
+  for (const { name, rows } of workbook) sheets.push({ name, rows: await collectRows(cellsOf(rows)) });
   return sheets;
 }

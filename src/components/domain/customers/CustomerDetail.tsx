@@ -30,6 +30,7 @@ import { DocumentsSection } from '../documents/DocumentsSection';
 import { CustomerMail } from '../messages/CustomerMail';
 import { RefusedNotice, UnsentPill } from '../outbox/Unsent';
 import { PlacesSection } from '../places/PlacesSection';
+import { CustomerSeries } from '../series/CustomerSeries';
 import { CustomerHistory } from './CustomerHistory';
 
 function ContactCard({ customer }: { customer: Customer }): ReactNode {
@@ -149,6 +150,7 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
           <CustomerMail customer={customer} />
         </View>
         <View className="gap-2.5 desk:-mt-2 desk:flex-3">
+          <CustomerSeries customerId={id} />
           <CustomerHistory customerId={id} />
           <DocumentsSection customerId={id} />
         </View>

@@ -33,8 +33,8 @@ export function ImportsScreen(): ReactNode {
         />
       </RowCard>
       <Text variant="small" ink="grey" className="px-0.5">
-        You see a preview first, and can undo afterwards. An import mails nobody, and the same file twice adds
-        nothing.
+        You see a preview first, and can undo afterwards. An import mails no customer, and the same file twice
+        adds nothing.
       </Text>
       {records.length > 0 && (
         <Section title="Earlier imports">

@@ -1,18 +1,23 @@
 /** Reads one customer from a row. What has no field of its own goes into the office's notes. */
 import * as field from '@contracts/fields';
+import { phoneKeyOf } from '../../customers/matching';
+import type { Person } from '../directory';
 import { checked, type Mention, quoted, RowFault } from '../importer';
 import { cellsByUse, type Column } from '../table';
 import { isAddressNote, isTrue, placeReader } from './addresses';
 import { type CustomerUse, turnOf } from './columns';
 import { emailsIn, phoneReader } from './contacts';
 
-export interface ListedCustomer {
+export interface ListedPlace {
+  address: string;
+  crewNotes: string;
+}
+
+export interface ListedCustomer extends Person {
   reference: string;
-  name: string;
-  email?: string;
   phone?: string;
   notes: string;
-  places: { address: string; crewNotes: string }[];
+  places: ListedPlace[];
 }
 
 /** "4471" means nothing without its header, "Gate code". Plain notes need no label. */
@@ -22,7 +27,7 @@ const labelFor = (header: string): string =>
 const labelled = (label: string, values: string[]): string[] =>
   values.length > 0 ? [`${label}: ${values.join(', ')}`] : [];
 
-export function customerReader(
+export function rowReader(
   columns: Column<CustomerUse>[],
   country: string,
 ): (cells: string[], mention: Mention) => ListedCustomer {
@@ -74,6 +79,8 @@ export function customerReader(
       name: checked('The name', field.requiredText, name.replace(/\s+/g, ' ')),
       email: emails.usable[0],
       phone: phones.usable[0],
+      phoneKey: phoneKeyOf(phones.usable[0], country),
+      address: places[0]?.address || null,
       notes: checked('The notes', field.notes, notes.join('\n')),
       places: places.map((place) => ({
         address: checked('The address', field.address, place.address),

@@ -6,6 +6,7 @@ import { addressKeyOf } from '../../places/addresses';
 import { find, insertMany, removeMany } from '../../records/steps';
 import { addSeries } from '../../series/create';
 import { spanOn } from '../../series/visits';
+import { streetOf } from '../directory';
 import type { Importer } from '../importer';
 import { CUSTOMER_HEADERS, withCustomers } from '../naming';
 import { byHeaders } from '../table';
@@ -14,8 +15,7 @@ import { type Schedule, scheduleReader } from './rows';
 
 /** A sheet often gives only the street. The place's whole address links the visit to its notes for the crew. */
 const wholeAddress = (address: string, places: Place[]): string =>
-  places.find((place) => addressKeyOf(place.address?.split(',')[0]) === addressKeyOf(address))?.address ??
-  address;
+  places.find((place) => streetOf(place) === addressKeyOf(address))?.address ?? address;
 
 export const scheduleImporter: Importer<UseOf<'schedules'>, Schedule> = {
   recognise: byHeaders([
@@ -41,6 +41,7 @@ export const scheduleImporter: Importer<UseOf<'schedules'>, Schedule> = {
   dates: ['firstDate', 'lastDate'],
   reader: scheduleReader,
 
+  kinds: ['series', 'jobs'],
   batchSize: 8,
   *add(items, _importId, context) {
     const schedules = yield* withCustomers(items);
