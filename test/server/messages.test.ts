@@ -205,7 +205,7 @@ test('a refused mail fails at once, and two retries send it once, to the correct
   await wait(10);
   const [{ id }] = (await owner.get('/messages?state=failed')).items;
   const corrected = await owner.patch(`/customers/${helen.id}`, { email: newEmail() });
-  for (const _ of [1, 2]) {
+  for (let tries = 0; tries < 2; tries++) {
     await owner.post(`/messages/${id}/retry`);
     await server.tasksDone();
   }
