@@ -113,6 +113,14 @@ test('a week cut short by a new first day still counts seven days towards the li
   );
 });
 
+test('a week that a new first day ends inside a locked period has its overtime paid as an adjustment', () => {
+  const owner = newOwner({ frequency: 'twice_monthly' });
+  workDays(owner, 7, [11, 11, 11, 11]);
+  assert.equal(owner.approve().wageMinor, 88000);
+  owner.run('updateBusiness', { weekStartsOn: 4 });
+  assert.deepEqual([owner.approve().wageMinor, owner.approve().wageMinor], [4000, 0]);
+});
+
 test('a reopened period keeps its terms until the settings are saved again', () => {
   const owner = newOwner();
   workDays(owner, 1, [11, 11, 11, 11]);

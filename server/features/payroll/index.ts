@@ -10,6 +10,7 @@ import type { Day } from '@contracts/stored';
 import { router } from '../../http/serve';
 import { readSteps } from '../../records/runSteps';
 import type { Feature } from '../../services';
+import { csvAnswer } from '../time/csvAnswer';
 
 export const payrollFeature: Feature = {
   routes(app, services) {
@@ -30,11 +31,7 @@ export const payrollFeature: Feature = {
     serve(payrollEndpoints.gusto, 'payroll:manage', async ({ day }, call) => {
       const [period, pay] = await readPeriod(day, call);
       const team = await readSteps(database, call, find('members', {}));
-      const { name, mimeType, content } = gustoHours(period, pay, team, call.business).file;
-      call.reply
-        .type(`${mimeType}; charset=utf-8`)
-        .header('Content-Disposition', `attachment; filename="${name}"`);
-      return content;
+      return csvAnswer(call.reply, gustoHours(period, pay, team, call.business).file);
     });
 
     serve(payrollEndpoints.approve, 'payroll:manage', (input, call) =>

@@ -3,6 +3,7 @@ import { timeEndpoints } from '@contracts/time';
 import { router } from '../../http/serve';
 import { readSteps } from '../../records/runSteps';
 import type { Feature } from '../../services';
+import { csvAnswer } from './csvAnswer';
 import { flagLongEntries } from './longEntries';
 import { readCsv, readTotals, readTotalsWithOvertime } from './timesheets';
 
@@ -18,11 +19,7 @@ export const timeFeature: Feature = {
     }));
 
     serve(timeEndpoints.csv, 'time:manage', async (period, call) => {
-      const { name, mimeType, content } = await readSteps(database, call, readCsv(period, call.business));
-      call.reply
-        .type(`${mimeType}; charset=utf-8`)
-        .header('Content-Disposition', `attachment; filename="${name}"`);
-      return content;
+      return csvAnswer(call.reply, await readSteps(database, call, readCsv(period, call.business)));
     });
   },
 
