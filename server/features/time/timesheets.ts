@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { Where } from '@/domain/records/query';
 import { find, type Steps } from '@/domain/records/steps';
-import { type CsvFile, timesheetCsv } from '@/domain/time/csv';
+import type { CsvFile } from '@/domain/exports/csv';
+import { timesheetCsv } from '@/domain/time/csv';
 import { begunDuring } from '@/domain/time/kind';
 import { timesheetReach, timesheetsOf } from '@/domain/time/timesheets';
 import type { Business } from '@contracts/business';

@@ -3,10 +3,10 @@ import type { Business } from '@contracts/business';
 import type { Member } from '@contracts/members';
 import type { MemberPay, PayLine } from '@contracts/payroll';
 import type { DayRange } from '../calendar/days';
+import { type CsvFile, csvFile, hoursText } from '../exports/csv';
 import { decimalText, minorDigits, scaleAmount } from '../money/amounts';
 import { formatFor } from '../text/format';
 import { fold } from '../text/search';
-import { type CsvFile, csvFile, hoursText } from '../time/csv';
 import { combined } from './lines';
 
 const HEADER = [

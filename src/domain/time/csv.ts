@@ -1,39 +1,14 @@
 /** A period's entries as a spreadsheet, the same from the server and from a device. */
-// This build needs nothing of Node's, so it runs on phones too.
-import { stringify } from 'csv-stringify/browser/esm/sync';
 import type { Business } from '@contracts/business';
 import type { PayLine } from '@contracts/payroll';
 import type { Instant } from '@contracts/stored';
 import type { TimeEntry } from '@contracts/time';
 import { type DayRange, wallClock } from '../calendar/days';
 import { customerName } from '../customers/names';
-import { decimalText, minorDigits, scaleAmount } from '../money/amounts';
+import { amountCell, type Cell, type CsvFile, csvFile, hoursText } from '../exports/csv';
 import type { Tables } from '../records/memory';
 import { FLAG_WORDS } from './flags';
 import { timesheetsOf } from './timesheets';
-
-export interface CsvFile {
-  name: string;
-  mimeType: string;
-  content: string;
-}
-
-type Cell = string | number | null | undefined;
-
-/** Without the byte order mark, Excel reads UTF-8 in the computer's own code page. */
-export const csvFile = (name: string, rows: Cell[][], { bom = true } = {}): CsvFile => ({
-  name,
-  mimeType: 'text/csv',
-  content: stringify(rows, {
-    bom,
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    // A lone line break is not the record delimiter, so it would go unquoted.
-    quoted_match: /[\r\n;\t]/,
-  }),
-});
-
-export const hoursText = (minutes: number): string => decimalText(scaleAmount(minutes, 100, 60), 2);
 
 export function timesheetCsv(
   inReach: TimeEntry[],
@@ -42,7 +17,7 @@ export function timesheetCsv(
   business: Business,
 ): CsvFile {
   const { currency, timeZone } = business;
-  const amount = (minor: number): string => decimalText(minor, minorDigits(currency));
+  const amount = (minor: number): Cell => amountCell(minor, currency);
   const dateAndTime = (instant: Instant): string =>
     wallClock(instant, timeZone).slice(0, 16).replace('T', ' ');
 

@@ -54,6 +54,7 @@ export const DESTINATIONS: Record<Role, { tabs: Destination[]; groups: Destinati
         { href: '/payroll', label: 'Payroll', icon: 'cash', detail: 'Approve what the crew is paid' },
         { href: '/documents', label: 'Documents', icon: 'folder', detail: 'Contracts, plans and photos' },
         { href: '/assistant', label: 'Assistant', icon: 'sparkles', detail: 'Summaries and follow-ups' },
+        { href: '/reports', label: 'Reports', icon: 'bar-chart', detail: 'Figures, exports and month’s end' },
         { href: '/settings', label: 'Settings', icon: 'settings', detail: 'Business, team and payments' },
       ],
       [{ ...myJobs, icon: 'checkbox', detail: 'Jobs that you are assigned to' }, clock, hours],

@@ -1,29 +1,46 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button, DaySheet, PeriodSwitch, Segments } from '@/components/ui';
-import { type DayRange, monthOf, weekOf } from '@/domain/calendar/days';
+import { type DayRange, weekOf } from '@/domain/calendar/days';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Day } from '@contracts/stored';
-import { includesDay, periodName, type PeriodUnit, stepped } from './periods';
+import { includesDay, monthsAround, type Period, periodName, type PeriodUnit, stepped } from './periods';
 
-const UNITS: Record<PeriodUnit, string> = { week: 'Week', month: 'Month', period: 'Custom' };
+const UNITS: Record<PeriodUnit, string> = {
+  week: 'Week',
+  month: 'Month',
+  quarter: 'Quarter',
+  year: 'Year',
+  '12 months': '12 months',
+  period: 'Custom',
+};
 const ENDS = { from: 'First day', to: 'Last day' };
 
-interface PeriodPickerProps {
-  unit: PeriodUnit;
-  range: DayRange;
-  onChange(period: { unit: PeriodUnit; range: DayRange }): void;
+interface PeriodPickerProps extends Period {
+  units?: PeriodUnit[];
+  onChange(period: Period): void;
 }
 
-export function PeriodPicker({ unit, range, onChange }: PeriodPickerProps): ReactNode {
+export function PeriodPicker({
+  unit,
+  range,
+  units = ['week', 'month', 'period'],
+  onChange,
+}: PeriodPickerProps): ReactNode {
   const format = useFormat();
   const today = useToday();
   const { weekStartsOn } = useBusiness();
   const [choosing, setChoosing] = useState<keyof DayRange>();
 
   const day = includesDay(range, today) ? today : range.from;
-  const around = { week: weekOf(day, weekStartsOn), month: monthOf(day), period: range };
+  const around = (chosen: PeriodUnit): DayRange =>
+    chosen === 'period' ? range : chosen === 'week' ? weekOf(day, weekStartsOn) : monthsAround(day, chosen);
+  const titles: Partial<Record<PeriodUnit, string>> = {
+    month: format.month(range.from),
+    year: range.from.slice(0, 4),
+    '12 months': `Year to ${format.month(range.to)}`,
+  };
 
   function moveEnd(end: keyof DayRange, chosen: Day): void {
     const moved = { ...range, [end]: chosen };
@@ -34,14 +51,14 @@ export function PeriodPicker({ unit, range, onChange }: PeriodPickerProps): Reac
     <>
       <View className="gap-2.5 desk:flex-row desk:flex-wrap desk:items-center desk:justify-between">
         <Segments
-          options={UNITS}
+          options={Object.fromEntries(units.map((name) => [name, UNITS[name]])) as typeof UNITS}
           value={unit}
-          onChange={(chosen) => onChange({ unit: chosen, range: around[chosen] })}
-          className="desk:w-72"
+          onChange={(chosen) => onChange({ unit: chosen, range: around(chosen) })}
+          className="desk:min-w-72"
         />
         <View className="desk:w-72">
           <PeriodSwitch
-            title={unit === 'month' ? format.month(range.from) : format.dayRange(range)}
+            title={titles[unit] ?? format.dayRange(range)}
             detail={periodName(range, unit, today)}
             unit={unit}
             onStep={(direction) => onChange({ unit, range: stepped(range, unit, direction) })}

@@ -1,0 +1,78 @@
+/** The invoices and payments that reports count, as SQL for them to sum. */
+import { type SQL, sql } from 'drizzle-orm';
+import type { DayRange } from '@/domain/calendar/days';
+import { BILLED } from '@/domain/exports/invoices';
+import type { PaymentLine } from '@/domain/exports/spreadsheets';
+import { prepared } from '../../db/database';
+import { allOf, toConditions } from '../../records/select';
+import type { Scope } from '../../records/storage';
+import { customers } from '../customers/tables';
+import { invoices } from '../invoices/tables';
+import { payments } from '../payments/tables';
+
+const isBilled = allOf(toConditions('invoices', BILLED));
+
+/** A reversed payment, a mistake or a bounced cheque, is `failed`: it never came. */
+const hasArrived = sql`payments.status in ('succeeded', 'refunded')`;
+const kept = sql`payments.amount_minor - payments.refunded_minor`;
+
+const paidInvoices = sql`${payments} join ${invoices}
+  on invoices.business_id = payments.business_id and invoices.id = payments.invoice_id`;
+
+const receivedIn = (businessId: string, { from, to }: DayRange): SQL =>
+  sql`payments.business_id = ${businessId} and payments.received_on between ${from} and ${to}`;
+
+/** One row for each invoice issued on these days, and one for each payment received on them, with its invoice. */
+export function movements(businessId: string, range: DayRange): SQL {
+  const ofInvoice = sql`invoices.customer_id, job_id, lines, tax_rate, subtotal_minor, tax_minor, total_minor`;
+  return sql`(
+    select ${ofInvoice}, issue_date as day, 1 as issued, total_minor as billed, tax_minor as tax,
+      written_off_minor as written_off, 0::bigint as refunded, 0::bigint as collected
+    from ${invoices}
+    where business_id = ${businessId} and issue_date between ${range.from} and ${range.to} and ${isBilled}
+    union all
+    select ${ofInvoice}, received_on, 0, 0::bigint, 0::bigint, 0::bigint, refunded_minor, ${kept}
+    from ${paidInvoices} where ${receivedIn(businessId, range)} and ${hasArrived} and ${isBilled})`;
+}
+
+/** One row for each invoice that got money on these days: how much, and how much it had got before them. */
+export function collections(businessId: string, range: DayRange): SQL {
+  return sql`(
+    select tax_rate, tax_minor, total_minor, collected,
+      case when accounted = paid_minor then 0 else (
+        select coalesce(sum(${kept}), 0) from ${payments}
+        where business_id = ${businessId} and invoice_id = invoices.id and received_on < ${range.from}
+          and ${hasArrived}
+      ) end as earlier
+    from (
+      select invoice_id, sum(${kept}) as collected, sum(amount_minor) filter (where not needs_refund) as accounted
+      from ${payments} where ${receivedIn(businessId, range)} and ${hasArrived} group by invoice_id
+    ) received
+    join ${invoices} on business_id = ${businessId} and id = invoice_id where ${isBilled})`;
+}
+
+export async function collectedOutside({ db, businessId }: Scope, range: DayRange): Promise<number> {
+  const [{ amount }] = await prepared<{ amount: number }>(
+    db,
+    sql`select coalesce(sum(${kept}), 0) as amount from ${paidInvoices}
+      where ${receivedIn(businessId, range)} and ${hasArrived}
+        and (import_id is not null or invoices.status = 'void')`,
+  );
+  return amount;
+}
+
+/** Every payment, counted or not, so that the list can be held against the bank's. */
+export const paymentLines = ({ db, businessId }: Scope, range: DayRange): Promise<PaymentLine[]> =>
+  prepared(
+    db,
+    sql`select received_on as "receivedOn", coalesce(parties #>> '{to,name}', customers.name) as customer,
+        number, kind, amount_minor as "amountMinor", refunded_minor as "refundedMinor",
+        provider_ref as "providerRef", note, reversal_reason as "reversalReason",
+        case when ${hasArrived} then ${kept} else 0 end as "collectedMinor",
+        case when reversal_reason is not null then 'reversed' when disputed then 'disputed'
+          else payments.status end as state,
+        case when import_id is not null then 'imported' when invoices.status = 'void' then 'void' end as outside
+      from ${paidInvoices}
+      join ${customers} on customers.business_id = invoices.business_id and customers.id = invoices.customer_id
+      where ${receivedIn(businessId, range)} order by received_on, payments.created_at, number`,
+  );

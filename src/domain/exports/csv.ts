@@ -1,0 +1,36 @@
+/** The one CSV writer, for the server and for devices. Text that a spreadsheet would run as a formula stays text. */
+// This build needs nothing of Node's, so it runs on phones too.
+import { stringify } from 'csv-stringify/browser/esm/sync';
+import { decimalText, minorDigits, scaleAmount } from '../money/amounts';
+
+export interface CsvFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+export type Cell = string | number | null | undefined;
+
+/** Without the byte order mark, Excel reads UTF-8 in the computer's own code page. */
+export const csvText = (rows: Cell[][], { bom = true } = {}): string =>
+  stringify(rows, {
+    bom,
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    // A lone line break is not the record delimiter, so it would go unquoted.
+    quoted_match: /[\r\n;\t]/,
+  });
+
+export const csvFile = (name: string, rows: Cell[][], options?: { bom: boolean }): CsvFile => ({
+  name,
+  mimeType: 'text/csv',
+  content: csvText(rows, options),
+});
+
+export const hoursText = (minutes: number): string => decimalText(scaleAmount(minutes, 100, 60), 2);
+
+/** A negative amount goes as a number, since text that begins with a minus is escaped like a formula. */
+export function amountCell(minor: number, currency: string): Cell {
+  const text = decimalText(minor, minorDigits(currency));
+  return minor < 0 ? Number(text) : text;
+}
