@@ -10,6 +10,7 @@ import { useRecords, useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import type { Member } from '@contracts/members';
+import { MemberSeries } from '../series/MemberSeries';
 
 /** What someone who was removed leaves behind for the admin to settle. */
 export function FormerMember({ member: { id, name } }: { member: Member }): ReactNode {
@@ -48,6 +49,7 @@ export function FormerMember({ member: { id, name } }: { member: Member }): Reac
                 <Button kind="secondary" label="Close the entry" onPress={openHours} />
               </Notice>
             )}
+            <MemberSeries memberId={id} />
             {jobs.length > 0 && <Section title="Jobs to hand over" aside={plural(jobs.length, 'job')} />}
           </>
         }

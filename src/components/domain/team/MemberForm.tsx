@@ -21,6 +21,7 @@ import { newId } from '@/services/device/newId';
 import { goBack } from '@/utils/goBack';
 import type { Member } from '@contracts/members';
 import { RefusedNotice } from '../outbox/Unsent';
+import { MemberSeries } from '../series/MemberSeries';
 import { ROLE_NAMES } from './roleNames';
 
 const ROLES = Object.entries(ROLE_NAMES).map(([value, label]) => ({ value, label }));
@@ -109,6 +110,7 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
           />
         </RowCard>
       )}
+      {member && <MemberSeries memberId={member.id} />}
       {member && (
         <Button
           kind="destructive"
