@@ -54,6 +54,7 @@ test('a sick day is covered with one confirmation, offline too, and the stand-in
   await expect(text(phone, 'Since you last looked: 1 moved')).toBeVisible();
   await expect(card('Bayside Gym')).toContainText('Moved from 5:00 PM');
   await expect(card('Helen Marsh')).not.toContainText('New');
+  await expect(text(phone, /remind/i)).toHaveCount(0);
 });
 
 test('moving or assigning a job to someone who is away warns, and is allowed', async ({ server, open }) => {

@@ -102,6 +102,27 @@ test('one confirmation reassigns every visit, keeps partners, and mails each per
   assert.match(mailsTo(priya)[0].text, /with Marcus Bell in place of Ana Reyes/);
 });
 
+test('a covered visit keeps its stand-in when its series gets another crew', async () => {
+  const { owner, ana, marcus, priya, markAway } = await morning();
+  const series = await owner.post('/series', {
+    customerId: (await owner.post('/customers', { name: 'Helen Marsh' })).id,
+    title: 'Standard clean',
+    assigneeIds: [idOf(ana)],
+    firstDate: TODAY,
+    startTime: '09:00',
+    durationMinutes: 120,
+    repeat: { every: 1, unit: 'week' },
+  });
+  const firstTwo = async () => (await owner.get('/jobs?limit=2')).items;
+  const { id } = await markAway(ana);
+  await owner.post(`/absences/${id}/cover`, visits([(await firstTwo())[0], marcus]));
+  await owner.post(`/series/${series.id}/edit`, { from: TODAY, assigneeIds: [idOf(priya)] });
+  assert.deepEqual(
+    (await firstTwo()).map(({ assigneeIds }) => assigneeIds),
+    [[idOf(marcus)], [idOf(priya)]],
+  );
+});
+
 test('cover that arrives late leaves alone a visit that was started, moved out or given to another', async () => {
   const { owner, ana, marcus, priya, book, move, markAway } = await morning();
   const jobs = await Promise.all(
