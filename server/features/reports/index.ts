@@ -4,18 +4,15 @@ import { exportInvoices, markExported } from '@/domain/exports/invoices';
 import type { Occasion } from '@/domain/records/operation';
 import { update } from '@/domain/records/steps';
 import { exportEndpoints, monthEndEndpoint, REPORT_NAMES, reportEndpoints } from '@contracts/reports';
-import { type Call, router } from '../../http/serve';
+import { router } from '../../http/serve';
 import { readSteps } from '../../records/runSteps';
 import type { Scope } from '../../records/storage';
 import type { Feature } from '../../services';
+import { csvAnswer } from '../time/csvAnswer';
 import { streamArchive } from './archive';
 import { readMonthEnd } from './monthEnd';
 import { readReport, readSpreadsheet } from './read';
 import { needHolder, ticketFor } from './tickets';
-
-function asDownload({ reply }: Call, name: string, type: string): void {
-  reply.type(type).header('Content-Disposition', `attachment; filename="${name}"`);
-}
 
 export const reportsFeature: Feature = {
   routes(app, services) {
@@ -41,8 +38,7 @@ export const reportsFeature: Feature = {
 
     serve(exportEndpoints.csv, 'reports:read', async ({ of, ...range }, call) => {
       const file = await atOneMoment(call, (scope) => readSpreadsheet(scope, of, range, call.business));
-      asDownload(call, file.name, `${file.mimeType}; charset=utf-8`);
-      return file.content;
+      return csvAnswer(call.reply, file);
     });
 
     serve(exportEndpoints.settings, 'business:manage', (settings, call) =>
@@ -70,7 +66,9 @@ export const reportsFeature: Feature = {
 
     serve(exportEndpoints.archive, 'anyone', async ({ ticket }, call) => {
       const viewer = await needHolder(services, ticket);
-      asDownload(call, archiveName(viewer), 'application/zip');
+      call.reply
+        .type('application/zip')
+        .header('Content-Disposition', `attachment; filename="${archiveName(viewer)}"`);
       return streamArchive(services, viewer);
     });
   },

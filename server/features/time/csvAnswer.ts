@@ -1,5 +1,5 @@
 import type { FastifyReply } from 'fastify';
-import type { CsvFile } from '@/domain/time/csv';
+import type { CsvFile } from '@/domain/exports/csv';
 
 /** Names the answer as a download, and returns its body. */
 export function csvAnswer(reply: FastifyReply, { name, mimeType, content }: CsvFile): string {
