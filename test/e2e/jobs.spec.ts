@@ -172,7 +172,7 @@ test('a cleaner works through the day with the clock following, and a photo for 
   await owner.delete(`/jobs/${second.id}`);
   await button(page, 'Start job').click();
   await addPhoto(page);
-  await expect(button(page, 'Remove photo 1')).toBeVisible();
+  await expect(button(page, 'Remove photo 2')).toBeVisible();
   await button(page, 'Complete job and clock out').click();
   await page.context().setOffline(false);
 

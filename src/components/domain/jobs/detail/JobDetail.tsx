@@ -72,10 +72,10 @@ export function JobDetail({ job }: { job: Job }): ReactNode {
         </Section>
       ) : null}
       {manages && <JobNotes job={job} />}
+      <JobChecklist job={job} />
       <JobCrew job={job} />
       <VisitRepeats job={job} />
       {manages && <JobBilling job={job} customer={customer} />}
-      <JobChecklist job={job} />
       <JobPhotos job={job} />
       {!manages && <JobNotes job={job} />}
       <MoneyLeft job={job} />
