@@ -1,20 +1,18 @@
 /** How each job form is saved. A single job is queued as ever; whatever concerns a series asks the server. */
-import { useLocalSearchParams } from 'expo-router';
 import equal from 'fast-deep-equal';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { dayOf } from '@/domain/calendar/days';
 import type { OperationArgs } from '@/domain/operations';
 import { timesOfSpan } from '@/domain/series/create';
-import { repeatOn } from '@/domain/series/rules';
-import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import { fieldRefusal } from '@contracts/refusal';
 import { requestEndpoints } from '@contracts/requests';
 import { seriesEndpoints } from '@contracts/series';
 import { fieldsOf, type JobEditor, type JobValues } from '../jobs/form/jobValues';
-import { NO_REPEAT, repeatOf, type RepeatValues, repeatValuesOf } from './repeatValues';
+import { useSavedRepeat } from './ReachField';
+import { repeatOf, type RepeatValues } from './repeatValues';
 import { NEEDS_CONNECTION } from './usePlan';
 import { useReview } from './useReview';
 
@@ -63,8 +61,7 @@ interface JobEdit {
 export function useEditJob({ id, seriesId, start }: Job): JobEdit {
   const { ask, change } = useWorkspace();
   const { timeZone } = useBusiness();
-  const series = useTable('series').get(seriesId ?? '');
-  const reach = useLocalSearchParams().reach === 'later' ? 'later' : 'visit';
+  const saved = useSavedRepeat(id);
   const { review, sheet } = useReview(seriesEndpoints.edit, 'This and later visits', 'Save changes');
   const day = dayOf(start, timeZone);
 
@@ -77,12 +74,13 @@ export function useEditJob({ id, seriesId, start }: Job): JobEdit {
       throw fieldRefusal('customerId', 'A series stays with its customer. End it, and start another.');
     }
     const repeat = repeatOf(values.repeat);
-    const redated = values.day !== initial.day || values.repeat.unit !== initial.repeat.unit;
+    const opened = initial.repeat.reach === 'job' ? saved : initial.repeat;
+    const redated = values.day !== initial.day || values.repeat.unit !== opened.unit;
     return review({
       ...fields,
       ...(start && end && timesOfSpan({ start, end }, timeZone)),
       ...(redated && { firstDate: values.day }),
-      ...((redated || !equal(repeat, repeatOf(initial.repeat))) && { repeat }),
+      ...((redated || !equal(repeat, repeatOf(opened))) && { repeat }),
       id: seriesId!,
       visitId: id,
       from: day,
@@ -90,7 +88,7 @@ export function useEditJob({ id, seriesId, start }: Job): JobEdit {
   }
 
   return {
-    repeat: series ? { ...repeatValuesOf(repeatOn(series, day), day), reach } : NO_REPEAT,
+    repeat: saved,
     async save(patch, values, initial) {
       if (values.repeat.reach === 'later') return saveLater(patch, values, initial);
       if (Object.keys(patch.was).length > 0) await change('updateJob', { ...patch, id });
