@@ -5,6 +5,7 @@ import { LIMITS } from '@contracts/limits';
 import type { TimeEntry } from '@contracts/time';
 import { MINUTE_MS } from '../calendar/days';
 import { lengthInWords } from './times';
+import { wageFor } from '../time/wages';
 
 /** The remark is left off where a long title leaves no room for it. */
 function described(title: string, remark: string): string {
@@ -34,7 +35,9 @@ export function billableLine(job: Job, entries: Pick<TimeEntry, 'jobId' | 'minut
   const minutes = clocked || bookedMinutes(job);
   return {
     description: described(title, `${lengthInWords(minutes)} ${clocked ? 'worked' : 'booked'}`),
-    qty: Math.round((minutes * 1_000) / 60) / 1_000,
-    unitPriceMinor: priceMinor,
+    // Three decimals cannot say 50 minutes in hours, and 0.833 of 30.00 would be a cent short.
+    ...(minutes % 3 === 0
+      ? { qty: minutes / 60, unitPriceMinor: priceMinor }
+      : { qty: 1, unitPriceMinor: wageFor(minutes, priceMinor) }),
   };
 }
