@@ -3,15 +3,22 @@
  * worked out here and written as it should be quoted. No other text that a person typed is among them.
  */
 import type { Invoice } from '@contracts/invoices';
+import type { Job } from '@contracts/jobs';
 import type { Payment } from '@contracts/payments';
 import type { Day } from '@contracts/stored';
+import { hoursOn } from '../billing/proposals';
 import { addDays, type DayRange, dayOf, daysBetween, monthOf, startOfDay, weekOf } from '../calendar/days';
 import { isUnpaid, UNPAID } from '../invoices/status';
+import { lineAmount } from '../invoices/totals';
+import { billableLine } from '../jobs/billable';
 import { asOf } from '../kinds';
 import { sum } from '../money/amounts';
 import type { Occasion } from '../records/operation';
 import { find, need, type Steps } from '../records/steps';
 import { formatFor } from '../text/format';
+import { begunDuring } from '../time/kind';
+import { timesheetReach, timesheetsOf } from '../time/timesheets';
+import { totalsOf } from '../time/wages';
 
 const HISTORY_ITEMS = 15;
 
@@ -50,6 +57,11 @@ export interface Briefing {
 const kept = ({ status, amountMinor, refundedMinor }: Payment): number =>
   status === 'succeeded' ? amountMinor - refundedMinor : 0;
 
+function* pricer(jobs: Job[]): Steps<(job: Job) => number> {
+  const hours = yield* hoursOn(jobs);
+  return (job) => (job.unbillable ? 0 : lineAmount(billableLine(job, hours.get(job.id) ?? [])));
+}
+
 function* periodFigures(
   periods: Record<keyof Briefing['periods'], DayRange>,
   { business }: Occasion,
@@ -63,13 +75,25 @@ function* periodFigures(
   const allJobs = yield* find('jobs', {
     start: { gte: startOfDay(first, timeZone), lt: startOfDay(addDays(last, 1), timeZone) },
   });
-  const allEntries = yield* find('timeEntries', { day: { gte: first, lte: last } });
+  const allEntries = yield* find(
+    'timeEntries',
+    begunDuring(timesheetReach({ from: first, to: last }, business)),
+  );
+  const members = new Map((yield* find('members', {})).map((member) => [member.id, member]));
+  const priceOf = yield* pricer(allJobs);
   const allPayments = yield* find('payments', { receivedOn: { gte: first, lte: last } });
 
   function figuresOf(range: DayRange): PeriodFigures {
     const within = (day: Day): boolean => day >= range.from && day <= range.to;
     const jobs = allJobs.filter(({ start }) => within(dayOf(start, timeZone)));
-    const entries = allEntries.filter(({ day }) => within(day));
+    const worked = totalsOf(
+      timesheetsOf(
+        allEntries.filter(({ day }) => day <= range.to),
+        range,
+        members,
+        business,
+      ),
+    );
     const [scheduled, inProgress, completed, cancelled] = [
       'scheduled',
       'in_progress',
@@ -85,9 +109,9 @@ function* periodFigures(
         cancelled: cancelled.length,
         unassigned: scheduled.filter(({ assigneeIds }) => assigneeIds.length === 0).length,
       },
-      valueOfCompletedJobs: format.money(sum(completed.map(({ priceMinor = 0 }) => priceMinor))),
-      hoursWorked: format.hours(sum(entries.map(({ minutes }) => minutes))),
-      wages: format.money(sum(entries.map(({ wageMinor }) => wageMinor))),
+      valueOfCompletedJobs: format.money(sum(completed.map(priceOf))),
+      hoursWorked: format.hours(worked.minutes),
+      wages: format.money(worked.wageMinor),
       paymentsReceived: format.money(
         sum(allPayments.filter(({ receivedOn }) => within(receivedOn)).map(kept)),
       ),
@@ -124,12 +148,13 @@ function* customerHistory(customerId: string, occasion: Occasion): Steps<Briefin
   const paid = yield* find('invoices', { customerId, status: 'paid' }, latest);
   const payments = yield* find('payments', { customerId }, latest);
 
+  const priceOf = yield* pricer(jobLists.flat());
   const [comingJobs, pastJobs] = jobLists.map((jobs) =>
     jobs.map((job) => ({
       kind: serviceOf(job.serviceType),
       date: dateOf(job.start),
       state: job.status,
-      amount: format.money(job.priceMinor ?? 0),
+      amount: format.money(priceOf(job)),
     })),
   );
   return {
