@@ -6,7 +6,7 @@ import { keepFirstPlace } from '../places/firstPlace';
 import { type Context, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
 import type { Where } from '../records/query';
-import { exists, find, insert, need, notFound, remove, type Steps, update } from '../records/steps';
+import { exists, find, insert, later, need, notFound, remove, type Steps, update } from '../records/steps';
 import { phoneKeyOf } from './matching';
 import { customerNow } from './merged';
 import { newCustomer } from './newCustomer';
@@ -63,6 +63,7 @@ export const customerOperations = {
         );
       }
       for (const place of yield* find('places', { customerId: id })) yield* remove('places', place);
+      if (yield* exists('series', { customerId: id })) yield* later('keepSeriesAhead', {});
       return yield* remove('customers', customer);
     },
   }),

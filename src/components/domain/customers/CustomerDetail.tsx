@@ -84,7 +84,7 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
 
   const remove = useAction(async () => {
     const message =
-      'Their jobs and invoices are kept, under “Deleted customer”. Jobs still to come stay scheduled. This cannot be undone.';
+      'Their jobs and invoices are kept, under “Deleted customer”. Recurring jobs end, and other jobs to come stay scheduled. This cannot be undone.';
     if (!(await confirm({ title: `Delete ${name}?`, message, action: 'Delete' }))) return;
     await change('deleteCustomer', { id });
     toast.done('Customer deleted');
