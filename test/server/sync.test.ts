@@ -44,7 +44,7 @@ test('staff get their own jobs without prices, and only the name and phone of th
   const { jobs, customers, members, ...rest } = await syncing(ana)();
   assert.deepEqual(
     [idsOf(jobs), idsOf(customers), Object.keys(rest)],
-    [[mine.id], [mine.customerId], ['businesses', 'wageRates']],
+    [[mine.id], [mine.customerId], ['businesses', 'wageRates', 'scheduleNotices']],
   );
   assert.ok(!('priceMinor' in jobs[0]));
   assert.deepEqual(Object.keys(customers[0]).sort(), [
@@ -68,7 +68,9 @@ test('a reassigned job and its customer reach the new cleaner, and leave the for
   await Promise.all(syncs.map((sync) => sync()));
 
   const { updatedAt } = await owner.patch(`/jobs/${job.id}`, { assigneeIds: [crew[1].member.id] });
-  const [former, current, bystander] = await Promise.all(syncs.map((sync) => sync()));
+  const [{ scheduleNotices: _told, ...former }, current, bystander] = await Promise.all(
+    syncs.map((sync) => sync()),
+  );
   assert.deepEqual(former, {
     customers: [{ id: job.customerId, deleted: true, updatedAt }],
     jobs: [{ id: job.id, deleted: true, updatedAt }],
@@ -79,10 +81,11 @@ test('a reassigned job and its customer reach the new cleaner, and leave the for
 
 test('pages miss nothing when thousands of records share one stamp', async () => {
   const owner = await server.newOwner();
+  const { id } = await owner.post('/customers', { name: 'Same name' });
   await server.query(
-    `insert into customers (business_id, id, created_at, updated_at, name, notes, search_text)
-     select $1, gen_random_uuid(), $2, $2, 'Same name', '', '' from generate_series(1, 4500)`,
-    [owner.business.id, owner.business.updatedAt],
+    `insert into customers select copy.* from customers first, generate_series(2, 4500) serial,
+       jsonb_populate_record(first, jsonb_build_object('id', md5(serial::text))) copy where first.id = $1`,
+    [id],
   );
   assert.equal(new Set(idsOf((await syncing(owner)()).customers)).size, 4500);
 

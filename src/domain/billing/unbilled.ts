@@ -20,7 +20,7 @@ export const CHARGEABLE: [completed: Where<'jobs'>, cancelledWithFee: Where<'job
 
 const TESTS = CHARGEABLE.map(matcher<'jobs'>);
 
-export const isChargeable = (job: Job): boolean => TESTS.some((passes) => passes(job));
+const isChargeable = (job: Job): boolean => TESTS.some((passes) => passes(job));
 
 /** Its invoice is due to be made. A deleted customer gets none, and a monthly one only once the month is over. */
 export function isUnbilled(job: Job, customer: Customer | undefined, { business, now }: Occasion): boolean {

@@ -19,7 +19,7 @@ const USUAL_DAYS = [7, 14, 28];
 
 export const reminderDays = ({ messaging }: Business): number[] => messaging?.reminderDays ?? USUAL_DAYS;
 
-export function overdueWords(overdue: Payable[], setting: Setting): Letter {
+function overdueWords(overdue: Payable[], setting: Setting): Letter {
   const total = formatFor(setting.business).money(sum(overdue.map(({ balanceMinor }) => balanceMinor)));
   const what = overdue.length === 1 ? `invoice ${overdue[0].number} is` : `${overdue.length} invoices are`;
   return {

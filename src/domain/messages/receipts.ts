@@ -13,7 +13,7 @@ import { isOn } from './topics';
 
 type Credited = Pick<Invoice, 'number' | 'publicToken' | 'balanceMinor'> & { amountMinor: number };
 
-export function receiptWords(credited: Credited[], business: Business, publicUrl: string): Letter {
+function receiptWords(credited: Credited[], business: Business, publicUrl: string): Letter {
   const { money } = formatFor(business);
   const total = money(sum(credited.map(({ amountMinor }) => amountMinor)));
   return {

@@ -11,7 +11,7 @@ import { type Compose, type Letter, lines } from './letter';
 import { queueMessages } from './queue';
 import { isOn } from './topics';
 
-export const requestReceivedWords = (
+const requestReceivedWords = (
   { serviceType, preferredDate }: Pick<BookingRequest, 'serviceType' | 'preferredDate'>,
   business: Business,
 ): Letter => ({
@@ -27,7 +27,7 @@ export const requestReceivedWords = (
 });
 
 /** The reason for declining is the office's own note, so it stays out. */
-export const requestDeclinedWords = (business: Business): Letter => ({
+const requestDeclinedWords = (business: Business): Letter => ({
   subject: `About your booking request to ${business.name}`,
   nameless: true,
   paragraphs: [

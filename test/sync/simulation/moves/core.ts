@@ -88,7 +88,15 @@ export function moves({ member, dice, now, word, edit, photos, any, idOf, withAn
         key: pick(attachmentKeys),
       })),
     ],
-    clockIn: [8, () => ({ id: newId(), at: now(), jobId: chance(0.8) ? any('jobs').id : undefined })],
+    clockIn: [
+      8,
+      () => ({
+        id: newId(),
+        at: now(),
+        jobId: chance(0.8) ? any('jobs').id : undefined,
+        previousId: chance(0.3) ? any('timeEntries', { memberId: member.id, clockOut: null }).id : undefined,
+      }),
+    ],
     clockOut: [8, () => ({ ...idOf('timeEntries', { memberId: member.id, clockOut: null }), at: now() })],
     createTimeEntry: [
       1,
