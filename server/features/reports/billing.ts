@@ -35,33 +35,39 @@ export const byCustomer = ({ db, businessId }: Scope, range: DayRange): Rows =>
       join ${customers} using (id) where business_id = ${businessId} ${LARGEST_FIRST}`,
   );
 
+const AMOUNTS = ['billed', 'tax', 'written_off', 'refunded', 'collected'].map((name) => sql.raw(name));
+const each = (write: (amount: SQL) => SQL): SQL => sql.join(AMOUNTS.map(write), sql`, `);
+
 /**
  * An invoice whose lines name their visits is split by those lines' amounts. Each part is the difference of two
  * rounded running totals, so the parts add up to the whole.
  */
 export function byService({ db, businessId }: Scope, range: DayRange): Rows {
-  const amounts = ['billed', 'tax', 'written_off', 'refunded', 'collected'].map((name) => sql.raw(name));
-  const shares = amounts.map(
+  const amounts = each((amount) => amount);
+  const shares = each(
     (whole) =>
       sql`(round(${whole} * so_far / subtotal_minor) - round(${whole} * (so_far - amount) / subtotal_minor))::bigint`,
   );
   return prepared(
     db,
     sql`with moved as (
-        select job_id, subtotal_minor, ${sql.join(amounts, sql`, `)},
+        select job_id, subtotal_minor, ${amounts},
           case when subtotal_minor > 0 and lines @? '$[*].jobId' then lines end as split
         from ${movements(businessId, range)} moved
       ), parts as (
-        select job_id, ${sql.join(amounts, sql`, `)} from moved where split is null
+        select job_id, ${amounts} from moved where split is null
         union all
-        select coalesce(visit, job_id), ${sql.join(shares, sql`, `)} from moved, lateral (
+        select coalesce(visit, job_id), ${shares} from moved, lateral (
           select (line ->> 'jobId')::uuid as visit, amount, sum(amount) over (order by place) as so_far
           from jsonb_array_elements(split) with ordinality as lines(line, place),
             round((line -> 'qty')::numeric * (line -> 'unitPriceMinor')::numeric) amount
         ) lines where split is not null
       ), named as (
-        select coalesce(services.name, nullif(service_type, ''), 'No service') as name, parts.* from parts
-        left join ${jobs} on jobs.business_id = ${businessId} and jobs.id = job_id
+        select coalesce(services.name, nullif(service_type, ''), 'No service') as name, of_job.*
+        from (select job_id, ${each((amount) => sql`sum(${amount})::bigint as ${amount}`)} from parts group by 1) of_job
+        left join lateral (
+          select service_id, service_type from ${jobs} where business_id = ${businessId} and id = job_id limit 1
+        ) job on true
         left join ${services} on services.business_id = ${businessId} and services.id = service_id
       )
       select name as id, name, ${SUMS} from named group by name ${LARGEST_FIRST}`,

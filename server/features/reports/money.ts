@@ -16,8 +16,9 @@ const isBilled = allOf(toConditions('invoices', BILLED));
 const hasArrived = sql`payments.status in ('succeeded', 'refunded')`;
 const kept = sql`payments.amount_minor - payments.refunded_minor`;
 
-const paidInvoices = sql`${payments} join ${invoices}
-  on invoices.business_id = payments.business_id and invoices.id = payments.invoice_id`;
+/** The limit keeps it a look-up. Given a plain join, PostgreSQL reads every year's invoices to sum one. */
+const invoiceOf = (businessId: string): SQL => sql`lateral (
+  select * from ${invoices} where business_id = ${businessId} and id = invoice_id limit 1) invoices`;
 
 const receivedIn = (businessId: string, { from, to }: DayRange): SQL =>
   sql`payments.business_id = ${businessId} and payments.received_on between ${from} and ${to}`;
@@ -32,10 +33,14 @@ export function movements(businessId: string, range: DayRange): SQL {
     where business_id = ${businessId} and issue_date between ${range.from} and ${range.to} and ${isBilled}
     union all
     select ${ofInvoice}, received_on, 0, 0::bigint, 0::bigint, 0::bigint, refunded_minor, ${kept}
-    from ${paidInvoices} where ${receivedIn(businessId, range)} and ${hasArrived} and ${isBilled})`;
+    from ${payments}, ${invoiceOf(businessId)}
+    where ${receivedIn(businessId, range)} and ${hasArrived} and ${isBilled})`;
 }
 
-/** One row for each invoice that got money on these days: how much, and how much it had got before them. */
+/**
+ * One row for each invoice that got money on these days: how much, and how much it had got before them. Where
+ * these payments account for all that it has got, as they mostly do, no others are looked for.
+ */
 export function collections(businessId: string, range: DayRange): SQL {
   return sql`(
     select tax_rate, tax_minor, total_minor, collected,
@@ -47,14 +52,14 @@ export function collections(businessId: string, range: DayRange): SQL {
     from (
       select invoice_id, sum(${kept}) as collected, sum(amount_minor) filter (where not needs_refund) as accounted
       from ${payments} where ${receivedIn(businessId, range)} and ${hasArrived} group by invoice_id
-    ) received
-    join ${invoices} on business_id = ${businessId} and id = invoice_id where ${isBilled})`;
+    ) received, ${invoiceOf(businessId)} where ${isBilled})`;
 }
 
 export async function collectedOutside({ db, businessId }: Scope, range: DayRange): Promise<number> {
   const [{ amount }] = await prepared<{ amount: number }>(
     db,
-    sql`select coalesce(sum(${kept}), 0) as amount from ${paidInvoices}
+    sql`select coalesce(sum(${kept}), 0) as amount
+      from ${payments} join ${invoices} on invoices.business_id = ${businessId} and invoices.id = invoice_id
       where ${receivedIn(businessId, range)} and ${hasArrived}
         and (import_id is not null or invoices.status = 'void')`,
   );
@@ -72,7 +77,7 @@ export const paymentLines = ({ db, businessId }: Scope, range: DayRange): Promis
         case when reversal_reason is not null then 'reversed' when disputed then 'disputed'
           else payments.status end as state,
         case when import_id is not null then 'imported' when invoices.status = 'void' then 'void' end as outside
-      from ${paidInvoices}
+      from ${payments} cross join ${invoiceOf(businessId)}
       join ${customers} on customers.business_id = invoices.business_id and customers.id = invoices.customer_id
       where ${receivedIn(businessId, range)} order by received_on, payments.created_at, number`,
   );

@@ -16,7 +16,7 @@ export const FIGURES: Record<Figure, { title: string; unit: Unit }> = {
   taxWrittenOffMinor: { title: 'Tax written off', unit: 'money' },
   taxCollectedMinor: { title: 'Tax collected', unit: 'money' },
   visits: { title: 'Visits', unit: 'count' },
-  unclocked: { title: 'Not clocked', unit: 'count' },
+  unclocked: { title: 'Unclocked', unit: 'count' },
   minutes: { title: 'Hours', unit: 'hours' },
   priceMinor: { title: 'Price', unit: 'money' },
   wageMinor: { title: 'Wages', unit: 'money' },

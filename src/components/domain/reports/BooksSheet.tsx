@@ -77,22 +77,28 @@ export function BooksSheet({ target, range, onClose }: BooksSheetProps): ReactNo
   const asked = useAsked(exportEndpoints.invoices, { target, include, ...(include === 'all' && range) });
   const { answer } = asked;
 
-  const isSaved = ({ name }: InvoiceFile): boolean => saved.some((file) => file.name === name);
+  const savedIds = new Set(saved.flatMap(({ invoiceIds }) => invoiceIds));
+  const isSaved = ({ invoiceIds }: InvoiceFile): boolean => savedIds.has(invoiceIds[0]);
   const files = [...saved, ...(answer?.files.filter((file) => !isSaved(file)) ?? [])];
+  const leftOut = answer?.leftOut ?? [];
 
-  const download = useAction(async (file: InvoiceFile) => {
+  // A toast would lie under the sheet.
+  const action = useAction(async (work: () => Promise<void>) => {
     setProblem(undefined);
-    try {
-      await saveFile(file);
-      if (isSaved(file)) return;
-      for (const invoiceIds of inChunks(file.invoiceIds, MARKED_AT_ONCE)) {
-        await ask(exportEndpoints.markExported, { invoiceIds });
-      }
-      setSaved([...saved, file]);
-    } catch (error) {
-      setProblem((error as Error).message);
-    }
+    await work().catch((error) => setProblem(error.message));
   });
+
+  async function mark(ids: string[]): Promise<void> {
+    for (const invoiceIds of inChunks(ids, MARKED_AT_ONCE))
+      await ask(exportEndpoints.markExported, { invoiceIds });
+  }
+
+  async function download(file: InvoiceFile): Promise<void> {
+    await saveFile(file);
+    if (isSaved(file)) return;
+    await mark(file.invoiceIds);
+    setSaved([...saved, file]);
+  }
 
   if (setting) {
     return (
@@ -135,7 +141,7 @@ export function BooksSheet({ target, range, onClose }: BooksSheetProps): ReactNo
           detail={`The file must name things as your ${BOOKS[target].name} does.`}
         />
       )}
-      {answer && !answer.needsSettings && files.length === 0 && (
+      {answer && !answer.needsSettings && files.length + leftOut.length === 0 && (
         <Notice tone="green" title="No invoices to export" />
       )}
       {files.length > 0 && (
@@ -152,7 +158,7 @@ export function BooksSheet({ target, range, onClose }: BooksSheetProps): ReactNo
                   <Icon name="download-outline" />
                 )
               }
-              onPress={() => download.run(file)}
+              onPress={() => action.run(() => download(file))}
             />
           ))}
         </RowCard>
@@ -166,7 +172,16 @@ export function BooksSheet({ target, range, onClose }: BooksSheetProps): ReactNo
           }
         />
       )}
-      <Remarks title="Left out: enter by hand" remarks={answer?.leftOut ?? []} onLeave={onClose} />
+      <Remarks title="Left out: enter by hand" remarks={leftOut} onLeave={onClose} />
+      {include === 'new' && leftOut.length > 0 && (
+        <Button
+          kind="secondary"
+          label="Mark as entered"
+          busy={action.busy}
+          whyNot={asked.state === 'offline' && 'It needs a connection.'}
+          onPress={() => action.run(() => mark(leftOut.map(({ id }) => id)))}
+        />
+      )}
       <Remarks title="Worth a look" remarks={answer?.remarks ?? []} onLeave={onClose} />
       <Advice target={target} />
     </Sheet>

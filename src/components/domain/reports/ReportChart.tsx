@@ -18,6 +18,14 @@ const THEME = {
   tooltip: { fontSize: FONT_SIZE, labelFontSize: FONT_SIZE },
 };
 
+const LONGEST_NAME = 24;
+const SHORTEST_AXIS_MINOR = 1_000;
+
+function shortened(name: string, letters: number): string {
+  const kept = [...name].slice(0, letters).join('');
+  return kept === name ? name : `${kept.trim()}…`;
+}
+
 interface ReportChartProps {
   rows: ReportRow[];
   pair: [Figure, Figure];
@@ -29,19 +37,19 @@ interface ReportChartProps {
 
 export default function ReportChart({ rows, pair, ofMonths, width, height }: ReportChartProps): ReactNode {
   const format = useFormat();
-  const letters = Math.floor(width / FONT_SIZE / 2);
-  const shortened = (name: string): string =>
-    name.length > letters
-      ? `${[...name]
-          .slice(0, letters - 1)
-          .join('')
-          .trim()}…`
-      : name;
-  const labels = new Map(rows.map(({ id, name }) => [id, ofMonths ? name.slice(0, 3) : shortened(name)]));
-  const inWords = (row: ReportRow): string =>
-    [row.name, ...pair.map((figure) => `${FIGURES[figure].title} ${figureText(format, row, figure)}`)].join(
-      ', ',
+  const letters = Math.min(LONGEST_NAME, Math.floor(width / FONT_SIZE / 2));
+  const labels = new Map(
+    rows.map(({ id, name }) => [id, ofMonths ? name.slice(0, 3) : shortened(name, letters)]),
+  );
+  const amounts = rows.flatMap((row) => pair.map((figure) => row[figure] ?? 0));
+  const [least, most] = [Math.min(0, ...amounts), Math.max(SHORTEST_AXIS_MINOR, ...amounts)];
+
+  function inWords(row: ReportRow): string {
+    const [first, second] = pair.map(
+      (figure) => `${FIGURES[figure].title} ${figureText(format, row, figure)}`,
     );
+    return `${row.name}: ${first}, ${second}`;
+  }
 
   return (
     <BarChart
@@ -53,9 +61,14 @@ export default function ReportChart({ rows, pair, ofMonths, width, height }: Rep
       height={height}
       theme={THEME}
       legend
+      barRadius={3}
+      // A label at the very end of a lying axis would be cut off, so the axis runs on past its last.
+      yDomain={ofMonths ? undefined : [least, 1.15 * most]}
       yTickCount={ofMonths ? 4 : 3}
       formatXLabel={(id) => labels.get(String(id))!}
-      formatYLabel={(minor) => format.money(Math.round(minor)).replace(/[.,]00$/, '')}
+      formatYLabel={(minor) =>
+        ofMonths || minor <= most ? format.money(Math.round(minor)).replace(/[.,]00$/, '') : ''
+      }
       accessibilityLabel={rows.map(inWords).join('. ')}
     />
   );

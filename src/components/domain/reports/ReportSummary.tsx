@@ -13,13 +13,14 @@ const ReportChart = splitOff(() => import('./ReportChart'));
 const CHARTED_NAMES = 6;
 const HEIGHTS = { months: 240, name: 36, axisAndLegend: 84 };
 
-/** A report's totals and its chart. */
+/** A report's totals and its chart. Buttons stand beside the note under it. */
 export function ReportSummary({
   report,
   rows,
   total,
   outsideMinor,
-}: Report & { report: ReportName }): ReactNode {
+  children,
+}: Report & { report: ReportName; children: ReactNode }): ReactNode {
   const format = useFormat();
   const [{ width }, measure] = useSize();
   const { pair, alsoShown } = LAYOUTS[report];
@@ -46,9 +47,12 @@ export function ReportSummary({
             {width > 0 && <ReportChart rows={charted} {...{ pair, ofMonths, width, height }} />}
           </View>
         </View>
-        <Text variant="small" ink="grey" className="px-0.5">
-          {basis} {outsideMinor > 0 && `${format.money(outsideMinor)} ${outside}`}
-        </Text>
+        <View className="gap-2.5 desk:flex-row desk:items-center">
+          <Text variant="small" ink="grey" className="px-0.5 desk:flex-1">
+            {basis} {outsideMinor > 0 && `${format.money(outsideMinor)} ${outside}`}
+          </Text>
+          {children}
+        </View>
       </Section>
     </>
   );

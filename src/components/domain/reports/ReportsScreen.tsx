@@ -101,25 +101,19 @@ export function ReportsScreen(): ReactNode {
             />
             <AskedNotice of={asked} />
             {answer && rows.length > 0 && (
-              <>
-                <ReportSummary {...answer} report={report} rows={rows} />
-                <View className="flex-row flex-wrap justify-end gap-2.5">
-                  {report !== 'months' && (rows.length >= SEARCH_FROM || typed !== '') && (
-                    <View className="min-w-48 flex-1">
-                      <SearchBox placeholder="Name" value={typed} onChangeText={setTyped} />
-                    </View>
-                  )}
-                  <Button
-                    kind="secondary"
-                    icon="download-outline"
-                    label="Download CSV"
-                    busy={csv.busy}
-                    whyNot={asked.state === 'offline' && 'It needs a connection.'}
-                    onPress={csv.run}
-                    className="grow desk:grow-0"
-                  />
-                </View>
-              </>
+              <ReportSummary {...answer} report={report} rows={rows}>
+                <Button
+                  kind="secondary"
+                  icon="download-outline"
+                  label="Download CSV"
+                  busy={csv.busy}
+                  whyNot={asked.state === 'offline' && 'It needs a connection.'}
+                  onPress={csv.run}
+                />
+              </ReportSummary>
+            )}
+            {report !== 'months' && (rows.length >= SEARCH_FROM || typed !== '') && (
+              <SearchBox placeholder="Name" value={typed} onChangeText={setTyped} />
             )}
           </>
         }

@@ -12,7 +12,7 @@ const UNITS: Record<PeriodUnit, string> = {
   month: 'Month',
   quarter: 'Quarter',
   year: 'Year',
-  '12 months': '12 months',
+  '12 months': '12 mo',
   period: 'Custom',
 };
 const ENDS = { from: 'First day', to: 'Last day' };
