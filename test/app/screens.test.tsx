@@ -56,6 +56,7 @@ async function visitAll(screens) {
       if (control) await act(async () => void fireEvent.press(control));
       else missing.push(`${route} has no control ${name}`);
     }
+    await act(async () => layOut());
     if ((await soon(() => screen.queryAllByText(words))).length === 0)
       missing.push(`${route} does not show ${words}`);
     if (router.canDismiss()) await act(async () => router.dismiss());

@@ -5,7 +5,6 @@ import { lineAmount } from '@/domain/invoices/totals';
 import { billableLine } from '@/domain/jobs/billable';
 import { newJob } from '@/domain/jobs/newJob';
 import { afterChoosing, defaultsOf, tasksIn } from '@/domain/services/defaults';
-import { threeDecimals } from '@contracts/fields';
 import { holds } from '../support/property';
 
 const service = fc.option(

@@ -6,7 +6,7 @@ export const signedOut = [
 ];
 
 export const admin = [
-  ['/', /^(Mon|Tue)$/],
+  ['/', 'Unpaid invoices'],
   ['/needs/[kind]', /cleaner|caught up/],
   ['/jobs', 'Scheduled'],
   ['/jobs/new', 'Deep clean', /^Service type/],
@@ -14,7 +14,7 @@ export const admin = [
   ['/jobs/[id]/edit', 'Today', /in a calendar/],
   ['/calendar', '15', 'Month'],
   ['/calendar', /job/, 'Week'],
-  ['/calendar', '9 AM', 'Day'],
+  ['/calendar', /jobs? on/, 'Day'],
   ['/invoices', /INV-0001/],
   ['/invoices/new', 'Add line'],
   ['/invoices/[id]', '$103.38'],
@@ -51,7 +51,7 @@ export const admin = [
 export const staff = [
   ['/my-jobs', 'Helen Marsh'],
   ['/jobs/[id]', 'Start job and clock in'],
-  ['/calendar', '9 AM', 'Day'],
+  ['/calendar', /jobs? on/, 'Day'],
   ['/clock', 'Clock out', /^Clock in$/],
   ['/hours', 'Pay before tax'],
   ['/propose-times', /Clock.in|Start/],

@@ -122,6 +122,8 @@ export function SelectBox({
   return (
     <DropDownPicker<string>
       listMode="MODAL"
+      // Left to choose, it measures itself before it opens.
+      dropDownDirection="BOTTOM"
       open={open}
       setOpen={setOpen}
       onOpen={() => setTyped('')}
