@@ -32,6 +32,7 @@ test('an owner imports customers, batch-invoices a month of long ago, closes it 
   await pastVisit(owner, { customerId: first.id });
   await pastVisit(owner, { customerId: second.id });
   await addJob(owner, { customerId: third.id, start: '2025-02-12T14:00:00Z' });
+  await addJob(owner, { customerId: second.id, start: '2025-03-20T14:00:00Z' });
   const draft = await addInvoice(owner, { customerId: first.id });
 
   // A device that has never held those visits.
@@ -40,6 +41,10 @@ test('an owner imports customers, batch-invoices a month of long ago, closes it 
   await button(phone, 'Settle visits').click();
   await phone.getByRole('checkbox', { name: third.name }).check();
   await button(phone, 'Complete 1 visit').click();
+  await phone.getByRole('checkbox', { name: second.name }).check();
+  await expect(button(phone, 'Complete 1 visit')).toBeEnabled();
+  await button(phone, 'Not done').click();
+  await button(phone, 'Cancel visits').click();
   await button(phone, 'Go on closing').click();
 
   await expect(text(phone, '3 visits to invoice')).toBeVisible();

@@ -1,11 +1,16 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { folderOf } from './shelf';
 
-/** Streams a file of any size to the disk, and opens the share sheet. The system clears the cache when it needs room. */
+/** Streams a file of any size to the disk, and opens the share sheet. */
 export async function saveDownload(url: string, name: string): Promise<void> {
-  const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { idempotent: true }).catch(
-    () =>
-      Promise.reject(new Error('The download stopped. Check your connection and free space, and try again.')),
-  );
+  const file = new File(folderOf('fetched'), name);
+  try {
+    await File.downloadFileAsync(url, file, { idempotent: true });
+  } catch {
+    // Android leaves what it had got so far.
+    if (file.exists) file.delete();
+    throw new Error('The download stopped. Check your connection and free space, and try again.');
+  }
   await shareAsync(file.uri, { dialogTitle: name });
 }
