@@ -92,8 +92,8 @@ function planVisits({ crew, customers }) {
         freeFrom.set(cleaner.email + date, begins + minutes + 15);
         return { cleaner, date, minutes, wage: halfUp(minutes * cleaner.wage, 60) };
       });
-      const thousandthHours = halfUp(total(shifts, ({ minutes }) => minutes) * 1000, 60);
-      const asked = customer.hourly ? halfUp(customer.price * thousandthHours, 1000) : customer.price;
+      const clocked = total(shifts, ({ minutes }) => minutes);
+      const asked = customer.hourly ? halfUp(customer.price * clocked, 60) : customer.price;
       const price = free ? 0 : cancelled ? 2550 : asked;
       return {
         id: crypto.randomUUID(),

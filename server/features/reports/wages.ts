@@ -10,9 +10,9 @@ import { customers } from '../customers/tables';
 import { jobs } from '../jobs/tables';
 import { timeEntries } from '../time/tables';
 
-/** As `billableLine` prices a visit, with its hours to three decimals. */
+/** As `billableLine` prices a visit. */
 const PRICE = sql`case when unbillable then 0 when status = 'cancelled' then cancellation_fee_minor
-  when hourly then round(round(minutes / 60.0, 3) * price_minor)::bigint else price_minor end`;
+  when hourly then round(minutes::numeric * price_minor / 60)::bigint else price_minor end`;
 
 /**
  * The visits that began on these days, each with all that was clocked on it, and the highest share of wages first.
