@@ -100,7 +100,7 @@ test('with no network a cleaner sees today’s photos and documents, and adds ph
     { name: 'oven.heic', mimeType: 'image/heic', buffer: await sampleHeic() },
   ]);
   await expect(text(page, /huge\.jpg.*10 MB/)).toBeVisible();
-  await expect(button(page, 'Remove photo 1')).toBeVisible();
+  await expect(button(page, 'Remove photo 3')).toBeVisible();
   await page.goto('about:blank');
   await page.context().setOffline(false);
   await page.goto(`/app/jobs/${job.id}`);

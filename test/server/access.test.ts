@@ -1,75 +1,9 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import { addJob } from '../support/callers';
-import { samplePhoto, upload } from '../support/files';
 import { serverForTests } from '../support/server';
+import { fullBusiness, routes } from './fullBusiness';
 
 const server = serverForTests();
-
-/** Each file holds an area's rules, and may add the records that its routes need. */
-const areas = readdirSync(`${__dirname}/routeRules`).map((file) => module.require(`./routeRules/${file}`));
-const rules = areas.flatMap((area) => Object.entries(area.default));
-
-const routes = rules.flatMap(([rule, entries]) =>
-  Object.entries(entries).flatMap(([entry, body]) => {
-    const [methods, path] = entry.split(' ');
-    return methods.split(',').map((method) => ({ rule, method, path, body, name: `${method} ${path}` }));
-  }),
-);
-
-/** A business with a record of every kind. All that one cleaner should not see says HIDDEN, or costs 7,777.77. */
-async function fullBusiness() {
-  const owner = await server.newOwner();
-  const colleague = await server.newMember(owner, { hourlyWageMinor: 777777 });
-  const key = await upload(owner, samplePhoto());
-  const { id: customerId } = await owner.post('/customers', { name: 'HIDDEN', address: 'HIDDEN' });
-  const job = await addJob(owner, {
-    customerId,
-    title: 'HIDDEN',
-    assigneeIds: [colleague.member.id],
-    attachmentKeys: [key],
-  });
-  await owner.post('/requests', { name: 'HIDDEN', phone: '202 555 0143' });
-  await owner.post('/documents', { title: 'HIDDEN', fileKey: key, jobId: job.id, showToCrew: true });
-  await colleague.post('/time-entries/clock-in', { jobId: job.id });
-  await colleague.post('/time-claims', {
-    clockIn: '2027-01-04T14:00:00Z',
-    clockOut: '2027-01-04T15:00:00Z',
-    reason: 'HIDDEN',
-  });
-  const invoice = await owner.post('/invoices', {
-    customerId,
-    dueDate: '2027-01-04',
-    lines: [{ description: 'HIDDEN', qty: 1, unitPriceMinor: 777777 }],
-  });
-  await owner.post(`/invoices/${invoice.id}/payment-link`);
-  await owner.post(`/invoices/${invoice.id}/payments`, { amountMinor: 100, note: 'HIDDEN' });
-  await owner.post('/assistant', { prompt: 'HIDDEN' });
-  for (const { addRecords } of areas)
-    await addRecords?.({ server, owner, colleague, customerId, job, invoice });
-
-  /** Calls a route with this business's records in its path. */
-  async function call(caller, { method, path, body }) {
-    const [list, rest] = path.split('/{id}');
-    const id =
-      rest === undefined || list.startsWith('/public')
-        ? owner.business.id
-        : (await owner.get(list)).items[0].id;
-    const values = { id, key, slug: owner.business.slug, token: invoice.publicToken };
-    const filled = (text) => text.replace(/\{(\w+)\}/g, (_, name) => values[name]);
-    const answer = await (method === 'GET'
-      ? caller.send(method, `${filled(path)}?from=2027-01-01&to=2027-12-31`)
-      : caller.send(method, filled(path), filled(JSON.stringify(body))));
-    return {
-      status: answer.status,
-      text: Buffer.isBuffer(answer.body) ? String(answer.body) : JSON.stringify(answer.body),
-    };
-  }
-  const writes = () =>
-    server.query('select action from activity where business_id = $1 order by at', [owner.business.id]);
-  return { owner, call, writes };
-}
 
 const letIn = (status) => status < 500 && ![401, 403].includes(status);
 
@@ -82,7 +16,7 @@ test('every route in the OpenAPI description has a rule, and every rule a route'
 });
 
 test('without a token only the public routes answer', async () => {
-  const { call, writes } = await fullBusiness();
+  const { call, writes } = await fullBusiness(server);
   const before = await writes();
   for (const route of routes) {
     const { status } = await call(server.stranger(), route);
@@ -92,7 +26,7 @@ test('without a token only the public routes answer', async () => {
 });
 
 test("staff are refused the office's routes, and find nothing of a colleague's", async () => {
-  const { owner, call, writes } = await fullBusiness();
+  const { owner, call, writes } = await fullBusiness(server);
   let cleaner = await server.newMember(owner, { hourlyWageMinor: 0 });
   const before = await writes();
   for (const route of routes.filter(({ rule }) => rule !== 'anyone')) {
@@ -108,7 +42,7 @@ test("staff are refused the office's routes, and find nothing of a colleague's",
 });
 
 test("another business's admin finds none of this one's records, and changes none", async () => {
-  const { owner, call, writes } = await fullBusiness();
+  const { owner, call, writes } = await fullBusiness(server);
   let outsider = await server.newOwner();
   const before = await writes();
   for (const route of routes.filter(({ rule }) => rule !== 'anyone')) {
