@@ -24,7 +24,7 @@ export { Icon, type IconName, IconTile } from './Icon';
 export { type Loading, LoadNotice } from './LoadNotice';
 export { Mark } from './Mark';
 export { Metric, MetricGrid } from './Metric';
-export { type MenuItem, MoreMenu } from './MoreMenu';
+export { MoreMenu } from './MoreMenu';
 export { Notice } from './Notice';
 export { PeriodSwitch } from './PeriodSwitch';
 export { CountDot, Pill, type Status } from './Pill';
