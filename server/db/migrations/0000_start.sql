@@ -75,6 +75,14 @@ CREATE TABLE "cash_reports" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"member_id" uuid NOT NULL,
+	"job_id" uuid,
+	"customer_id" uuid,
+	"amount_minor" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"received_on" date NOT NULL,
+	"note" text NOT NULL,
+	"status" text NOT NULL,
+	"dismiss_reason" text,
 	CONSTRAINT "cash_reports_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -102,23 +110,13 @@ CREATE TABLE "businesses" (
 	"payment_instructions" text NOT NULL,
 	"payment_mode" text,
 	"messaging" jsonb,
-	"billing" jsonb,
 	"payroll" jsonb,
 	"exporting" jsonb,
+	"skipped_setup" jsonb NOT NULL,
 	"invite_code" text NOT NULL,
 	CONSTRAINT "businesses_pk" PRIMARY KEY("business_id","id"),
 	CONSTRAINT "businesses_slug_unique" UNIQUE("slug"),
 	CONSTRAINT "businesses_invite_code_unique" UNIQUE("invite_code")
-);
---> statement-breakpoint
-CREATE TABLE "services" (
-	"business_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL,
-	"updated_at" timestamp (3) with time zone NOT NULL,
-	"deleted_at" timestamp (3) with time zone,
-	"name" text NOT NULL,
-	CONSTRAINT "services_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "slugs" (
@@ -132,6 +130,9 @@ CREATE TABLE "absences" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"member_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"note" text NOT NULL,
 	CONSTRAINT "absences_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -142,6 +143,10 @@ CREATE TABLE "schedule_notices" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"member_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"latest" jsonb,
+	"seen" jsonb,
+	"opened" boolean NOT NULL,
 	CONSTRAINT "schedule_notices_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -157,19 +162,11 @@ CREATE TABLE "customers" (
 	"phone_key" text,
 	"address" text,
 	"notes" text NOT NULL,
+	"billing" jsonb,
+	"muted_messages" text[] NOT NULL,
+	"merged_ids" uuid[] NOT NULL,
 	"search_text" text NOT NULL,
 	CONSTRAINT "customers_pk" PRIMARY KEY("business_id","id")
-);
---> statement-breakpoint
-CREATE TABLE "places" (
-	"business_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL,
-	"updated_at" timestamp (3) with time zone NOT NULL,
-	"deleted_at" timestamp (3) with time zone,
-	"customer_id" uuid NOT NULL,
-	"address" text NOT NULL,
-	CONSTRAINT "places_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "documents" (
@@ -196,6 +193,12 @@ CREATE TABLE "imports" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
+	"subject" text NOT NULL,
+	"file_name" text NOT NULL,
+	"status" text NOT NULL,
+	"planned" integer NOT NULL,
+	"created" integer NOT NULL,
+	"spared" integer NOT NULL,
 	CONSTRAINT "imports_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -235,6 +238,9 @@ CREATE TABLE "invoices" (
 	"paid_at" timestamp (3) with time zone,
 	"voided_at" timestamp (3) with time zone,
 	"mail" jsonb,
+	"undelivered" text,
+	"import_id" uuid,
+	"exported_at" timestamp (3) with time zone,
 	"search_text" text NOT NULL,
 	CONSTRAINT "invoices_pk" PRIMARY KEY("business_id","id"),
 	CONSTRAINT "invoices_public_token_unique" UNIQUE("public_token")
@@ -265,13 +271,36 @@ CREATE TABLE "jobs" (
 	"place_id" uuid,
 	"assignee_ids" uuid[] NOT NULL,
 	"price_minor" bigint NOT NULL,
+	"hourly" boolean DEFAULT false NOT NULL,
+	"unbillable" boolean DEFAULT false NOT NULL,
+	"cancellation_fee_minor" bigint DEFAULT 0 NOT NULL,
 	"status" text NOT NULL,
 	"notes" text NOT NULL,
+	"checklist" text[] DEFAULT '{}' NOT NULL,
+	"ticks" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"attachment_keys" uuid[] NOT NULL,
 	"attached_by" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"photo_stages" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"request_id" uuid,
 	"invoice_id" uuid,
+	"series_id" uuid,
+	"slot" text,
+	"hand_set" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "jobs_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "office_notes" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"member_id" uuid NOT NULL,
+	"job_id" uuid,
+	"about" text NOT NULL,
+	"text" text NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "office_notes_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "attachments" (
@@ -328,6 +357,15 @@ CREATE TABLE "messages" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
+	"kind" text NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"key" text,
+	"about" jsonb NOT NULL,
+	"state" text NOT NULL,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	"attempts" integer NOT NULL,
+	"mail" jsonb,
+	"problem" text,
 	CONSTRAINT "messages_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -372,6 +410,8 @@ CREATE TABLE "payments" (
 	"refunded_minor" bigint NOT NULL,
 	"disputed" boolean NOT NULL,
 	"needs_refund" boolean NOT NULL,
+	"to_review" text,
+	"spread_id" uuid,
 	CONSTRAINT "payments_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -387,6 +427,13 @@ CREATE TABLE "pay_runs" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"wage_minor" bigint NOT NULL,
+	"approved_by" uuid NOT NULL,
+	"reopened_at" timestamp (3) with time zone,
+	"reopened_by" uuid,
+	"reopen_reason" text,
 	CONSTRAINT "pay_runs_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -396,8 +443,24 @@ CREATE TABLE "payslips" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"pay_run_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
+	"lines" jsonb NOT NULL,
 	CONSTRAINT "payslips_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"customer_id" uuid NOT NULL,
+	"address" text NOT NULL,
+	"crew_notes" text,
+	CONSTRAINT "places_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "requests" (
@@ -428,7 +491,45 @@ CREATE TABLE "series" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
+	"customer_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"service_type" text NOT NULL,
+	"service_id" uuid,
+	"address" text NOT NULL,
+	"place_id" uuid,
+	"assignee_ids" uuid[] NOT NULL,
+	"price_minor" bigint NOT NULL,
+	"hourly" boolean NOT NULL,
+	"notes" text NOT NULL,
+	"checklist" text[] NOT NULL,
+	"start_time" text NOT NULL,
+	"duration_minutes" integer NOT NULL,
+	"first_date" date NOT NULL,
+	"repeat" jsonb NOT NULL,
+	"numbering" jsonb NOT NULL,
+	"earlier_terms" jsonb NOT NULL,
+	"earlier_rules" jsonb NOT NULL,
+	"pauses" jsonb NOT NULL,
+	"last_date" date,
+	"deleted_slots" text[] NOT NULL,
+	"unplanned_from" date,
+	"week_starts_on" integer NOT NULL,
+	"time_zone" text NOT NULL,
 	CONSTRAINT "series_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "services" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"name" text NOT NULL,
+	"price_minor" bigint,
+	"hourly" boolean DEFAULT false NOT NULL,
+	"duration_minutes" integer,
+	"checklist" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "services_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "time_claims" (
@@ -442,6 +543,7 @@ CREATE TABLE "time_claims" (
 	"travel" boolean NOT NULL,
 	"clock_in" timestamp (3) with time zone NOT NULL,
 	"clock_out" timestamp (3) with time zone,
+	"breaks" jsonb NOT NULL,
 	"day" date NOT NULL,
 	"entry_id" uuid,
 	"source" text NOT NULL,
@@ -463,10 +565,13 @@ CREATE TABLE "time_entries" (
 	"travel" boolean NOT NULL,
 	"clock_in" timestamp (3) with time zone NOT NULL,
 	"clock_out" timestamp (3) with time zone,
+	"breaks" jsonb NOT NULL,
 	"day" date NOT NULL,
+	"paid_break_minutes" integer NOT NULL,
 	"minutes" integer NOT NULL,
 	"wage_rate_minor" bigint NOT NULL,
 	"wage_minor" bigint NOT NULL,
+	"adjusted_on" date,
 	"flags" text[] NOT NULL,
 	"cleared_flags" text[] NOT NULL,
 	"edited_by" uuid,
@@ -480,13 +585,14 @@ ALTER TABLE "counters" ADD CONSTRAINT "counters_business" FOREIGN KEY ("business
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assistant_messages" ADD CONSTRAINT "assistant_messages_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "cash_reports" ADD CONSTRAINT "cash_reports_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_reports" ADD CONSTRAINT "cash_reports_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_reports" ADD CONSTRAINT "cash_reports_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_reports" ADD CONSTRAINT "cash_reports_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "businesses" ADD CONSTRAINT "businesses_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "services" ADD CONSTRAINT "services_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "absences" ADD CONSTRAINT "absences_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "schedule_notices" ADD CONSTRAINT "schedule_notices_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_notices" ADD CONSTRAINT "schedule_notices_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_notices" ADD CONSTRAINT "schedule_notices_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "places" ADD CONSTRAINT "places_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_member" FOREIGN KEY ("business_id","uploaded_by") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -501,6 +607,9 @@ ALTER TABLE "jobs" ADD CONSTRAINT "jobs_customer" FOREIGN KEY ("business_id","cu
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_service" FOREIGN KEY ("business_id","service_id") REFERENCES "public"."services"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_place" FOREIGN KEY ("business_id","place_id") REFERENCES "public"."places"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_request" FOREIGN KEY ("business_id","request_id") REFERENCES "public"."requests"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_series" FOREIGN KEY ("business_id","series_id") REFERENCES "public"."series"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "office_notes" ADD CONSTRAINT "office_notes_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "office_notes" ADD CONSTRAINT "office_notes_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_media" FOREIGN KEY ("business_id","media_id") REFERENCES "public"."media"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -512,10 +621,15 @@ ALTER TABLE "payment_adjustments" ADD CONSTRAINT "payment_adjustments_business" 
 ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stripe_keys" ADD CONSTRAINT "stripe_keys_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_runs" ADD CONSTRAINT "pay_runs_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "payslips" ADD CONSTRAINT "payslips_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_run" FOREIGN KEY ("business_id","pay_run_id") REFERENCES "public"."pay_runs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "series" ADD CONSTRAINT "series_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_service" FOREIGN KEY ("business_id","service_id") REFERENCES "public"."services"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_place" FOREIGN KEY ("business_id","place_id") REFERENCES "public"."places"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_claims" ADD CONSTRAINT "time_claims_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_claims" ADD CONSTRAINT "time_claims_entry" FOREIGN KEY ("business_id","entry_id") REFERENCES "public"."time_entries"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_claims" ADD CONSTRAINT "time_claims_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -526,16 +640,16 @@ CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statem
 CREATE INDEX "assistant_messages_changes" ON "assistant_messages" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "assistant_messages_by_member" ON "assistant_messages" USING btree ("business_id","member_id","created_at");--> statement-breakpoint
 CREATE INDEX "cash_reports_changes" ON "cash_reports" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "cash_reports_by_status" ON "cash_reports" USING btree ("business_id","status","created_at");--> statement-breakpoint
+CREATE INDEX "cash_reports_by_job" ON "cash_reports" USING btree ("business_id","job_id");--> statement-breakpoint
 CREATE INDEX "businesses_changes" ON "businesses" USING btree ("business_id","updated_at","id");--> statement-breakpoint
-CREATE INDEX "services_changes" ON "services" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "absences_changes" ON "absences" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "schedule_notices_changes" ON "schedule_notices" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "schedule_notices_one_each" ON "schedule_notices" USING btree ("business_id","job_id","member_id");--> statement-breakpoint
 CREATE INDEX "customers_changes" ON "customers" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","name","id");--> statement-breakpoint
 CREATE INDEX "customers_by_email" ON "customers" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "customers_by_phone" ON "customers" USING btree ("business_id","phone_key");--> statement-breakpoint
-CREATE INDEX "places_changes" ON "places" USING btree ("business_id","updated_at","id");--> statement-breakpoint
-CREATE INDEX "places_by_customer" ON "places" USING btree ("business_id","customer_id");--> statement-breakpoint
 CREATE INDEX "documents_changes" ON "documents" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "documents_by_age" ON "documents" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_by_job" ON "documents" USING btree ("business_id","job_id");--> statement-breakpoint
@@ -543,37 +657,55 @@ CREATE INDEX "documents_by_customer" ON "documents" USING btree ("business_id","
 CREATE INDEX "imports_changes" ON "imports" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoiced_jobs_billed_once" ON "invoiced_jobs" USING btree ("business_id","job_id") WHERE not released;--> statement-breakpoint
 CREATE INDEX "invoices_changes" ON "invoices" USING btree ("business_id","updated_at","id");--> statement-breakpoint
-CREATE UNIQUE INDEX "invoices_number_once" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_number_once" ON "invoices" USING btree ("business_id","number") WHERE import_id is null or status <> 'void';--> statement-breakpoint
+CREATE INDEX "invoices_imported" ON "invoices" USING btree ("business_id","number","import_id") WHERE import_id is not null;--> statement-breakpoint
 CREATE INDEX "invoices_by_age" ON "invoices" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("business_id","status","created_at","id","total_minor");--> statement-breakpoint
 CREATE INDEX "invoices_falling_due" ON "invoices" USING btree ("due_date","business_id") WHERE status = 'sent';--> statement-breakpoint
+CREATE INDEX "invoices_by_issue" ON "invoices" USING btree ("business_id","issue_date");--> statement-breakpoint
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("business_id","customer_id","created_at");--> statement-breakpoint
 CREATE INDEX "job_assignments_by_member" ON "job_assignments" USING btree ("business_id","member_id","customer_id");--> statement-breakpoint
 CREATE INDEX "jobs_changes" ON "jobs" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "jobs_one_per_slot" ON "jobs" USING btree ("business_id","series_id","slot") WHERE series_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_one_per_request" ON "jobs" USING btree ("business_id","request_id") WHERE request_id is not null;--> statement-breakpoint
 CREATE INDEX "jobs_by_start" ON "jobs" USING btree ("business_id","start","id","end");--> statement-breakpoint
 CREATE INDEX "jobs_by_status" ON "jobs" USING btree ("business_id","status","start");--> statement-breakpoint
+CREATE INDEX "jobs_by_series" ON "jobs" USING btree ("business_id","series_id","start") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "jobs_by_customer" ON "jobs" USING btree ("business_id","customer_id","start");--> statement-breakpoint
+CREATE INDEX "office_notes_changes" ON "office_notes" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "office_notes_by_job" ON "office_notes" USING btree ("business_id","job_id");--> statement-breakpoint
 CREATE INDEX "members_changes" ON "members" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_business_at_a_time" ON "members" USING btree ("user_id") WHERE active;--> statement-breakpoint
 CREATE INDEX "wage_rates_changes" ON "wage_rates" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "wage_rates_by_member" ON "wage_rates" USING btree ("business_id","member_id");--> statement-breakpoint
 CREATE INDEX "messages_changes" ON "messages" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "messages_by_age" ON "messages" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "messages_by_recipient" ON "messages" USING btree ("business_id","recipient_id","kind","key");--> statement-breakpoint
+CREATE INDEX "messages_by_state" ON "messages" USING btree ("business_id","state","send_at");--> statement-breakpoint
+CREATE INDEX "messages_falling_due" ON "messages" USING btree ("send_at","business_id") WHERE state in ('queued', 'sending') and deleted_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "checkouts_one_unsettled" ON "checkouts" USING btree ("business_id","invoice_id") WHERE status in ('open', 'submitted');--> statement-breakpoint
 CREATE INDEX "checkouts_by_invoice" ON "checkouts" USING btree ("business_id","invoice_id","created_at");--> statement-breakpoint
 CREATE INDEX "checkouts_by_session" ON "checkouts" USING btree ("business_id","session_id");--> statement-breakpoint
 CREATE INDEX "payments_changes" ON "payments" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_provider_ref_once" ON "payments" USING btree ("business_id","provider_ref");--> statement-breakpoint
 CREATE INDEX "payments_by_age" ON "payments" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_day" ON "payments" USING btree ("business_id","received_on");--> statement-breakpoint
 CREATE INDEX "payments_by_invoice" ON "payments" USING btree ("business_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("business_id","customer_id");--> statement-breakpoint
 CREATE INDEX "pay_runs_changes" ON "pay_runs" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "pay_runs_approved_once" ON "pay_runs" USING btree ("business_id","from") WHERE reopened_at is null;--> statement-breakpoint
 CREATE INDEX "payslips_changes" ON "payslips" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "payslips_by_end" ON "payslips" USING btree ("business_id","to");--> statement-breakpoint
+CREATE INDEX "places_changes" ON "places" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "places_by_customer" ON "places" USING btree ("business_id","customer_id");--> statement-breakpoint
 CREATE INDEX "requests_changes" ON "requests" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "requests_by_age" ON "requests" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_by_status" ON "requests" USING btree ("business_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "requests_by_customer" ON "requests" USING btree ("business_id","customer_id");--> statement-breakpoint
 CREATE INDEX "series_changes" ON "series" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "series_by_customer" ON "series" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE INDEX "series_unplanned" ON "series" USING btree ("unplanned_from") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "services_changes" ON "services" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "time_claims_changes" ON "time_claims" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "time_claims_by_day" ON "time_claims" USING btree ("business_id","day");--> statement-breakpoint
 CREATE INDEX "time_entries_changes" ON "time_entries" USING btree ("business_id","updated_at","id");--> statement-breakpoint
@@ -581,4 +713,5 @@ CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("busi
 CREATE INDEX "time_entries_by_start" ON "time_entries" USING btree ("business_id","clock_in","id");--> statement-breakpoint
 CREATE INDEX "time_entries_by_day" ON "time_entries" USING btree ("business_id","day");--> statement-breakpoint
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("business_id","member_id","clock_out");--> statement-breakpoint
-CREATE INDEX "time_entries_by_job" ON "time_entries" USING btree ("business_id","job_id");
+CREATE INDEX "time_entries_by_job" ON "time_entries" USING btree ("business_id","job_id");--> statement-breakpoint
+CREATE INDEX "time_entries_late" ON "time_entries" USING btree ("business_id","adjusted_on") WHERE adjusted_on is not null;

@@ -1,1 +1,0 @@
-ALTER TABLE "schedule_notices" DROP COLUMN "mailed";

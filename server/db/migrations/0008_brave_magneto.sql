@@ -1,1 +1,0 @@
-ALTER TABLE "businesses" ADD COLUMN "skipped_setup" jsonb NOT NULL;

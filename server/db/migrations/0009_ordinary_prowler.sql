@@ -1,2 +1,0 @@
-ALTER TABLE "places" ALTER COLUMN "crew_notes" DROP DEFAULT;--> statement-breakpoint
-ALTER TABLE "places" ALTER COLUMN "crew_notes" DROP NOT NULL;
