@@ -12,7 +12,9 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { Instant } from '@contracts/stored';
 
-export const toInstant = (timestamp: string): Instant => new Date(timestamp).toISOString();
+/** Connections are in UTC, so `2027-01-14 15:00:00.5+00` only needs respelling. */
+export const toInstant = (timestamp: string): Instant =>
+  `${timestamp.slice(0, 10)}T${timestamp.slice(11, 19)}.${timestamp.slice(20, -3).padEnd(3, '0')}Z`;
 
 export const instant = customType<{ data: Instant; driverData: string }>({
   dataType: () => 'timestamp (3) with time zone',

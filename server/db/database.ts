@@ -27,7 +27,8 @@ export function openDatabase(url: string): Database {
     max: 12,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    // Not as start-up options, which any in the address would replace.
+    onConnect: (client) => client.query(`set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off`),
   });
   // A broken connection fails the query that uses it, and the pool replaces it. Unheard, it would end the process.
   const ignore = (): void => {};

@@ -22,6 +22,7 @@ import { instant } from './columns';
 export const stamps = pgTable('stamps', {
   businessId: uuid().primaryKey(),
   stamp: instant().notNull(),
+  previous: instant(),
   /** Sync cursors carry it. A new one makes every device start over. */
   epoch: uuid().notNull().defaultRandom(),
 });

@@ -5,13 +5,14 @@ import { sql } from 'drizzle-orm';
 import { type Permission, requirePermission } from '@/domain/access/roles';
 import type { Context, MemberContext } from '@/domain/records/operation';
 import { need, type Steps } from '@/domain/records/steps';
+import type { Business } from '@contracts/business';
 import type { Member } from '@contracts/members';
 import { Refusal } from '@contracts/refusal';
 import type { Instant } from '@contracts/stored';
 import type { Clock } from '../adapters';
 import { type Database, prepared } from '../db/database';
 import { stamps } from '../db/tables';
-import { signedOut } from '../features/accounts/sessions';
+import { type Caller, signedOut } from '../features/accounts/sessions';
 import { afterWrite } from '../features/messages/afterWrite';
 import { logActivity } from './activity';
 import type { ChangeFeed } from './changeFeed';
@@ -30,6 +31,7 @@ export interface Cause {
 export interface MemberCause extends Cause {
   actor: Pick<Member, 'id' | 'businessId'>;
   permission: Permission;
+  caller?: Caller;
 }
 
 export interface Transaction extends WriteScope {
@@ -56,6 +58,7 @@ export function createWriter(
   changes: Pick<ChangeFeed, 'announce'>,
 ): Writer {
   const turns = new Map<string, Mutex>();
+  const contextWith = (business: Business): Context => ({ business, now: clock(), newId: randomUUID });
 
   /** A business's writes queue here, so that waiting ones hold no connection. */
   async function inTurn<T>(businessId: string, work: () => Promise<T>): Promise<T> {
@@ -77,16 +80,20 @@ export function createWriter(
     const result = await inTurn(businessId, () =>
       database.transaction(async (db) => {
         // The stamp is taken before anything is read: its row lock is what keeps checks true until the commit.
-        const [{ stamp }] = await prepared<{ stamp: Instant }>(
+        const [{ stamp, previous }] = await prepared<{ stamp: Instant; previous: Instant | null }>(
           db,
           sql`insert into ${stamps} (business_id, stamp) values (${businessId}, ${clock()})
             on conflict (business_id) do update
-            set stamp = greatest(excluded.stamp, ${stamps.stamp} + interval '1 millisecond') returning stamp`,
+            set previous = ${stamps.stamp}, stamp = greatest(excluded.stamp, ${stamps.stamp} + interval '1 millisecond')
+            returning stamp, previous`,
         );
         const tx: Transaction = { db, businessId, stamp, run: (steps) => runSteps(tx, steps, written) };
 
         if ('actor' in cause) {
-          tx.actor = await getRecord(tx, 'members', cause.actor.id);
+          // With no write since the caller was looked up, their member and business need no second reading.
+          const fresh = cause.caller?.stamp === previous ? cause.caller : undefined;
+          if (fresh) tx.context = contextWith(fresh.business!);
+          tx.actor = fresh?.member ?? (await getRecord(tx, 'members', cause.actor.id));
           if (!tx.actor?.active) throw signedOut();
           requirePermission(tx.actor, cause.permission);
         }
@@ -104,11 +111,7 @@ export function createWriter(
   }
 
   async function contextOf(tx: Transaction): Promise<Context> {
-    tx.context = {
-      business: await tx.run(need('businesses', tx.businessId)),
-      now: clock(),
-      newId: randomUUID,
-    };
+    tx.context ??= contextWith(await tx.run(need('businesses', tx.businessId)));
     return tx.context;
   }
 

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'drizzle-orm';
+import { scratchDatabase } from '@dev/postgres';
+import { openDatabase, prepared } from '@server/db/database';
 import { readSettings } from '@server/settings';
 
 const required = {
@@ -48,5 +51,16 @@ test('a malformed setting is named, and its value is not repeated', () => {
       () => readSettings({ ...required, [name]: value }),
       ({ message }) => message.startsWith(`${name} must`) && !message.includes(value),
     );
+  }
+});
+
+test("instants are read in UTC, whatever zone the database's address asks for", async (t) => {
+  const { url, drop } = await scratchDatabase();
+  const inTokyo = new URL(url);
+  inTokyo.searchParams.set('options', '-c TimeZone=Asia/Tokyo');
+  const database = openDatabase(inTokyo.href);
+  t.after(() => database.close().then(drop));
+  for (const at of ['2027-01-14T15:00:00.000Z', '2027-01-14T15:00:00.500Z', '1900-01-01T00:00:00.007Z']) {
+    assert.deepEqual(await prepared(database.db, sql`select ${at}::timestamptz as at`), [{ at }]);
   }
 });

@@ -32,6 +32,7 @@ CREATE TABLE "receipts" (
 CREATE TABLE "stamps" (
 	"business_id" uuid PRIMARY KEY NOT NULL,
 	"stamp" timestamp (3) with time zone NOT NULL,
+	"previous" timestamp (3) with time zone,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint

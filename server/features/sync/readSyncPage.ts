@@ -2,20 +2,39 @@
  * A pass goes through the kinds in order, up to the stamp at which it began. A record that changes during a
  * pass moves beyond that stamp, so the next pass brings it.
  */
+import { sql } from 'drizzle-orm';
 import { sightOf } from '@/domain/access/roles';
 import { KIND_RULES } from '@/domain/kinds';
 import { workingDays } from '@/domain/records/kindRules';
 import type { Viewer } from '@/domain/records/operation';
 import type { Where } from '@/domain/records/query';
 import { type Kind, KIND_NAMES, type RowOf, type Rows } from '@contracts/kinds';
+import type { Instant } from '@contracts/stored';
 import type { SyncPage } from '@contracts/sync';
-import type { Db } from '../../db/database';
+import { type Db, prepared } from '../../db/database';
 import { encodeCursor } from '../../http/cursor';
-import { allOf, anyOf, toConditions } from '../../records/select';
+import { allOf, anyOf, rendered, toConditions } from '../../records/select';
+import { STORAGE } from '../../records/storage';
 import { readChanges, readVisible } from '../../records/visible';
 import { latestStamp, type Position } from './position';
 
 const PAGE_ROWS = 2_000;
+
+const HAS_CHANGED = rendered(
+  KIND_NAMES.map(
+    (kind) => sql`(select max(updated_at) from ${STORAGE[kind].table} where business_id = asked.business)
+      > asked.since as ${sql.identifier(kind)}`,
+  ),
+);
+
+/** One statement, since most syncs bring a change to one kind out of two dozen. */
+async function kindsChanged(db: Db, businessId: string, since: Instant): Promise<Kind[]> {
+  const [changed] = await prepared<Record<Kind, boolean>>(
+    db,
+    sql`select ${HAS_CHANGED} from (select ${businessId}::uuid as business, ${since}::timestamptz as since) asked`,
+  );
+  return KIND_NAMES.filter((kind) => changed[kind]);
+}
 
 export async function readSyncPage(db: Db, viewer: Viewer, position: Position): Promise<SyncPage> {
   const { view, since } = position;
@@ -38,9 +57,10 @@ export async function readSyncPage(db: Db, viewer: Viewer, position: Position): 
   }
 
   const rows: Partial<Record<Kind, RowOf<Kind>[]>> = {};
+  const wanted = since ? await kindsChanged(db, viewer.business.id, since) : KIND_NAMES;
   let room = PAGE_ROWS;
   for (const kind of KIND_NAMES.slice(KIND_NAMES.indexOf(pass.kind))) {
-    const found = sightOf(kind, viewer.actor.role) ? await read(kind, room) : [];
+    const found = wanted.includes(kind) && sightOf(kind, viewer.actor.role) ? await read(kind, room) : [];
     if (found.length > 0) rows[kind] = found;
     room -= found.length;
     if (room === 0) {
