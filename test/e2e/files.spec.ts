@@ -104,7 +104,7 @@ test('with no network a cleaner sees today’s photos and documents, and adds ph
   await page.goto('about:blank');
   await page.context().setOffline(false);
   await page.goto(`/app/jobs/${job.id}`);
-  await expect.poll(() => drawnWidths(button(page, 'Photo 1').last())).toEqual([128]);
+  await expect.poll(() => drawnWidths(button(page, 'Photo 3'))).toEqual([128]);
   expect((await owner.get(`/jobs/${job.id}`)).attachmentKeys).toHaveLength(3);
 
   await ana.post('/auth/sign-out');
