@@ -665,7 +665,7 @@ CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("business_id","stat
 CREATE INDEX "invoices_falling_due" ON "invoices" USING btree ("due_date","business_id") WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "invoices_by_issue" ON "invoices" USING btree ("business_id","issue_date");--> statement-breakpoint
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("business_id","customer_id","created_at");--> statement-breakpoint
-CREATE INDEX "job_assignments_by_member" ON "job_assignments" USING btree ("business_id","member_id","customer_id");--> statement-breakpoint
+CREATE INDEX "job_assignments_by_customer" ON "job_assignments" USING btree ("business_id","customer_id","member_id");--> statement-breakpoint
 CREATE INDEX "jobs_changes" ON "jobs" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_one_per_slot" ON "jobs" USING btree ("business_id","series_id","slot") WHERE series_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_one_per_request" ON "jobs" USING btree ("business_id","request_id") WHERE request_id is not null;--> statement-breakpoint

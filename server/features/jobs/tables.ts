@@ -77,7 +77,8 @@ export const jobAssignments = pgTable(
     primaryKey({ name: 'job_assignments_pk', columns: [t.businessId, t.jobId, t.memberId, t.customerId] }),
     link('job_assignments_job', [t.businessId, t.jobId], jobs),
     link('job_assignments_member', [t.businessId, t.memberId], members),
-    index('job_assignments_by_member').on(t.businessId, t.memberId, t.customerId),
+    // With the member first, PostgreSQL reads all of a cleaner's years to find one week.
+    index('job_assignments_by_customer').on(t.businessId, t.customerId, t.memberId),
   ],
 );
 
