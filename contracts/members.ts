@@ -21,7 +21,6 @@ export const wageRateSchema = baseRecord.extend({
   startsAt: stored.instant,
   hourlyWageMinor: z.int(),
 });
-export type WageRate = z.infer<typeof wageRateSchema>;
 
 const memberFields = z.object({
   name: field.requiredText,
