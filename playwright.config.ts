@@ -2,7 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './dev/chromium';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  testDir: 'test',
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,
