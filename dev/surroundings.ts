@@ -5,6 +5,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { scratchDatabase } from './postgres';
 import { type StandIns, startStandIns } from './standIns';
@@ -45,22 +46,41 @@ export async function newSurroundings(): Promise<Surroundings> {
   };
 }
 
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  /** Everything it has written so far, to either stream. */
+  log(): string;
+  /** Sends the signal, SIGTERM by default. Resolves to the exit code, or null if the signal killed it. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
 /** Runs a server as a process, by default the production build, and resolves once it is healthy. */
 export async function spawnServer(
   environment: Record<string, string>,
   command = ['dist/server/main.js'],
-): Promise<{ url: string; stop(): Promise<unknown> }> {
+  { showsErrors = true } = {},
+): Promise<ServerProcess> {
   const url = `http://127.0.0.1:${environment.PORT}`;
   const child = spawn(process.execPath, command, {
     env: environment as NodeJS.ProcessEnv,
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exited = once(child, 'exit');
-  child.stdout.on('data', (lines) => /"level":50/.test(lines) && console.error(String(lines)));
+  // Unlike "exit", this waits for the last of its output.
+  const closed = once(child, 'close').then(() => child.exitCode);
+  let log = '';
+  createInterface(child.stdout).on('line', (line) => {
+    log += `${line}\n`;
+    if (showsErrors && line.includes('"level":50')) console.error(line);
+  });
+  createInterface(child.stderr).on('line', (line) => {
+    log += `${line}\n`;
+    if (showsErrors) console.error(line);
+  });
   while (!(await fetch(`${url}/health`).catch(() => false))) {
     if (child.exitCode !== null)
-      throw new Error(`${command.join(' ')} did not start. Has "npm run build" been run?`);
+      throw new Error(`${command.join(' ')} did not start. Has "npm run build" been run?\n${log}`);
     await sleep(50);
   }
-  return { url, stop: () => (child.kill(), exited) };
+  return { url, pid: child.pid!, log: () => log, stop: (signal) => (child.kill(signal), closed) };
 }
