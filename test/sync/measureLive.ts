@@ -43,7 +43,7 @@ async function main() {
     const apis = [];
     for (const PORT of [environment.PORT, await freePort()]) {
       const { url, stop } = await spawnServer({ ...environment, PORT });
-      run.after(stop);
+      run.after(() => stop());
       apis.push(httpApi(url));
     }
     const { lastCodeFor } = callersOf(environment.PUBLIC_URL, standIns.mailbox);
