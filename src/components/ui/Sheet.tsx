@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, RoundButton } from './Button';
+import { useFocusReturn } from './keyboard';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
@@ -20,6 +21,7 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps): 
   const insets = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
   const close = dirty ? () => setAsking(true) : onClose;
+  useFocusReturn();
 
   return (
     <Modal

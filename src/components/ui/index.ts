@@ -35,4 +35,5 @@ export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Text } from './Text';
 export { toast } from './toast';
+export { Toggle } from './Toggle';
 export { SumLine, TotalLine } from './Totals';

@@ -5,6 +5,7 @@ import { fold, searchFor } from '@/domain/text/search';
 import { useDesk } from '@/hooks/useDesk';
 import { corners, lengths, palette, typefaces, typeScale } from '@/theme/tokens';
 import { Icon } from '../Icon';
+import { useFocusReturn } from '../keyboard';
 import { Text } from '../Text';
 
 export interface Option {
@@ -78,6 +79,7 @@ export function SelectBox({
   const [open, setOpen] = useState(false);
   const [typed, setTyped] = useState('');
   const chosen = options.find((option) => option.value === value);
+  useFocusReturn(open);
 
   const folded = useMemo(
     () =>
