@@ -3,15 +3,15 @@ import type { ComponentChildren, VNode } from 'preact';
 import { markSvg, palette } from '@/domain/brand';
 import { BusinessHead, type PublicBusiness } from './BusinessHead';
 
-const COLOURS = Object.entries(palette)
-  .map(([name, colour]) => `--${name}:${colour}`)
-  .join(';');
+const TEXT_FONTS = ['dm-sans-latin-400-normal', 'dm-sans-latin-700-normal'];
+/** Named in the page, they come beside the styles instead of a round trip after them. */
+const FONTS = { booking: TEXT_FONTS, invoice: [...TEXT_FONTS, 'space-mono-latin-700-normal'] };
 const MARK_URL = `data:image/svg+xml,${encodeURIComponent(markSvg())}`;
 
 interface PageProps {
   title: string;
   /** `booking` loads what booking.client.ts is built into: its script, and the styles that it imports. */
-  client: string;
+  client: keyof typeof FONTS;
   /** Left out where a link leads to no business. Such a page has no script. */
   business?: PublicBusiness;
   children: ComponentChildren;
@@ -20,7 +20,7 @@ interface PageProps {
 /** What every public page has. The business leads, and Crewlark stays in the footer. */
 export function Page({ title, client, business, children }: PageProps): VNode {
   return (
-    <html lang="en" style={COLOURS}>
+    <html lang="en">
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -29,6 +29,9 @@ export function Page({ title, client, business, children }: PageProps): VNode {
         <link rel="icon" href={MARK_URL} />
         <link rel="stylesheet" href={`/web/${client}.client.css`} />
         {business && <script defer src={`/web/${client}.client.js`} />}
+        {(business ? FONTS[client] : TEXT_FONTS).map((font) => (
+          <link key={font} rel="preload" as="font" crossOrigin="anonymous" href={`/web/${font}.woff2`} />
+        ))}
       </head>
       <body>
         {business && <BusinessHead business={business} />}

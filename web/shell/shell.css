@@ -1,4 +1,4 @@
-/* What the public pages share. Page.tsx sets the colours, from the app's palette. */
+/* What the public pages share. The build adds the colours, from the app's palette. */
 @import '@fontsource/dm-sans/400.css';
 @import '@fontsource/dm-sans/700.css';
 
