@@ -14,6 +14,7 @@ const syncPageSchema = z.object({
   rows: rowsSchema,
   cursor: z.string().describe('Save it after the rows, and send it with the next call.'),
   more: z.boolean().describe('Call again at once.'),
+  epoch: z.string().optional().describe('It changes when the server has been restored from a backup.'),
   days: z
     .object({ from: stored.day, to: stored.day })
     .optional()
@@ -22,6 +23,9 @@ const syncPageSchema = z.object({
 export type SyncPage = z.infer<typeof syncPageSchema>;
 
 export const WAIT_SECONDS = 25;
+
+/** A request that names an epoch here is answered with 410, and does nothing, once there is a newer one. */
+export const EPOCH_HEADER = 'sync-epoch';
 
 export const syncEndpoints = {
   pull: {

@@ -5,6 +5,8 @@ import { Refusal } from '@contracts/refusal';
 export interface CallOptions {
   token?: string;
   idempotencyKey?: string;
+  /** Has the call refused if the server has been restored since this sync epoch. */
+  epoch?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
   /** Sent as the body, in the multipart field `file`. The input then goes in the query. */

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { type Endpoint, toRequest } from '@contracts/endpoint';
 import { mediaEndpoints, uploadQuery } from '@contracts/media';
 import { problemSchema, Refusal } from '@contracts/refusal';
+import { EPOCH_HEADER } from '@contracts/sync';
 import { type Api, type CallOptions, Unreachable } from './api';
 
 const CALL_TIMEOUT_MS = 20_000;
@@ -43,9 +44,10 @@ function requestFor(
 export function httpApi(serverUrl: string): Api {
   const http = axios.create({ baseURL: serverUrl, validateStatus: null });
   http.interceptors.request.use((request) => {
-    const { token, idempotencyKey } = request as CallOptions;
+    const { token, idempotencyKey, epoch } = request as CallOptions;
     if (token) request.headers.Authorization = `Bearer ${token}`;
     if (idempotencyKey) request.headers['Idempotency-Key'] = idempotencyKey;
+    if (epoch) request.headers[EPOCH_HEADER] = epoch;
     return request;
   });
 
