@@ -7,6 +7,7 @@ import { useDesk } from '@/hooks/useDesk';
 import { goBack } from '@/utils/goBack';
 import { RoundButton } from './Button';
 import { PageGradient } from './Gradient';
+import { useScreenFocus } from './keyboard';
 import { Text } from './Text';
 
 export interface ScreenProps {
@@ -36,13 +37,14 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const desk = useDesk();
+  const ref = useScreenFocus(title);
   const insets = useSafeAreaInsets();
   // A screen with no way back is a tab, and the tab bar keeps it clear of the home bar.
   const clearOfHomeBar = { paddingBottom: back ? insets.bottom : 0 };
   const column = clsx('w-full self-center px-gutter desk:px-6', !wide && 'max-w-column');
 
   return (
-    <View className="flex-1 bg-page" style={footer ? undefined : clearOfHomeBar}>
+    <View ref={ref} className="flex-1 bg-page" style={footer ? undefined : clearOfHomeBar}>
       <PageGradient />
       <View className={clsx(column, 'min-h-15 flex-row items-center gap-2 py-2 desk:pt-5 desk:pb-3')}>
         {back && (
