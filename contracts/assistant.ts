@@ -5,6 +5,7 @@ import { baseRecord, stored } from './stored';
 
 export const assistantMessageSchema = baseRecord.extend({
   memberId: stored.id,
+  customerId: stored.id.nullable().describe('The customer whom it is about.'),
   prompt: z.string(),
   response: z.string(),
 });

@@ -27,6 +27,7 @@ export const businessSchema = baseRecord.extend({
   paymentTermsDays: z.int().optional(),
   paymentInstructions: z.string().optional(),
   paymentMode: z.enum(['test', 'live']).nullable().optional().describe('Null until Stripe is connected.'),
+  paymentKeyRefused: z.boolean().optional().describe('Stripe no longer accepts the stored key.'),
   messaging: messageSettingsSchema.nullable().optional(),
   payroll: payrollSettingsSchema.nullable().optional(),
   exporting: exportSettingsSchema.nullable().optional(),

@@ -19,9 +19,11 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
+    id: uuid().notNull().defaultRandom(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    device: text(),
     createdAt: instant().notNull(),
     usedAt: instant().notNull(),
   },

@@ -26,7 +26,14 @@ export const assistantFeature: Feature = {
         throw refusal('unavailable', ASSISTANT_UNAVAILABLE);
       });
       return writer.asMember(call, (tx, { actor, newId }) =>
-        tx.run(insert('assistantMessages', newId(), { memberId: actor.id, prompt, response })),
+        tx.run(
+          insert('assistantMessages', newId(), {
+            memberId: actor.id,
+            customerId: customerId ?? null,
+            prompt,
+            response,
+          }),
+        ),
       );
     });
   },

@@ -4,7 +4,13 @@ import { members } from '../members/tables';
 
 export const assistantMessages = pgTable(
   'assistant_messages',
-  { ...recordColumns, memberId: uuid().notNull(), prompt: text().notNull(), response: text().notNull() },
+  {
+    ...recordColumns,
+    memberId: uuid().notNull(),
+    customerId: uuid(),
+    prompt: text().notNull(),
+    response: text().notNull(),
+  },
   (t) => [
     ...recordKeys('assistant_messages', t),
     link('assistant_messages_member', [t.businessId, t.memberId], members),

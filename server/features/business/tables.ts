@@ -1,4 +1,4 @@
-import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Business } from '@contracts/business';
 import { percentage, recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
@@ -24,6 +24,7 @@ export const businesses = pgTable(
     paymentTermsDays: integer().notNull(),
     paymentInstructions: text().notNull(),
     paymentMode: text({ enum: ['test', 'live'] }),
+    paymentKeyRefused: boolean().notNull().default(false),
     messaging: jsonb().$type<Business['messaging']>(),
     payroll: jsonb().$type<Business['payroll']>(),
     exporting: jsonb().$type<Business['exporting']>(),

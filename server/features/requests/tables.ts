@@ -21,6 +21,7 @@ export const requests = pgTable(
     declineReason: text(),
     jobId: uuid(),
     customerId: uuid(),
+    searchText: text().notNull(),
   },
   (t) => [
     ...recordKeys('requests', t),

@@ -39,6 +39,7 @@ export function* foundBusiness(
     paymentTermsDays: USUAL_TERMS_DAYS,
     paymentInstructions: '',
     paymentMode: null,
+    paymentKeyRefused: false,
     messaging: null,
     payroll: null,
     exporting: null,

@@ -9,7 +9,11 @@ import { crewlark } from '@/services/crewlark';
 import { businessEndpoints } from '@contracts/business';
 import { RefusedNotice } from '../outbox/Unsent';
 
-const PAYMENT_MODES = { live: 'Customers can pay by card', test: 'Stripe is in test mode' };
+const PAYMENT_MODES = {
+  live: 'Customers can pay by card',
+  test: 'Stripe is in test mode',
+  none: 'Cards, payment instructions and terms',
+};
 
 const link = (href: string, icon: IconName, title: string, detail: string): ReactNode => (
   <Row icon={icon} title={title} detail={detail} onPress={() => router.push(href)} />
@@ -52,7 +56,7 @@ export function SettingsScreen(): ReactNode {
             '/settings/payments',
             'card-outline',
             'Payments',
-            paymentMode ? PAYMENT_MODES[paymentMode] : 'Cards, payment instructions and terms',
+            business.paymentKeyRefused ? 'Stripe key not working' : PAYMENT_MODES[paymentMode ?? 'none'],
           )}
           {link(
             '/settings/invoice-numbers',
