@@ -8,7 +8,7 @@ import { tombstoneSchema } from './stored';
 
 const PAGE_SIZE = `Ask for 1 to ${LIMITS.largestPage.toLocaleString('en-US')} records.`;
 
-const paging = z
+export const paging = z
   .object({
     limit: z.coerce.number(PAGE_SIZE).int(PAGE_SIZE).min(1, PAGE_SIZE).max(LIMITS.largestPage, PAGE_SIZE),
     id: field.id,

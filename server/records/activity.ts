@@ -1,19 +1,26 @@
-/** The activity log: who changed what, one line a write. */
+/** The activity log: one line a write, and the details of what it did to each job, invoice and time entry. */
 import { sql } from 'drizzle-orm';
-import equal from 'fast-deep-equal';
+import { type Detail, detailOf, withoutPersonal } from '@/domain/history/details';
 import { prepared } from '../db/database';
 import { activity, type LoggedChange } from '../db/tables';
+import { activityDetails } from '../features/history/tables';
 import type { WriteScope, Written } from './storage';
 
-/** An old door code has no business outliving its replacement. */
-const WITHHELD = [null, null];
+const toLogged = ({ kind, before, after }: Written): LoggedChange => ({
+  type: !before ? 'insert' : after ? 'update' : 'remove',
+  kind,
+  id: (after ?? before)!.id,
+});
 
-function toLogged({ kind, before, after }: Written): LoggedChange {
-  if (!before || !after) return { type: after ? 'insert' : 'remove', kind, id: (after ?? before)!.id };
-  const changed = Object.entries(after)
-    .filter(([name, value]) => name !== 'updatedAt' && !equal(before[name as 'id'], value))
-    .map(([name, value]) => [name, name === 'crewNotes' ? WITHHELD : [before[name as 'id'], value]]);
-  return { type: 'update', kind, id: after.id, fields: Object.fromEntries(changed) };
+function detailsBySubject(action: string, written: Written[]): Record<string, Detail[]> {
+  // What a write erases must not come back as its old values.
+  const erasing = action.endsWith('/erase');
+  const details: Record<string, Detail[]> = {};
+  for (const { kind, before, after } of written) {
+    const kept = detailOf(kind, before, after);
+    if (kept) (details[kept.subjectId] ??= []).push(erasing ? withoutPersonal(kept.detail) : kept.detail);
+  }
+  return details;
 }
 
 export async function logActivity(
@@ -23,7 +30,12 @@ export async function logActivity(
 ): Promise<void> {
   await prepared(
     db,
-    sql`insert into ${activity} (business_id, at, member_id, action, changes)
+    sql`with detailed as (
+        insert into ${activityDetails} (business_id, subject_id, at, details)
+        select ${businessId}, key::uuid, ${stamp}, value
+        from jsonb_each(${JSON.stringify(detailsBySubject(action, written))})
+      )
+      insert into ${activity} (business_id, at, member_id, action, changes)
       values (${businessId}, ${stamp}, ${actor?.id ?? null}, ${action}, ${JSON.stringify(written.map(toLogged))})`,
   );
 }

@@ -4,6 +4,8 @@ import { present } from '@/domain/access/present';
 import { adminsOnly, sightOf } from '@/domain/access/roles';
 import { brief } from '@/domain/assistant/briefing';
 import { inviteCodeFrom, uniqueSlug } from '@/domain/business/codes';
+import { detailOf } from '@/domain/history/details';
+import { tell } from '@/domain/history/telling';
 import { payUrl, sendInvoice } from '@/domain/invoices/sending';
 import { KIND_RULES, listing } from '@/domain/kinds';
 import { OPERATIONS } from '@/domain/operations';
@@ -14,6 +16,7 @@ import { insert, notFound, update } from '@/domain/records/steps';
 import { fold, searchFor } from '@/domain/text/search';
 import { assistantEndpoints } from '@contracts/assistant';
 import { businessEndpoints } from '@contracts/business';
+import { historyEndpoints } from '@contracts/history';
 import { invoiceEndpoints } from '@contracts/invoices';
 import { KIND_NAMES } from '@contracts/kinds';
 import { LIMITS } from '@contracts/limits';
@@ -52,6 +55,14 @@ const one =
     if (!record) throw notFound(kind);
     return record;
   };
+
+/** It keeps no log, so a record's history is its making, as it stands now. */
+const history = (kind) => (input, viewer, store) => {
+  const record = one(kind)(input, viewer, store);
+  const { id, name } = viewer.actor;
+  const made = { at: record.createdAt, memberId: id, details: [detailOf(kind, undefined, record).detail] };
+  return { items: tell([made], new Map([[id, name]]), viewer), next: null };
+};
 
 const viewOf = ({ actor }) => `${actor.id}/${actor.role}`;
 
@@ -98,6 +109,7 @@ function* answerPrompt({ prompt, customerId }, context) {
   const response = JSON.stringify(yield* brief(customerId, context));
   return yield* insert('assistantMessages', context.newId(), {
     memberId: context.actor.id,
+    customerId: customerId ?? null,
     prompt,
     response,
   });
@@ -117,6 +129,7 @@ export const memberRoutes = [
     operation.permission,
     writing((input, context) => perform(operation, input, context)),
   ]),
+  ...Object.entries(historyEndpoints).map(([kind, endpoint]) => [endpoint, 'business:manage', history(kind)]),
   [syncEndpoints.pull, 'business:use', pull],
   [syncEndpoints.wait, 'business:use', wait],
   [mediaEndpoints.download, 'business:use', download],

@@ -141,11 +141,13 @@ export const correctionOperations = {
     label: 'Hours removed',
     *run({ id, editReason }, context) {
       const entry = yield* needUnlocked(id, context);
+      // A clock-in that was refused at first and taken later has left a claim with this id already.
+      const taken = yield* get('timeClaims', id);
       yield* insertClaim(
-        // A clock-in that was refused at first and taken later has left a claim with this id already.
-        (yield* get('timeClaims', id)) ? context.newId() : id,
+        taken ? context.newId() : id,
         {
           ...workedIn(entry),
+          entryId: taken ? id : null,
           memberId: entry.memberId,
           source: 'removed',
           reason: '',

@@ -48,7 +48,7 @@ export async function notExactlyOnce({ query, made, discarded, count }, players)
 
 /** Whatever became of their jobs and entries, every clocked time is in an entry, its edits or a claim. */
 export async function vanishedTimes({ query }, admin, applied) {
-  // No list shows the edits of an entry that an admin has corrected and then removed.
+  // The edits of a removed entry are in no list, only in the words of its history.
   const removed = await query(
     'select id, edits from time_entries where business_id = $1 and deleted_at is not null',
     [admin.business.id],

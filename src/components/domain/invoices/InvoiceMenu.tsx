@@ -69,6 +69,7 @@ export function InvoiceMenu({ invoice, saved = async () => invoice }: InvoiceMen
             onPress: () => router.push(`/invoices/${id}/edit`),
           },
           { label: 'Duplicate', icon: 'copy-outline', onPress: duplicate.run },
+          { label: 'History', icon: 'time-outline', onPress: () => router.push(`/invoices/${id}/history`) },
           isUnpaid(invoice) && {
             label: 'Write off the balance',
             icon: 'remove-circle-outline',

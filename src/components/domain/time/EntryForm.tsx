@@ -61,9 +61,16 @@ export function EntryForm({ entry }: { entry: TimeEntry }): ReactNode {
       subtitle={`${format.date(entry.day)} · ${timesOf(entry, format)}`}
       back="/timesheets"
       actions={
-        !locked && (
-          <RoundButton icon="trash-outline" label="Remove this entry" onPress={() => setRemoving(true)} />
-        )
+        <>
+          <RoundButton
+            icon="time-outline"
+            label="History"
+            onPress={() => router.push(`/timesheets/${id}/history`)}
+          />
+          {!locked && (
+            <RoundButton icon="trash-outline" label="Remove this entry" onPress={() => setRemoving(true)} />
+          )}
+        </>
       }
       footer={
         locked ? (
@@ -99,7 +106,7 @@ export function EntryForm({ entry }: { entry: TimeEntry }): ReactNode {
         hint={`${firstName(name)} sees this, and the old values.`}
       />
       {entry.edits.length > 0 && (
-        <Section title="History">
+        <Section title="Corrections">
           <Card>
             <EditTrail entry={entry} />
           </Card>

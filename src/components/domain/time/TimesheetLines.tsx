@@ -8,10 +8,11 @@ import { hoursLines } from '@/domain/payroll/lines';
 import { FLAG_WORDS, needsReview } from '@/domain/time/flags';
 import type { Timesheet } from '@/domain/time/timesheets';
 import { useFormat } from '@/hooks/useSession';
-import type { TimeEntry } from '@contracts/time';
+import type { TimeClaim, TimeEntry } from '@contracts/time';
 import { UnsentPill } from '../outbox/Unsent';
 import { PayLines } from '../payroll/PayLines';
 import { OVERTIME } from '../payroll/wording';
+import { ClaimSummary } from './ClaimSummary';
 import { taskValue, useTaskName } from './tasks';
 import { RUNNING, shortDay, timesOf } from './wording';
 
@@ -122,6 +123,23 @@ export function EntryLine({ entry }: { entry: TimeEntry }): ReactNode {
           </Text>
         </View>
       ))}
+    </Pressable>
+  );
+}
+
+/** Times that were declined or removed. A removed entry leads to its history, which holds the times first clocked. */
+export function UnpaidLine({ claim }: { claim: TimeClaim }): ReactNode {
+  if (claim.source !== 'removed') return <ClaimSummary claim={claim} />;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.push(`/timesheets/${claim.entryId ?? claim.id}/history`)}
+      className="-mx-2.5 flex-row items-center gap-2.5 rounded-field border border-transparent px-2.5 hover:bg-soft active:opacity-60"
+    >
+      <View className="flex-1">
+        <ClaimSummary claim={claim} />
+      </View>
+      <Icon name="chevron-forward" ink="grey" size="medium" />
     </Pressable>
   );
 }

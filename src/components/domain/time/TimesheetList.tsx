@@ -6,8 +6,7 @@ import type { DayRange } from '@/domain/calendar/days';
 import type { Timesheet } from '@/domain/time/timesheets';
 import type { TimeClaim } from '@contracts/time';
 import { OvertimeNote } from '../payroll/OvertimeNote';
-import { ClaimSummary } from './ClaimSummary';
-import { EntryLine, MemberLine, SumLines } from './TimesheetLines';
+import { EntryLine, MemberLine, SumLines, UnpaidLine } from './TimesheetLines';
 
 interface TimesheetListProps {
   sheets: Timesheet[];
@@ -63,7 +62,7 @@ export function TimesheetList({
         .map((claim): Line => ({
           key: `claim ${claim.id}`,
           type: 'claim',
-          content: <ClaimSummary claim={claim} />,
+          content: <UnpaidLine claim={claim} />,
         })),
       {
         key: `sum ${id}`,

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { confirm, MoreMenu, toast } from '@/components/ui';
 import { UNDO, whyNoUndo } from '@/domain/jobs/status';
@@ -10,7 +11,7 @@ import type { Job, JobStatus } from '@contracts/jobs';
 import { JOB_STATUS } from '../../statuses';
 import { useJobStatus } from '../useJobStatus';
 
-/** An admin's rarer actions: cancel, undo and delete. */
+/** An admin's rarer actions: the history, cancel, undo and delete. */
 export function JobMenu({ job }: { job: Job }): ReactNode {
   const { change } = useWorkspace();
   const mark = useJobStatus(job);
@@ -51,6 +52,7 @@ export function JobMenu({ job }: { job: Job }): ReactNode {
     <MoreMenu
       title="Job"
       items={[
+        { label: 'History', icon: 'time-outline', onPress: () => router.push(`/jobs/${job.id}/history`) },
         before
           ? {
               label: job.status === 'completed' ? 'Undo Complete' : 'Undo Cancel',

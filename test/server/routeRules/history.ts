@@ -1,0 +1,7 @@
+export default {
+  admin: {
+    'GET /jobs/{id}/history': {},
+    'GET /invoices/{id}/history': {},
+    'GET /time-entries/{id}/history': {},
+  },
+};
