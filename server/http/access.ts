@@ -2,6 +2,7 @@
 import type { FastifyInstance } from 'fastify';
 import { type Permission, requirePermission } from '@/domain/access/roles';
 import { refusal } from '@contracts/refusal';
+import { EPOCH_HEADER } from '@contracts/sync';
 import { type Caller, callerFinder, signedOut } from '../features/accounts/sessions';
 import type { Services } from '../services';
 
@@ -36,5 +37,9 @@ export function guardRoutes(app: FastifyInstance, { database, clock }: Services)
     if (access === 'person') return;
     if (!request.caller.member) throw refusal('forbidden', 'Create a business or join one first.');
     requirePermission(request.caller.member, access);
+    const epoch = request.headers[EPOCH_HEADER];
+    if (epoch && epoch !== request.caller.epoch) {
+      throw refusal('stale_cursor', 'The server has been restored from a backup. Sync again from the start.');
+    }
   });
 }

@@ -9,10 +9,11 @@ export const syncFeature: Feature = {
     const serve = router(app, services);
     const { database, changes } = services;
 
-    serve(syncEndpoints.pull, 'business:use', ({ cursor }, call) => {
+    serve(syncEndpoints.pull, 'business:use', async ({ cursor }, call) => {
       const position = positionOf(cursor, call);
-      if (cursor && isCurrent(position, call.caller.stamp!)) return { rows: {}, cursor, more: false };
-      return database.snapshot((db) => readSyncPage(db, call, position));
+      const epoch = call.caller.epoch!;
+      if (cursor && isCurrent(position, call.caller.stamp!)) return { rows: {}, cursor, more: false, epoch };
+      return { ...(await database.snapshot((db) => readSyncPage(db, call, position))), epoch };
     });
 
     serve(syncEndpoints.wait, 'business:use', async ({ cursor }, call) => {
