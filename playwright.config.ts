@@ -1,6 +1,27 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './dev/chromium';
 
+/** Chromium reads only the last such list, so this one repeats what matters of Playwright's own. */
+const UNWANTED_FEATURES = [
+  // Each test's window would start three more processes, which cost as much as opening the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // These call Google.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These get in the way of driving a page.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 export default defineConfig({
   testDir: 'test',
   testMatch: '*.spec.ts',
@@ -13,6 +34,9 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: ['--disable-gpu', `--disable-features=${UNWANTED_FEATURES}`],
+    },
   },
 });
