@@ -4,6 +4,7 @@ import { assistantFeature } from './assistant';
 import { billingFeature } from './billing';
 import { businessFeature } from './business';
 import { crewFeature } from './crew';
+import { historyFeature } from './history';
 import { importsFeature } from './imports';
 import { invoicesFeature } from './invoices';
 import { jobsFeature } from './jobs';
@@ -39,4 +40,5 @@ export const FEATURES: Feature[] = [
   billingFeature,
   payrollFeature,
   reportsFeature,
+  historyFeature,
 ];
