@@ -5,13 +5,14 @@ import { LIMITS } from '@contracts/limits';
 import { FEATURES } from './features';
 import { guardRoutes } from './http/access';
 import { answerErrors, sendError } from './http/errors';
+import { hangUpOnClose } from './http/hangUp';
 import { describeRoutes } from './http/openapi';
 import { secureHeaders } from './http/secureHeaders';
 import { validateWithContracts } from './http/serve';
 import { openChangeFeed } from './records/changeFeed';
 import { createWriter } from './records/writer';
 import type { AppOptions, Services } from './services';
-import { startWorker } from './worker';
+import { runWorkers } from './worker';
 
 /** The whole server, routes and background work, on a database that has been migrated. */
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
@@ -22,9 +23,11 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     bodyLimit: LIMITS.jsonBytes,
     trustProxy: (_address, hop) => hop < options.trustedProxies,
     frameworkErrors: sendError,
+    // A request that is already on its way is answered like any other.
+    return503OnClosing: false,
   });
 
-  const changes = await openChangeFeed(options.database, app.log);
+  const changes = openChangeFeed(options.database, app.log);
   const writer = createWriter(options.database, options.clock, changes);
   const services: Services = { ...options, writer, changes, log: app.log };
 
@@ -48,8 +51,13 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     await app.register(async (scope) => feature.routes?.(scope, services));
   }
 
-  const worker = await startWorker(FEATURES, services);
-  app.addHook('preClose', changes.close);
-  app.addHook('onClose', () => worker.stop());
+  const closing = new AbortController();
+  const workers = runWorkers(FEATURES, services, closing.signal);
+  hangUpOnClose(app);
+  app.addHook('preClose', async () => {
+    closing.abort();
+    changes.close();
+  });
+  app.addHook('onClose', () => workers);
   return app;
 }

@@ -5,6 +5,9 @@ import { migrate } from './db/migrate';
 import { optionsFrom } from './options';
 import { readSettings } from './settings';
 
+/** Longer than any request waits for an outside service. */
+const STOP_SECONDS = 40;
+
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const options = optionsFrom(settings, path.join(__dirname, '..'));
@@ -16,9 +19,15 @@ async function main(): Promise<void> {
   const app = await createApp(options);
   await app.listen({ port: settings.PORT, host: settings.HOST });
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void app.close().then(database.close));
+  function stop(): void {
+    setTimeout(() => {
+      app.log.warn(`Stopping with work unfinished after ${STOP_SECONDS} seconds.`);
+      process.exit(1);
+    }, STOP_SECONDS * 1_000).unref();
+    void app.close().then(database.close);
   }
+  // A terminal and npm each pass Ctrl-C on, so it can come twice.
+  void new Promise((told) => process.on('SIGINT', told).on('SIGTERM', told)).then(stop);
 }
 
 main().catch((error: Error) => {

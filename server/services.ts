@@ -22,8 +22,11 @@ export interface Services extends AppOptions {
   log: FastifyBaseLogger;
 }
 
-/** Background work. It is tried again when it throws, so it must be safe to repeat. */
-export type Task = (payload: never) => Promise<void>;
+/**
+ * Background work. It is tried again when it throws or its process dies, so it must be safe to repeat.
+ * The signal aborts when the server is stopping.
+ */
+export type Task = (payload: never, job: { abortSignal: AbortSignal }) => Promise<void>;
 
 /** One area of the server. */
 export interface Feature {
@@ -31,4 +34,6 @@ export interface Feature {
   tasks?(services: Services): Record<string, Task>;
   /** Lines of a graphile-worker crontab, in UTC: `0 * * * * taskName`. */
   cron?: string[];
+  /** For tasks that can all be stuck on an outside service at once, and must then hold up no others. */
+  ownWorkers?: boolean;
 }

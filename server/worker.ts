@@ -1,16 +1,75 @@
-import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
+/** Runs every feature's background tasks and schedules. The queue is in PostgreSQL, so processes share it. */
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
+import { Logger, run, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { prepared } from './db/database';
 import type { Feature, Services } from './services';
 
-/** Runs every feature's background tasks and schedules. The queue is in PostgreSQL, so processes share it. */
-export function startWorker(features: Feature[], services: Services): Promise<Runner> {
-  return run({
+const RESTART_MS = 500;
+const SWEEP_MS = 3_000;
+
+/**
+ * graphile-worker leaves a dead process's jobs locked for four hours. So each runner holds an advisory lock in its
+ * own name, which ends with its connection: a name whose lock can be taken is a dead runner's. The moment's grace
+ * is for one that has taken its first job before its lock.
+ */
+const freeAbandonedJobs = ({ database }: Services): Promise<unknown> =>
+  prepared(
+    database.db,
+    sql`select graphile_worker.force_unlock_workers(array_agg(locked_by)) from graphile_worker.jobs
+      where locked_at < now() - interval '3 seconds' and pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
+      having count(*) > 0`,
+  );
+
+/** One runner's life. It ends when `stopped` resolves, or when the database fails it. */
+async function work(features: Feature[], services: Services, stopped: Promise<unknown>): Promise<void> {
+  const events: WorkerEvents = new EventEmitter();
+  const lockLost = new Promise((lose) => {
+    events.once('pool:listen:error', lose);
+    events.once('pool:listen:success', ({ client, workerPool }) =>
+      client.query('select pg_advisory_lock(hashtextextended($1, 0))', [workerPool.id]).catch(lose),
+    );
+    events.once('pool:listen:release', ({ client }) =>
+      client.query('select pg_advisory_unlock_all()').catch(lose),
+    );
+  });
+  const runner = await run({
     pgPool: services.database.pool,
     concurrency: 4,
     noHandleSignals: true,
+    gracefulShutdownAbortTimeout: 0,
     taskList: Object.assign({}, ...features.map((feature) => feature.tasks?.(services))) as TaskList,
     crontab: features.flatMap((feature) => feature.cron ?? []).join('\n'),
+    events,
+    // With these, a database that is away when a job ends stops the runner. Without them, it ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       if (level === 'error' || level === 'warning') services.log.warn(message);
     }),
   });
+  if (await Promise.race([runner.promise, stopped, lockLost])) await runner.stop();
+}
+
+/** Resolves once `stopping` has aborted and the tasks in hand have ended. */
+export async function runWorkers(
+  features: Feature[],
+  services: Services,
+  stopping: AbortSignal,
+): Promise<void> {
+  const stopped = once(stopping, 'abort');
+
+  async function repeat(pauseMs: number, act: () => Promise<unknown>): Promise<void> {
+    do await act().catch(() => services.log.warn('Background work is waiting for the database.'));
+    while (await sleep(pauseMs, true, { signal: stopping }).catch(() => false));
+  }
+
+  const shares = [
+    features.filter(({ ownWorkers }) => !ownWorkers),
+    ...features.filter(({ ownWorkers }) => ownWorkers).map((feature) => [feature]),
+  ];
+  await Promise.all([
+    repeat(SWEEP_MS, () => freeAbandonedJobs(services)),
+    ...shares.map((share) => repeat(RESTART_MS, () => work(share, services, stopped))),
+  ]);
 }

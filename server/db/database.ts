@@ -4,13 +4,14 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { toInstant } from './columns';
+import { type Lifeline, openLifeline } from './lifeline';
 
 /** Drizzle on the pool, or on the one connection of a transaction. */
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 
 export interface Database {
-  url: string;
   pool: pg.Pool;
+  lifeline: Lifeline;
   db: Db;
   transaction<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Reads that all see the same moment. */
@@ -21,14 +22,26 @@ export interface Database {
 const casing = 'snake_case';
 export const dialect = new PgDialect({ casing });
 
+/** The last three make PostgreSQL free the locks of a machine that has vanished in a minute, not two hours. */
+const SESSION = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off;
+  set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 3; set tcp_user_timeout = 60000`;
+
+/** A write locks its business, so one whose process has frozen or been cut off must not be left standing. */
+const BEGIN_WRITE = `begin; set local idle_in_transaction_session_timeout = '15s'`;
+
 export function openDatabase(url: string): Database {
+  const lifeline = openLifeline(url);
   const pool = new pg.Pool({
     connectionString: url,
-    max: 12,
+    max: 13,
+    stream: lifeline.newSocket,
+    // A firewall forgets a connection that stays quiet, and tells neither end.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     // Not as start-up options, which any in the address would replace.
-    onConnect: (client) => client.query(`set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off`),
+    onConnect: (client) => client.query(SESSION),
   });
   // A broken connection fails the query that uses it, and the pool replaces it. Unheard, it would end the process.
   const ignore = (): void => {};
@@ -54,12 +67,12 @@ export function openDatabase(url: string): Database {
   }
 
   return {
-    url,
     pool,
+    lifeline,
     db: drizzle({ client: pool, casing }),
-    transaction: (work) => within('begin', work),
+    transaction: (work) => within(BEGIN_WRITE, work),
     snapshot: (work) => within('begin isolation level repeatable read read only', work),
-    close: () => pool.end(),
+    close: () => pool.end().then(lifeline.close),
   };
 }
 

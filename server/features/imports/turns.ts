@@ -16,6 +16,8 @@ export function inImportTurn<T>(
 ): Promise<T> {
   const locked = (): Promise<T> =>
     database.transaction(async (db) => {
+      // This transaction only holds the turn, and stands idle while the import writes in others.
+      await db.execute(sql`set local idle_in_transaction_session_timeout = '1h'`);
       await prepared(db, sql`select pg_advisory_xact_lock(hashtext('imports'), hashtext(${businessId}))`);
       return work({ db, businessId });
     });
