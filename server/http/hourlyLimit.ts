@@ -6,13 +6,18 @@ import { plural } from '@/domain/text/words';
 import { refusal } from '@contracts/refusal';
 import type { Db } from '../db/database';
 
-/** Spends one of a subject's uses, or refuses with 429. Spent inside a transaction, it is given back on a rollback. */
-export type HourlyLimit = (db: Db, subject: string) => Promise<void>;
+export interface HourlyLimit {
+  /** Spends one of a subject's uses, or refuses with 429. Spent inside a transaction, it is given back on a rollback. */
+  (db: Db, subject: string): Promise<void>;
+  /** For a use that came to nothing through no fault of the subject's. */
+  giveBack(db: Db, subject: string): Promise<unknown>;
+}
 
 /** `what` completes "The limit is 5 … an hour". */
 export function hourlyLimit(points: number, what: string): HourlyLimit {
-  return async (db, subject) => {
-    const limiter = new RateLimiterPostgres({
+  const keyOf = (subject: string): string => hash('sha256', `${what}:${subject}`, 'base64');
+  const limiterOn = (db: Db): RateLimiterPostgres =>
+    new RateLimiterPostgres({
       storeClient: db.$client,
       storeType: 'client',
       tableName: 'rate_limits',
@@ -21,15 +26,21 @@ export function hourlyLimit(points: number, what: string): HourlyLimit {
       points,
       duration: 3_600,
     });
-    await limiter.consume(hash('sha256', `${what}:${subject}`, 'base64')).catch((outcome: unknown) => {
-      if (!(outcome instanceof RateLimiterRes)) throw outcome;
-      const retryAfter = Math.max(1, Math.ceil(outcome.msBeforeNext / 1_000));
-      const wait = plural(Math.ceil(retryAfter / 60), 'minute');
-      throw refusal('rate_limited', `The limit is ${points} ${what} an hour. Try again in ${wait}.`, {
-        retryAfter,
+
+  async function spend(db: Db, subject: string): Promise<void> {
+    await limiterOn(db)
+      .consume(keyOf(subject))
+      .catch((outcome: unknown) => {
+        if (!(outcome instanceof RateLimiterRes)) throw outcome;
+        const retryAfter = Math.max(1, Math.ceil(outcome.msBeforeNext / 1_000));
+        const wait = plural(Math.ceil(retryAfter / 60), 'minute');
+        throw refusal('rate_limited', `The limit is ${points} ${what} an hour. Try again in ${wait}.`, {
+          retryAfter,
+        });
       });
-    });
-  };
+  }
+  spend.giveBack = (db: Db, subject: string): Promise<unknown> => limiterOn(db).reward(keyOf(subject));
+  return spend;
 }
 
 /** What limits count as one IP address. An IPv6 caller has a whole /64 to choose from. */
