@@ -4,8 +4,11 @@ import { Refusal, refusal } from '@contracts/refusal';
 
 export const nothingHere = (): Refusal => refusal('not_found', 'There is nothing at this address.');
 
-/** PostgreSQL's classes for connections, resources and shutdowns, and the system's own errors. */
-const OUTAGE_CODE = /^(08|40|53|57|E[A-Z_]+$)/;
+/**
+ * PostgreSQL's codes for connections, resources and shutdowns, for a database that is closed, read-only or being
+ * replaced, and for a transaction that it gave up; and the system's own errors.
+ */
+const OUTAGE_CODE = /^(08|28|40|53|57|55000|25006|3D000|25P03|E[A-Z_]+$)/;
 /** The driver gives a lost connection no code. */
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
 
@@ -22,13 +25,19 @@ function toRefusal({ code = '', statusCode = 500, message }: Partial<FastifyErro
   return refusal('server_error', 'Something went wrong on our side. Try again in a moment.');
 }
 
-export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+/** What to tell the caller. A fault on our side is logged. */
+export function explain(error: Error, request: FastifyRequest): Refusal {
   // Drizzle wraps the driver's error in one that quotes the query's values.
   const cause = error.cause instanceof Error ? error.cause : error;
-  const { status, problem } = error instanceof Refusal ? error : toRefusal(cause);
-  if (status >= 500 && !(cause instanceof Refusal)) {
+  const refused = error instanceof Refusal ? error : toRefusal(cause);
+  if (refused.status >= 500 && !(cause instanceof Refusal)) {
     request.log.error(`${request.method} ${request.routeOptions.url}: ${cause.stack}`);
   }
+  return refused;
+}
+
+export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, problem } = explain(error, request);
   if (problem.retryAfter) reply.header('Retry-After', problem.retryAfter);
   reply.code(status).type('application/json').header('Cache-Control', 'no-store').send(problem);
 }

@@ -1,11 +1,10 @@
 /** What a customer reaches through the booking link, and the mail that tells the admins. */
 import { dayOf } from '@/domain/calendar/days';
 import { addRequest } from '@/domain/requests/operations';
-import { isRefusal } from '@contracts/refusal';
 import { bookingEndpoints } from '@contracts/requests';
 import { bookingPage, inactivePage } from '@web/booking/BookingPage';
 import { hourlyLimit, networkOf } from '../../http/hourlyLimit';
-import { sendPage } from '../../http/page';
+import { orElsePage, sendPage } from '../../http/page';
 import { routeOptions, router } from '../../http/serve';
 import type { Feature } from '../../services';
 import { needBusinessAt } from '../business/slugs';
@@ -39,14 +38,10 @@ export const requestsFeature: Feature = {
 
     app.route<{ Params: { slug: string } }>({
       ...routeOptions({ route: 'GET /book/:slug', summary: 'The booking form' }, 'anyone'),
+      errorHandler: orElsePage(inactivePage),
       async handler({ params }, reply) {
-        try {
-          const business = await needBusinessAt(db, params.slug);
-          return sendPage(reply, bookingPage(business, dayOf(clock(), business.timeZone)));
-        } catch (error) {
-          if (!isRefusal(error, 'not_found')) throw error;
-          return sendPage(reply, inactivePage(), 404);
-        }
+        const business = await needBusinessAt(db, params.slug);
+        return sendPage(reply, bookingPage(business, dayOf(clock(), business.timeZone)));
       },
     });
 

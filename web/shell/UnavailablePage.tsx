@@ -1,0 +1,20 @@
+/** @jsxImportSource preact */
+import type { VNode } from 'preact';
+import { Icon } from './Icon';
+import { Outcome } from './Outcome';
+import { Page } from './Page';
+
+/** In place of any public page while the server cannot make it. */
+export function UnavailablePage(): VNode {
+  return (
+    <Page title="Back in a moment" client="invoice">
+      <Outcome tone="amber" icon="hourglass" title="Back in a moment">
+        This page cannot be shown just now. There is no need to book or pay a second time.
+      </Outcome>
+      <a className="button" href="">
+        <Icon name="retry" />
+        Try again
+      </a>
+    </Page>
+  );
+}
