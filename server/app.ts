@@ -9,6 +9,7 @@ import { hangUpOnClose } from './http/hangUp';
 import { describeRoutes } from './http/openapi';
 import { secureHeaders } from './http/secureHeaders';
 import { validateWithContracts } from './http/serve';
+import { logOptions } from './log';
 import { openChangeFeed } from './records/changeFeed';
 import { createWriter } from './records/writer';
 import type { AppOptions, Services } from './services';
@@ -17,7 +18,7 @@ import { runWorkers } from './worker';
 /** The whole server, routes and background work, on a database that has been migrated. */
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: options.logLevel },
+    logger: logOptions(options.logLevel),
     // Addresses hold invoice tokens, which must stay out of logs.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,

@@ -17,6 +17,11 @@ async function main(): Promise<void> {
   });
 
   const app = await createApp(options);
+  // Node would print all of an error's properties, and those can hold a customer's row.
+  process.on('uncaughtException', (error) => {
+    app.log.fatal(error);
+    process.exit(1);
+  });
   await app.listen({ port: settings.PORT, host: settings.HOST });
 
   function stop(): void {

@@ -3,7 +3,9 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { Logger, run, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { isRefusal } from '@contracts/refusal';
 import { prepared } from './db/database';
+import { causeOf } from './log';
 import type { Feature, Services } from './services';
 
 const RESTART_MS = 500;
@@ -22,6 +24,19 @@ const freeAbandonedJobs = ({ database }: Services): Promise<unknown> =>
       having count(*) > 0`,
   );
 
+function taskListOf(features: Feature[], services: Services): TaskList {
+  const list: TaskList = {};
+  for (const [name, task] of features.flatMap((feature) => Object.entries(feature.tasks?.(services) ?? {}))) {
+    list[name] = (payload, job) =>
+      task(payload as never, job).catch((error: Error) => {
+        const businessIsGone = 'businessId' in (payload as object) && isRefusal(error, 'not_found');
+        // The error's message is stored with the job.
+        if (!businessIsGone) throw causeOf(error);
+      });
+  }
+  return list;
+}
+
 /** One runner's life. It ends when `stopped` resolves, or when the database fails it. */
 async function work(features: Feature[], services: Services, stopped: Promise<unknown>): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
@@ -39,7 +54,7 @@ async function work(features: Feature[], services: Services, stopped: Promise<un
     concurrency: 4,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
-    taskList: Object.assign({}, ...features.map((feature) => feature.tasks?.(services))) as TaskList,
+    taskList: taskListOf(features, services),
     crontab: features.flatMap((feature) => feature.cron ?? []).join('\n'),
     events,
     // With these, a database that is away when a job ends stops the runner. Without them, it ends the process.

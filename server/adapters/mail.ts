@@ -16,7 +16,20 @@ export interface Mail {
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  /** By default it gives up in time to tell someone who is waiting. */
+  send(mail: Mail, deadlineMs?: number): Promise<void>;
+}
+
+const WAITING_MS = 15_000;
+
+type SendError = Error & { permanent?: boolean; response?: string; command?: string };
+
+/** A mail server's reply can quote the password or the mail, and so a sign-in code. Only its status is kept. */
+function withoutReply(error: SendError): never {
+  const { response, command, permanent } = error;
+  if (!response) throw error;
+  const status = /^\d{3}([ -]\d\.\d+\.\d+)?/.exec(response)?.[0] ?? 'nothing readable';
+  throw Object.assign(new Error(`The mail server answered ${status} to ${command}`), { permanent });
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
@@ -33,22 +46,23 @@ export function smtpMailer(url: string, from: string): Mailer {
     disableUrlAccess: true,
   });
   return {
-    async send({ to, onBehalfOf, replyTo, id, ...content }) {
+    async send({ to, onBehalfOf, replyTo, id, ...content }, deadlineMs = WAITING_MS) {
       // As objects, addresses are never split at a comma into several recipients.
-      await transport.sendMail({
-        ...content,
-        from: { name: onBehalfOf ?? sender.name, address: sender.address },
-        to: { name: '', address: to },
-        replyTo: replyTo ? { name: '', address: replyTo } : undefined,
-        messageId: id && `<${id}@${sender.address.split('@')[1]}>`,
-      });
+      await transport
+        .sendMail({
+          ...content,
+          from: { name: onBehalfOf ?? sender.name, address: sender.address },
+          to: { name: '', address: to },
+          replyTo: replyTo ? { name: '', address: replyTo } : undefined,
+          messageId: id && `<${id}@${sender.address.split('@')[1]}>`,
+          signal: AbortSignal.timeout(deadlineMs),
+        })
+        .catch(withoutReply);
     },
   };
 }
 
 /** Why a send failed: the mail server said never, said not now, or did not answer. */
-export function verdictOf({
-  permanent,
-}: Error & { permanent?: boolean }): 'refused' | 'deferred' | 'unreachable' {
+export function verdictOf({ permanent }: SendError): 'refused' | 'deferred' | 'unreachable' {
   return permanent === undefined ? 'unreachable' : permanent ? 'refused' : 'deferred';
 }

@@ -3,8 +3,8 @@ import type { SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import pg from 'pg';
+import { type Lifeline, openLifeline } from '../lifeline';
 import { toInstant } from './columns';
-import { type Lifeline, openLifeline } from './lifeline';
 
 /** Drizzle on the pool, or on the one connection of a transaction. */
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };

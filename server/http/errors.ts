@@ -1,6 +1,7 @@
 /** Turns whatever went wrong into a refusal that is fit to show. No answer holds SQL or a stack. */
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal, refusal } from '@contracts/refusal';
+import { causeOf } from '../log';
 
 export const nothingHere = (): Refusal => refusal('not_found', 'There is nothing at this address.');
 
@@ -27,8 +28,7 @@ function toRefusal({ code = '', statusCode = 500, message }: Partial<FastifyErro
 
 /** What to tell the caller. A fault on our side is logged. */
 export function explain(error: Error, request: FastifyRequest): Refusal {
-  // Drizzle wraps the driver's error in one that quotes the query's values.
-  const cause = error.cause instanceof Error ? error.cause : error;
+  const cause = causeOf(error);
   const refused = error instanceof Refusal ? error : toRefusal(cause);
   if (refused.status >= 500 && !(cause instanceof Refusal)) {
     request.log.error(`${request.method} ${request.routeOptions.url}: ${cause.stack}`);

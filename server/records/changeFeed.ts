@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { type Database, prepared } from '../db/database';
-import { NOTICE_CHANNEL } from '../db/lifeline';
+import { NOTICE_CHANNEL } from '../lifeline';
 
 export interface ChangeFeed {
   /** Call it after the commit. Inside a transaction, NOTIFY makes all businesses' commits queue. */
