@@ -16,6 +16,10 @@ export const cashWith = (invoice: Pick<Invoice, 'jobId' | 'lines'>): Where<'cash
 export const cashTotal = (reports: CashReport[]): number =>
   sum(reports.map(({ amountMinor }) => amountMinor));
 
+/** More than the invoice asks for is a tip or an older debt, which the admin settles one by one. */
+export const takesCash = ({ cash, totalMinor }: { cash: CashReport[]; totalMinor: number }): boolean =>
+  cash.length > 0 && cashTotal(cash) <= totalMinor;
+
 /** A batch sends an invoice only if the admin has confirmed all that was reported for it, and that fits on it. */
 export const isHeldBy = (
   reports: CashReport[],

@@ -67,6 +67,10 @@ export const pauseOn = ({ pauses }: Pick<Series, 'pauses'>, day: Day): DayRange 
 export const isOver = ({ lastDate }: Pick<Series, 'lastDate'>, day: Day): boolean =>
   lastDate !== null && day > lastDate;
 
+/** One that was ended before its first visit is over already. */
+export const hasEnded = (series: Series, today: Day): boolean =>
+  isOver(series, today) || isOver(series, openingDay(series));
+
 /** Paused or ended by that day. */
 export const isOff = (series: Pick<Series, 'pauses' | 'lastDate'>, day: Day): boolean =>
   isOver(series, day) || pauseOn(series, day) !== undefined;

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Button, Notice, Text, toast } from '@/components/ui';
+import { Button, SaveFooter, Text, toast } from '@/components/ui';
 import { CodeField } from '@/components/ui/fields/CodeField';
 import { useAction } from '@/hooks/useAction';
 import { useEditor } from '@/hooks/useEditor';
@@ -41,8 +41,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }): 
         digits={CODE_DIGITS}
         onFilled={form.submit}
       />
-      <Notice tone="red" title={form.problem} />
-      <Button label="Sign in" busy={form.busy} onPress={form.submit} className="mt-2" />
+      <SaveFooter form={form} label="Sign in" />
       <Resend email={email} />
       <Button kind="plain" label="Use a different email" onPress={onBack} />
     </Doorway>

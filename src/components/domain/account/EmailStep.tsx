@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, EmailField, Notice } from '@/components/ui';
+import { EmailField, Notice, SaveFooter } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { useSession } from '@/hooks/useSession';
 import { crewlark } from '@/services/crewlark';
@@ -44,8 +44,7 @@ export function EmailStep({ email, invited, onMailed }: EmailStepProps): ReactNo
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
-      <Notice tone="red" title={form.problem} />
-      <Button label="Email me a code" busy={form.busy} onPress={form.submit} />
+      <SaveFooter form={form} label="Email me a code" />
     </Doorway>
   );
 }

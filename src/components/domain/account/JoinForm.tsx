@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, Notice, TextField } from '@/components/ui';
+import { SaveFooter, TextField } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { crewlark } from '@/services/crewlark';
 import { accountEndpoints } from '@contracts/accounts';
@@ -34,8 +34,7 @@ export function JoinForm({ inviteCode = '', onBack }: { inviteCode?: string; onB
         autoCapitalize="words"
         onSubmitEditing={form.submit}
       />
-      <Notice tone="red" title={form.problem} />
-      <Button label="Join" busy={form.busy} onPress={form.submit} />
+      <SaveFooter form={form} label="Join" />
     </Doorway>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
-import { Button, Notice, NumberField, Screen, SelectField, TextField } from '@/components/ui';
+import { NumberField, SaveFooter, Screen, SelectField, TextField } from '@/components/ui';
 import { countryOfZone } from '@/domain/business/region';
 import { deviceZone } from '@/domain/calendar/days';
 import { useEditor } from '@/hooks/useEditor';
@@ -31,12 +31,7 @@ export function NewBusinessForm({ onBack }: { onBack(): void }): ReactNode {
       title="Create a business"
       subtitle="You can change these later, in Settings"
       back={onBack}
-      footer={
-        <>
-          <Notice tone="red" title={form.problem} />
-          <Button label="Create business" busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      footer={<SaveFooter form={form} label="Create business" />}
     >
       <TextField form={form} name="name" label="Business name" autoCapitalize="words" />
       <TextField form={form} name="ownerName" label="Your name" autoComplete="name" autoCapitalize="words" />

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { ActionChip, Button, Notice, RoundButton, Sheet, TextBox, TextField } from '@/components/ui';
+import { ActionChip, Notice, RoundButton, TextBox, TextField } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useEditor } from '@/hooks/useEditor';
 import { useTable } from '@/hooks/useRecords';
 import { useOnline } from '@/hooks/useSession';
@@ -64,12 +65,7 @@ function FollowUpSheet({ onAsk, onClose }: { onAsk: Question['ask']; onClose(): 
     done: onClose,
   });
   return (
-    <Sheet
-      title="Draft a follow-up"
-      onClose={onClose}
-      dirty={form.dirty}
-      footer={<Button label="Write the draft" onPress={form.submit} />}
-    >
+    <FormSheet form={form} title="Draft a follow-up" label="Write the draft" onClose={onClose}>
       <CustomerField form={form} name="customerId" />
       <TextField
         form={form}
@@ -78,6 +74,6 @@ function FollowUpSheet({ onAsk, onClose }: { onAsk: Question['ask']; onClose(): 
         aside="Optional"
         placeholder="Ask them to book a spring clean"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

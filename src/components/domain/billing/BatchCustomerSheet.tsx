@@ -2,11 +2,12 @@ import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Notice, Row, RowCard, Section, Sheet, SumLine, Text, TickBox } from '@/components/ui';
+import { takesCash } from '@/domain/billing/cash';
 import { isReady } from '@/domain/billing/proposals';
 import { lineAmount } from '@/domain/invoices/totals';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import { SNAGS } from './snags';
-import { type BatchChoice, type CustomerBatch, type Reviewed, takesCash } from './useBatchChoice';
+import type { BatchChoice, CustomerBatch, Reviewed } from './useBatchChoice';
 import { CashNotices } from './CashNotices';
 import { useDontBill } from './useDontBill';
 

@@ -12,14 +12,14 @@ import {
   Text,
   TickBox,
 } from '@/components/ui';
-import { cashTotal } from '@/domain/billing/cash';
+import { cashTotal, takesCash } from '@/domain/billing/cash';
 import { isReady, totalOf, visitsOn } from '@/domain/billing/proposals';
 import { searchFor } from '@/domain/text/search';
 import { plural } from '@/domain/text/words';
 import { useFormat } from '@/hooks/useSession';
 import { BatchCustomerSheet } from './BatchCustomerSheet';
 import { SNAGS } from './snags';
-import { type BatchChoice, type CustomerBatch, type Reviewed, takesCash } from './useBatchChoice';
+import type { BatchChoice, CustomerBatch, Reviewed } from './useBatchChoice';
 
 const SEARCHED_FROM = 12;
 

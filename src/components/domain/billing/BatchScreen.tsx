@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button, confirm, DaySheet, EmptyPanel, MoreMenu, Notice, Screen, TotalLine } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { totalOf, visitsOn } from '@/domain/billing/proposals';
 import { plural } from '@/domain/text/words';
 import { useAsked } from '@/hooks/useAsked';
-import { useFormat, useOnline } from '@/hooks/useSession';
+import { useFormat } from '@/hooks/useSession';
 import { billingEndpoints, type Order } from '@contracts/billing';
 import type { Day } from '@contracts/stored';
 import { BatchList } from './BatchList';
@@ -31,7 +32,7 @@ function whatHappens({ customers, chosen, isChosen, isHeld }: BatchChoice): stri
 }
 
 function BatchReview({ to, onStart }: { to?: Day; onStart(orders: Order[]): void }): ReactNode {
-  const online = useOnline();
+  const offline = useWhyOffline();
   const { money, date } = useFormat();
   const { answer: review, ...loading } = useAsked(billingEndpoints.unbilled, { to });
   const choice = useBatchChoice(review?.proposals);
@@ -40,7 +41,6 @@ function BatchReview({ to, onStart }: { to?: Day; onStart(orders: Order[]): void
   const { chosen } = choice;
   const invoices = plural(chosen.length, 'invoice');
   const listed = visitsOn(review?.proposals ?? []);
-  const offline = !online && 'Needs a connection.';
 
   async function send(): Promise<void> {
     const orders = choice.orders();
@@ -111,7 +111,7 @@ function BatchReview({ to, onStart }: { to?: Day; onStart(orders: Order[]): void
         )
       }
     >
-      {!online && listed.length === 0 ? (
+      {offline && listed.length === 0 ? (
         <EmptyPanel
           icon="cloud-offline-outline"
           title="This needs a connection"

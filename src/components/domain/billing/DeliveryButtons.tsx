@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, toast } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { invoiceMessage } from '@/domain/invoices/message';
-import { invoiceView } from '@/domain/invoices/view';
-import { type Action, useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/useAction';
 import { useTable } from '@/hooks/useRecords';
-import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';
-import { printInvoices } from '@/services/device/printInvoices';
+import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { serverUrl } from '@/services/device/serverUrl';
 import { shareText } from '@/services/device/shareText';
 import { writeText } from '@/services/device/writeText';
-import { photoDataUrl } from '@/services/media';
-import type { Invoice } from '@contracts/invoices';
-import { sendNow } from '../invoices/sendNow';
+import { type Invoice, invoiceEndpoints } from '@contracts/invoices';
+import { usePrint } from './usePrint';
 
 export const whyUndelivered = ({ undelivered, mail }: Invoice): string =>
   ({
@@ -21,20 +19,12 @@ export const whyUndelivered = ({ undelivered, mail }: Invoice): string =>
     not_sent: 'Not sent since the crew’s money was recorded',
   })[undelivered!];
 
-export function usePrint(invoices: Invoice[]): Action<[]> {
-  const business = useBusiness();
-  return useAction(async () => {
-    const views = invoices.map((invoice) => invoiceView({ invoice, business, publicUrl: serverUrl }));
-    await printInvoices(views, business.logoKey ? await photoDataUrl(business.logoKey) : undefined);
-  });
-}
-
 /** The other ways to a customer. Only the admin knows whether a text or a print got there, so they say so. */
 export function DeliveryButtons({ invoice }: { invoice: Invoice }): ReactNode {
   const { id, customerId, mail } = invoice;
-  const workspace = useWorkspace();
+  const { ask, change } = useWorkspace();
   const business = useBusiness();
-  const online = useOnline();
+  const offline = useWhyOffline();
   const { phone, email } = useTable('customers').get(customerId) ?? {};
   const print = usePrint([invoice]);
   const text = useAction(() => {
@@ -42,9 +32,9 @@ export function DeliveryButtons({ invoice }: { invoice: Invoice }): ReactNode {
     return phone ? writeText(phone, message) : shareText(message, 'Message');
   });
   const mailIt = useAction(() =>
-    sendNow(workspace, id, 'email').then(() => toast.done(`On its way to ${email}`)),
+    ask(invoiceEndpoints.email, { id }).then(() => toast.done(`On its way to ${email}`)),
   );
-  const delivered = useAction(() => workspace.change('handOverInvoice', { id }));
+  const delivered = useAction(() => change('handOverInvoice', { id }));
 
   return (
     <View className="flex-row flex-wrap items-start gap-2">
@@ -69,7 +59,7 @@ export function DeliveryButtons({ invoice }: { invoice: Invoice }): ReactNode {
           icon="mail-outline"
           label="Email"
           busy={mailIt.busy}
-          whyNot={!online && 'Needs a connection.'}
+          whyNot={offline}
           onPress={mailIt.run}
           className="grow"
         />

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Button, LoadNotice, Notice, NumberField, Screen, Text, toast } from '@/components/ui';
 import { useWatch } from 'react-hook-form';
+import { LoadNotice, NumberField, SaveFooter, Screen, Text, toast } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { writtenNumber } from '@/domain/invoices/numbers';
 import { useAsked } from '@/hooks/useAsked';
 import { useEditor } from '@/hooks/useEditor';
-import { useOnline, useWorkspace } from '@/hooks/useSession';
+import { useWorkspace } from '@/hooks/useSession';
 import { goBack } from '@/utils/goBack';
 import { billingEndpoints } from '@contracts/billing';
 
@@ -12,7 +13,7 @@ const HEADER = { title: 'Invoice numbers', back: '/settings' } as const;
 
 function NumberForm({ initial }: { initial: { next: number } }): ReactNode {
   const { ask } = useWorkspace();
-  const online = useOnline();
+  const offline = useWhyOffline();
   const form = useEditor({
     initial,
     save: (values) => ask(billingEndpoints.setNumbering, values),
@@ -23,20 +24,7 @@ function NumberForm({ initial }: { initial: { next: number } }): ReactNode {
   });
   const next = useWatch({ control: form.control, name: 'next' });
   return (
-    <Screen
-      {...HEADER}
-      footer={
-        <>
-          <Notice tone="red" title={form.problem} />
-          <Button
-            label="Save number"
-            busy={form.busy}
-            whyNot={!online && 'Needs a connection.'}
-            onPress={form.submit}
-          />
-        </>
-      }
-    >
+    <Screen {...HEADER} footer={<SaveFooter form={form} label="Save number" whyNot={offline} />}>
       <Text ink="grey">
         Carry on from where your old invoices stopped. The number can go up but never down again, so that none
         is used twice.

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button, confirm, EmptyPanel, MoreMenu, Row, RowCard, Screen, Text } from '@/components/ui';
 import { CASH_TO_RECORD, NOT_DELIVERED } from '@/domain/billing/attention';
-import { cashWith } from '@/domain/billing/cash';
-import { matcher } from '@/domain/records/query';
+import { billedJobIds } from '@/domain/invoices/billedJob';
 import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import { useRecords } from '@/hooks/useRecords';
 import { useFormat, useWorkspace } from '@/hooks/useSession';
 import type { Invoice } from '@contracts/invoices';
-import { DeliveryButtons, usePrint, whyUndelivered } from './DeliveryButtons';
+import { DeliveryButtons, whyUndelivered } from './DeliveryButtons';
+import { usePrint } from './usePrint';
 
 function Undelivered({ invoice, cashLeft }: { invoice: Invoice; cashLeft: boolean }): ReactNode {
   const { id, number, parties, balanceMinor } = invoice;
@@ -47,8 +47,9 @@ function Undelivered({ invoice, cashLeft }: { invoice: Invoice; cashLeft: boolea
 export function NotDelivered(): ReactNode {
   const { change } = useWorkspace();
   const invoices = useRecords('invoices', NOT_DELIVERED, { by: 'number' });
-  const reports = useRecords('cashReports', CASH_TO_RECORD);
-  const deliverable = invoices.filter((invoice) => !reports.some(matcher<'cashReports'>(cashWith(invoice))));
+  const withCash = new Set(useRecords('cashReports', CASH_TO_RECORD).map(({ jobId }) => jobId));
+  const hasCash = (invoice: Invoice): boolean => billedJobIds(invoice).some((id) => withCash.has(id));
+  const deliverable = invoices.filter((invoice) => !hasCash(invoice));
   const printAll = usePrint(deliverable);
   const markAll = useAction(async () => {
     const title = `Mark ${plural(deliverable.length, 'invoice')} as delivered?`;
@@ -78,9 +79,10 @@ export function NotDelivered(): ReactNode {
     >
       <FlatList
         data={invoices}
-        keyExtractor={({ id }) => id}
+        initialNumToRender={6}
+        windowSize={5}
         contentContainerClassName="gap-2.5 pb-4"
-        renderItem={({ item }) => <Undelivered invoice={item} cashLeft={!deliverable.includes(item)} />}
+        renderItem={({ item }) => <Undelivered invoice={item} cashLeft={hasCash(item)} />}
         ListEmptyComponent={
           <EmptyPanel
             icon="mail-outline"

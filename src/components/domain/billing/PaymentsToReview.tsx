@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { type Column, DataList, EmptyPanel, Pill, Row, Screen, type Status, Text } from '@/components/ui';
 import { CASH_TO_RECORD, PAYMENTS_TO_REVIEW } from '@/domain/billing/attention';
 import { customerName } from '@/domain/customers/names';
+import { useList } from '@/hooks/useFetched';
 import { useRecords, useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { CashReport } from '@contracts/billing';
@@ -10,7 +11,6 @@ import { AmountEnd } from '../invoices/AmountEnd';
 import { paymentKinds, paymentStatus } from '../payments/paymentWords';
 import { RecordCashSheet } from './RecordCashSheet';
 import { useCashWords } from './useCashWords';
-import { useList } from '@/hooks/useFetched';
 
 interface Item {
   id: string;

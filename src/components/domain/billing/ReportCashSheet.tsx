@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ChoiceField, MoneyField, SaveFooter, Sheet, TextField, toast } from '@/components/ui';
+import { ChoiceField, MoneyField, TextField, toast } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useEditor } from '@/hooks/useEditor';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useWorkspace } from '@/hooks/useSession';
@@ -23,12 +24,7 @@ export function ReportCashSheet({ job, onClose }: { job: Job; onClose(): void })
     guarded: false,
   });
   return (
-    <Sheet
-      title="Money left here"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<SaveFooter form={form} label="Tell the office" />}
-    >
+    <FormSheet form={form} title="Money left here" label="Tell the office" onClose={onClose}>
       <MoneyField
         form={form}
         name="amountMinor"
@@ -42,6 +38,6 @@ export function ReportCashSheet({ job, onClose }: { job: Job; onClose(): void })
         options={cashReportSchema.shape.kind.options.map((value) => ({ value, label: kinds[value] }))}
       />
       <TextField form={form} name="note" label="Note" aside="Optional" />
-    </Sheet>
+    </FormSheet>
   );
 }

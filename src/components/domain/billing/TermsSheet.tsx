@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ChoiceField, FieldRow, NumberField, SaveFooter, Sheet, toast } from '@/components/ui';
+import { ChoiceField, FieldRow, NumberField, toast } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { patchBetween } from '@/domain/records/patch';
 import { useEditor } from '@/hooks/useEditor';
 import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
@@ -23,12 +24,7 @@ export function TermsSheet({ customer, onClose }: { customer: Customer; onClose(
     guarded: false,
   });
   return (
-    <Sheet
-      title="How they are billed"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<SaveFooter form={form} label="Save billing" />}
-    >
+    <FormSheet form={form} title="How they are billed" label="Save billing" onClose={onClose}>
       <ChoiceField
         form={form}
         name="billing.invoicePer"
@@ -56,6 +52,6 @@ export function TermsSheet({ customer, onClose }: { customer: Customer; onClose(
           className="min-w-36 flex-1"
         />
       </FieldRow>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { CASH_TO_RECORD } from '@/domain/billing/attention';
-import { cashTotal, isHeldBy } from '@/domain/billing/cash';
+import { isHeldBy } from '@/domain/billing/cash';
 import { isReady } from '@/domain/billing/proposals';
 import { customerName } from '@/domain/customers/names';
-import { groupBy } from '@/domain/lists';
+import { groupBy, toggled } from '@/domain/lists';
 import { fold } from '@/domain/text/search';
 import { useRecords, useTable } from '@/hooks/useRecords';
 import type { CashReport, Order, Proposal } from '@contracts/billing';
@@ -34,18 +34,6 @@ export interface BatchChoice {
   orders(): Order[];
 }
 
-/** More than the invoice asks for is a tip or an older debt, which the admin settles one by one. */
-export const takesCash = ({ cash, totalMinor }: Reviewed): boolean =>
-  cash.length > 0 && cashTotal(cash) <= totalMinor;
-
-const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);
-
-function toggled(ids: ReadonlySet<string>, records: { id: string }[], on: boolean): Set<string> {
-  const next = new Set(ids);
-  for (const id of idsOf(records)) next[on ? 'add' : 'delete'](id);
-  return next;
-}
-
 /** Which of the proposed invoices to make: at first all that are ready, with no reported money confirmed. */
 export function useBatchChoice(proposals: Proposal[] | undefined): BatchChoice {
   const table = useTable('customers');
@@ -69,7 +57,8 @@ export function useBatchChoice(proposals: Proposal[] | undefined): BatchChoice {
   }, [proposals, reports, table]);
 
   const isChosen = (invoice: Reviewed): boolean => isReady(invoice) && !leftOut.has(invoice.id);
-  const confirmedOn = ({ cash }: Reviewed): string[] => idsOf(cash).filter((id) => confirmed.has(id));
+  const confirmedOn = ({ cash }: Reviewed): string[] =>
+    cash.map(({ id }) => id).filter((id) => confirmed.has(id));
   const chosen = customers.flatMap(({ invoices }) => invoices.filter(isChosen));
   return {
     customers,

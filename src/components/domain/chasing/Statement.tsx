@@ -15,18 +15,20 @@ import {
   Section,
   toast,
 } from '@/components/ui';
+import { LongCard } from '@/components/ui/LongCard';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { CASH_TO_RECORD } from '@/domain/billing/attention';
+import { cashTotal } from '@/domain/billing/cash';
 import { daysBetween } from '@/domain/calendar/days';
 import { debtOf, lateness } from '@/domain/chasing/ageing';
 import { statementView, unpaidOf } from '@/domain/chasing/statement';
 import { customerName } from '@/domain/customers/names';
 import { invoiceNumber } from '@/domain/invoices/view';
-import { sum } from '@/domain/money/amounts';
 import { useAction } from '@/hooks/useAction';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
 import { useOccasion, useRecords, useTable } from '@/hooks/useRecords';
-import { useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
+import { useFormat, useWorkspace } from '@/hooks/useSession';
 import type { Invoice } from '@contracts/invoices';
 import { messageEndpoints } from '@contracts/messages';
 import { PhoneFact } from '../ContactFacts';
@@ -80,7 +82,7 @@ function LastChased({ customerId }: { customerId: string }): ReactNode {
 export function Statement({ customerId: id }: { customerId: string }): ReactNode {
   const { ask } = useWorkspace();
   const { money } = useFormat();
-  const online = useOnline();
+  const offline = useWhyOffline();
   const today = useToday();
   const firstSync = useFirstSync();
   const customer = useTable('customers').get(id);
@@ -98,7 +100,7 @@ export function Statement({ customerId: id }: { customerId: string }): ReactNode
   const whyNot =
     (!customer?.email && 'They have no email address.') ||
     (reported.length > 0 && 'Record the money first.') ||
-    (!online && 'Needs a connection.');
+    offline;
 
   return (
     <Screen
@@ -134,7 +136,7 @@ export function Statement({ customerId: id }: { customerId: string }): ReactNode
       {reported.length > 0 && (
         <Notice
           tone="amber"
-          title={`The crew reported ${money(sum(reported.map(({ amountMinor }) => amountMinor)))}`}
+          title={`The crew reported ${money(cashTotal(reported))}`}
           detail="Nothing is chased until you have recorded it."
         >
           <Button kind="secondary" label="Review" onPress={() => router.push('/payments/review')} />
@@ -148,11 +150,11 @@ export function Statement({ customerId: id }: { customerId: string }): ReactNode
             <Row icon="cash-outline" title="Receive a payment" onPress={() => setReceiving(true)} />
           </RowCard>
           <Section title="Oldest first">
-            <RowCard>
-              {unpaid.map((invoice) => (
-                <UnpaidRow key={invoice.id} invoice={invoice} />
-              ))}
-            </RowCard>
+            <LongCard
+              items={unpaid}
+              atFirst={12}
+              row={(invoice) => <UnpaidRow key={invoice.id} invoice={invoice} />}
+            />
           </Section>
         </>
       ) : (

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { Button, LoadNotice, Row, RowCard, Section, Segments } from '@/components/ui';
+import { LoadNotice, Row, RowCard, Section, Segments } from '@/components/ui';
+import { LongCard } from '@/components/ui/LongCard';
 import { plural } from '@/domain/text/words';
 import { useList } from '@/hooks/useFetched';
 import { type FiltersOf, KINDS, type RecordOf } from '@contracts/kinds';
@@ -24,9 +25,6 @@ const WHEN_EMPTY: Record<Tab, string> = {
   payments: 'A payment shows here once an invoice is paid.',
 };
 
-/** A weekly customer has hundreds of each after a few years, so they are drawn a few at a time. */
-const AT_A_TIME = 20;
-
 function History<K extends Tab>({
   customerId,
   tab,
@@ -37,7 +35,6 @@ function History<K extends Tab>({
   children: ReactNode;
 }): ReactNode {
   const { records, ...loading } = useList(tab, { customerId } as FiltersOf<K>);
-  const [drawn, setDrawn] = useState(AT_A_TIME);
   // Jobs are listed as they happen, and the rest newest first.
   const newestFirst = tab === 'jobs' ? [...records].reverse() : records;
   const whole = loading.state === 'ready';
@@ -45,15 +42,13 @@ function History<K extends Tab>({
   return (
     <Section title="History" aside={whole ? plural(records.length, KINDS[tab].noun) : undefined}>
       {children}
-      {records.length > 0 && <RowCard>{newestFirst.slice(0, drawn).map(ROWS[tab])}</RowCard>}
+      {records.length > 0 && <LongCard key={tab} items={newestFirst} row={ROWS[tab]} atFirst={8} />}
       {records.length === 0 && whole && (
         <RowCard>
           <Row icon="file-tray-outline" tone="grey" title={`No ${tab} yet`} detail={WHEN_EMPTY[tab]} />
         </RowCard>
       )}
-      {records.length > drawn && (
-        <Button kind="plain" label={`Show older ${tab}`} onPress={() => setDrawn(drawn * 2)} />
-      )}
+
       <LoadNotice of={loading} />
     </Section>
   );

@@ -2,24 +2,24 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
-  Button,
   ChoiceField,
   confirm,
   Fact,
-  Notice,
   RowCard,
+  SaveFooter,
   Screen,
   Section,
   SelectField,
   Text,
   toast,
 } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { duplicateFinder } from '@/domain/customers/duplicates';
 import { mergedFields } from '@/domain/customers/merge';
 import { sameAddress } from '@/domain/places/addresses';
 import { useEditor } from '@/hooks/useEditor';
 import { useRecords } from '@/hooks/useRecords';
-import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';
+import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { type Customer, customerEndpoints } from '@contracts/customers';
 import { customerOptions } from './customerOptions';
 
@@ -51,7 +51,7 @@ function Outcome({ kept, other }: Record<'kept' | 'other', Customer>): ReactNode
 
 export function MergeScreen({ customer }: { customer: Customer }): ReactNode {
   const { ask } = useWorkspace();
-  const online = useOnline();
+  const offline = useWhyOffline();
   const { country } = useBusiness();
   const others = useRecords('customers', { id: { not: customer.id } });
   const options = useMemo(() => customerOptions(others), [others]);
@@ -85,15 +85,11 @@ export function MergeScreen({ customer }: { customer: Customer }): ReactNode {
       subtitle={customer.name}
       back={`/customers/${customer.id}`}
       footer={
-        <>
-          <Notice tone="red" title={form.problem} />
-          <Button
-            label="Merge customers"
-            busy={form.busy}
-            whyNot={online ? !other && 'Choose the other customer.' : 'Merging needs a connection.'}
-            onPress={merge}
-          />
-        </>
+        <SaveFooter
+          form={{ ...form, submit: merge }}
+          label="Merge customers"
+          whyNot={offline || (!other && 'Choose the other customer.')}
+        />
       }
     >
       <SelectField

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { SaveFooter, Sheet } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import type { Customer } from '@contracts/customers';
 import { CustomerFields } from './CustomerFields';
 import { useCustomerEditor } from './useCustomerEditor';
@@ -20,13 +20,8 @@ export function NewCustomerSheet({ name, onSaved, onClose }: NewCustomerSheetPro
   const form = useCustomerEditor({ name, guarded: false, done });
 
   return (
-    <Sheet
-      title="New customer"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<SaveFooter form={form} label="Save customer" />}
-    >
+    <FormSheet form={form} title="New customer" label="Save customer" onClose={onClose}>
       <CustomerFields form={form} forDuplicate={{ label: 'Choose', onPress: done }} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { Button, Row, RowCard, Section } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { Row, Section } from '@/components/ui';
+import { LongCard } from '@/components/ui/LongCard';
 import { plural } from '@/domain/text/words';
-import { NEED_KINDS, NEEDS, needTitle } from './needs';
+import { NEED_KINDS, type NeedKind, NEEDS, needTitle } from './needs';
 import { type Matter, useNeeds } from './useNeeds';
 
 const MOST_NAMED = 2;
-const MOST_ROWS = 6;
 
 function summaryOf(matters: Matter[]): string {
   if (matters.length === 1) return [matters[0].name, matters[0].detail()].filter(Boolean).join(' · ');
@@ -19,11 +19,25 @@ function summaryOf(matters: Matter[]): string {
 export function NeedsYou(): ReactNode {
   const needs = useNeeds();
   const kinds = NEED_KINDS.filter((kind) => needs[kind].length > 0);
-  const [unfolded, setUnfolded] = useState(false);
-  const shown = unfolded || kinds.length <= MOST_ROWS ? kinds : kinds.slice(0, MOST_ROWS - 1);
+
+  function rowFor(kind: NeedKind): ReactNode {
+    const matters = needs[kind];
+    const { icon, tone, list = `/needs/${kind}` } = NEEDS[kind];
+    return (
+      <Row
+        key={kind}
+        icon={icon}
+        tone={tone}
+        title={needTitle(kind, matters.length)}
+        detail={summaryOf(matters)}
+        onPress={() => router.navigate(matters.length === 1 ? matters[0].href : list)}
+      />
+    );
+  }
+
   return (
     <Section title="Needs you">
-      <RowCard>
+      <LongCard items={kinds} row={rowFor} atFirst={5}>
         {kinds.length === 0 && (
           <Row
             icon="checkmark-done-outline"
@@ -32,28 +46,7 @@ export function NeedsYou(): ReactNode {
             detail="Nothing is waiting for you."
           />
         )}
-        {shown.map((kind) => {
-          const matters = needs[kind];
-          const { icon, tone, list = `/needs/${kind}` } = NEEDS[kind];
-          return (
-            <Row
-              key={kind}
-              icon={icon}
-              tone={tone}
-              title={needTitle(kind, matters.length)}
-              detail={summaryOf(matters)}
-              onPress={() => router.navigate(matters.length === 1 ? matters[0].href : list)}
-            />
-          );
-        })}
-        {shown !== kinds && (
-          <Button
-            kind="plain"
-            label={`Show ${kinds.length - shown.length} more`}
-            onPress={() => setUnfolded(true)}
-          />
-        )}
-      </RowCard>
+      </LongCard>
     </Section>
   );
 }

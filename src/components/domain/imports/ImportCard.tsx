@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Card, confirm, Pill, type Status, Text, toast } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
-import { useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
+import { useFormat, useWorkspace } from '@/hooks/useSession';
 import { type Import, importEndpoints } from '@contracts/imports';
 import { SUBJECTS } from './subjects';
 
@@ -29,7 +30,7 @@ export function ImportCard({ record }: { record: Import }): ReactNode {
   const { id, subject, fileName, status, created, spared, createdAt } = record;
   const { noun, undoing } = SUBJECTS[subject];
   const { ask } = useWorkspace();
-  const online = useOnline();
+  const offline = useWhyOffline();
   const when = useFormat().moment(createdAt, useToday());
   const footnote = footnoteOf(record);
 
@@ -60,7 +61,7 @@ export function ImportCard({ record }: { record: Import }): ReactNode {
             kind="destructive"
             label={status === 'undone' ? 'Undo the rest' : 'Undo'}
             busy={undo.busy}
-            whyNot={!online && 'Needs a connection.'}
+            whyNot={offline}
             onPress={undo.run}
           />
         )}

@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, Icon, Screen, Text, toast } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { cashWith } from '@/domain/billing/cash';
 import { invoiceNumber } from '@/domain/invoices/view';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
 import { useRecords, useUnsentChange } from '@/hooks/useRecords';
-import { useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
-import type { Invoice } from '@contracts/invoices';
+import { useFormat, useWorkspace } from '@/hooks/useSession';
+import { type Invoice, invoiceEndpoints } from '@contracts/invoices';
 import { CashNotices } from '../billing/CashNotices';
 import { RefusedNotice } from '../outbox/Unsent';
 import { InvoiceFields, LiveTotals } from './InvoiceFields';
 import { InvoiceMenu } from './InvoiceMenu';
 import { PdfButton } from './PdfButton';
-import { sendNow } from './sendNow';
 import { type InvoiceValues, useInvoiceForm } from './useInvoiceForm';
 import { useInvoiceView } from './useInvoiceView';
 
@@ -40,8 +40,8 @@ function SavedLine({ id, updatedAt }: Invoice): ReactNode {
 
 /** A draft, or without `invoice` one that is not saved yet. Whatever is done with it saves it first. */
 export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invoice?: Invoice }): ReactNode {
-  const workspace = useWorkspace();
-  const online = useOnline();
+  const { ask } = useWorkspace();
+  const offline = useWhyOffline();
   const form = useInvoiceForm(initial, invoice);
   const jobId = useWatch({ control: form.control, name: 'jobId' });
   const cash = useRecords('cashReports', cashWith({ jobId, lines: initial.lines }));
@@ -59,7 +59,7 @@ export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invo
     if (!draft) return;
     let sheet;
     try {
-      if (!recordsFirst) await sendNow(workspace, draft.id, 'send');
+      if (!recordsFirst) await ask(invoiceEndpoints.send, { id: draft.id });
       sheet = recordsFirst ? 'pay' : 'send';
     } finally {
       if (invoice) router.setParams({ sheet });
@@ -91,7 +91,7 @@ export function DraftEditor({ initial, invoice }: { initial: InvoiceValues; invo
               icon={recordsFirst ? 'cash-outline' : 'paper-plane-outline'}
               label={recordsFirst ? 'Record money' : 'Send invoice'}
               busy={send.busy}
-              whyNot={!online && !recordsFirst && 'Needs a connection.'}
+              whyNot={!recordsFirst && offline}
               onPress={send.run}
               className="shrink grow-2"
             />

@@ -31,8 +31,8 @@ import { InvoicePayments } from '../payments/InvoicePayments';
 import { ReviewNotices } from '../payments/ReviewNotices';
 import { INVOICE_STATUS } from '../statuses';
 import { InvoiceMenu } from './InvoiceMenu';
+import { MailNotice } from './MailNotice';
 import { PdfButton } from './PdfButton';
-import { MailNotice } from './SendSheet';
 import { useInvoiceView } from './useInvoiceView';
 
 function StandingNotice({ invoice }: { invoice: Invoice }): ReactNode {

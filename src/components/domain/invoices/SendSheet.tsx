@@ -1,42 +1,27 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Notice, Sheet, Text } from '@/components/ui';
+import { Button, Card, Sheet, Text } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { invoiceMessage } from '@/domain/invoices/message';
 import { payUrl } from '@/domain/invoices/sending';
 import { useAction } from '@/hooks/useAction';
-import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
-import { useBusiness, useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
+import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { serverUrl } from '@/services/device/serverUrl';
 import { copyText, shareText } from '@/services/device/shareText';
-import type { Invoice } from '@contracts/invoices';
-import { sendNow } from './sendNow';
-
-const MAIL_STATES = {
-  queued: { tone: 'blue', icon: 'time', words: 'On its way to' },
-  sent: { tone: 'green', icon: 'mail', words: 'Emailed to' },
-  failed: { tone: 'red', icon: 'alert-circle', words: 'Could not be emailed to' },
-} as const;
-
-export function MailNotice({ mail }: Pick<Invoice, 'mail'>): ReactNode {
-  const { moment } = useFormat();
-  const today = useToday();
-  if (!mail) return null;
-  const { words, ...look } = MAIL_STATES[mail.state];
-  const detail = mail.state === 'failed' ? 'Check the address, or share the link.' : moment(mail.at, today);
-  return <Notice {...look} title={`${words} ${mail.to}`} detail={detail} />;
-}
+import { type Invoice, invoiceEndpoints } from '@contracts/invoices';
+import { MailNotice } from './MailNotice';
 
 /** The ways to get a sent invoice to its customer. */
 export function SendSheet({ invoice, onClose }: { invoice: Invoice; onClose(): void }): ReactNode {
-  const workspace = useWorkspace();
+  const { ask } = useWorkspace();
   const business = useBusiness();
-  const online = useOnline();
+  const offline = useWhyOffline();
   const customer = useTable('customers').get(invoice.customerId);
   const url = payUrl(serverUrl, invoice);
   const email = useAction(async () => {
-    await sendNow(workspace, invoice.id, 'email');
+    await ask(invoiceEndpoints.email, { id: invoice.id });
     onClose();
   });
 
@@ -79,7 +64,7 @@ export function SendSheet({ invoice, onClose }: { invoice: Invoice; onClose(): v
             icon="mail-outline"
             label="Email with the PDF"
             busy={email.busy}
-            whyNot={!online && 'Needs a connection.'}
+            whyNot={offline}
             onPress={email.run}
           />
           <Text variant="small" ink="grey" className="text-center">

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { Notice, SaveFooter, Sheet, toast } from '@/components/ui';
+import { Notice, toast } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useEditor } from '@/hooks/useEditor';
 import { useToday } from '@/hooks/useNow';
 import { useFormat, useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';
-import type { Invoice } from '@contracts/invoices';
-import { sendNow } from '../invoices/sendNow';
+import { type Invoice, invoiceEndpoints } from '@contracts/invoices';
 import { ReceiptFields, type ReceiptValues } from './ReceiptFields';
 
 export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose(): void }): ReactNode {
   const { id, status, balanceMinor } = invoice;
-  const workspace = useWorkspace();
+  const { ask, change } = useWorkspace();
   const { money } = useFormat();
   const initial: ReceiptValues = {
     amountMinor: balanceMinor,
@@ -21,8 +21,8 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose(
   const form = useEditor({
     initial,
     async save(values) {
-      if (status === 'draft') await sendNow(workspace, id, 'send');
-      return workspace.change('recordPayment', { id, paymentId: newId(), ...values });
+      if (status === 'draft') await ask(invoiceEndpoints.send, { id });
+      return change('recordPayment', { id, paymentId: newId(), ...values });
     },
     done({ amountMinor }) {
       toast.done(`${money(amountMinor)} recorded`);
@@ -32,12 +32,7 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose(
   });
 
   return (
-    <Sheet
-      title="Mark paid"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<SaveFooter form={form} label="Record payment" />}
-    >
+    <FormSheet form={form} title="Mark paid" label="Record payment" onClose={onClose}>
       {status === 'draft' && (
         <Notice
           tone="blue"
@@ -46,6 +41,6 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose(
         />
       )}
       <ReceiptFields form={form} invoices={[invoice]} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, Fact, Notice, Pill, RowCard, Sheet, TextField, toast } from '@/components/ui';
+import { Fact, Notice, Pill, RowCard, SaveFooter, Sheet, TextField, toast } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { useTable } from '@/hooks/useRecords';
 import { useFormat, useWorkspace } from '@/hooks/useSession';
@@ -35,14 +35,7 @@ export function PaymentSheet({ payment, onClose }: { payment: Payment; onClose()
       title={`Payment of ${money(amountMinor)}`}
       dirty={form.dirty}
       onClose={onClose}
-      footer={
-        reversible && (
-          <>
-            <Notice tone="red" title={form.problem} />
-            <Button kind="destructive" label="Reverse payment" busy={form.busy} onPress={form.submit} />
-          </>
-        )
-      }
+      footer={reversible && <SaveFooter form={form} kind="destructive" label="Reverse payment" />}
     >
       <RowCard>
         <Fact label="Date received" value={date(receivedOn)}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { SaveFooter, Sheet, toast } from '@/components/ui';
+import { toast } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { oldestFirst, owedOn, sharesOf } from '@/domain/payments/spread';
 import { plural } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';
@@ -37,13 +38,8 @@ export function SpreadPaymentSheet({ customerId, unpaid, onClose }: SpreadPaymen
     guarded: false,
   });
   return (
-    <Sheet
-      title="Receive a payment"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<SaveFooter form={form} label="Record payment" />}
-    >
+    <FormSheet form={form} title="Receive a payment" label="Record payment" onClose={onClose}>
       <ReceiptFields form={form} invoices={invoices} />
-    </Sheet>
+    </FormSheet>
   );
 }

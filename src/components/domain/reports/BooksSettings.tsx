@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, SaveFooter, Sheet, Text, TextField } from '@/components/ui';
+import { ChoiceField, Text, TextField } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { BOOKS } from '@/domain/exports/invoices';
 import { useEditor } from '@/hooks/useEditor';
-import { useBusiness, useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
+import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
 import { exportEndpoints, type Target } from '@contracts/reports';
 
 const TAX_AS = [
@@ -22,7 +24,7 @@ interface BooksSettingsProps {
 export function BooksSettings({ target, taxRates, onClose }: BooksSettingsProps): ReactNode {
   const { ask } = useWorkspace();
   const format = useFormat();
-  const online = useOnline();
+  const offline = useWhyOffline();
   const settings = useBusiness().exporting ?? {};
   const books = BOOKS[target];
   const known = books.taxNames(settings);
@@ -54,12 +56,7 @@ export function BooksSettings({ target, taxRates, onClose }: BooksSettingsProps)
   const [taxAs, rates] = useWatch({ control: form.control, name: ['taxAs', 'rates'] });
 
   return (
-    <Sheet
-      title={`Your ${books.name}`}
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<SaveFooter form={form} label="Save" whyNot={!online && 'Saving this needs a connection.'} />}
-    >
+    <FormSheet form={form} title={`Your ${books.name}`} label="Save" whyNot={offline} onClose={onClose}>
       {target === 'xero' ? (
         <TextField
           form={form}
@@ -92,6 +89,6 @@ export function BooksSettings({ target, taxRates, onClose }: BooksSettingsProps)
           </Text>
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Button, Icon, Notice, Row, RowCard, Section, Segments, Sheet, Text } from '@/components/ui';
+import { LongCard } from '@/components/ui/LongCard';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import type { DayRange } from '@/domain/calendar/days';
 import { BOOKS } from '@/domain/exports/invoices';
 import { inChunks } from '@/domain/lists';
@@ -35,11 +37,13 @@ function Remarks({
   }
   return (
     <Section title={title} aside={plural(remarks.length, 'invoice')}>
-      <RowCard>
-        {remarks.map(({ id, number, reason }) => (
+      <LongCard
+        items={remarks}
+        atFirst={5}
+        row={({ id, number, reason }) => (
           <Row key={id} title={number} detail={reason} onPress={() => open(id)} />
-        ))}
-      </RowCard>
+        )}
+      />
     </Section>
   );
 }
@@ -68,6 +72,7 @@ interface BooksSheetProps {
 export function BooksSheet({ target, range, onClose }: BooksSheetProps): ReactNode {
   const { ask } = useWorkspace();
   const format = useFormat();
+  const offline = useWhyOffline();
   const [include, setInclude] = useState<'new' | 'all'>('new');
   const [setting, setSetting] = useState(false);
   // A saved file's invoices are no longer new. It stays in the list, in case the saving was called off.
@@ -178,7 +183,7 @@ export function BooksSheet({ target, range, onClose }: BooksSheetProps): ReactNo
           kind="secondary"
           label="Mark as entered"
           busy={action.busy}
-          whyNot={asked.state === 'offline' && 'It needs a connection.'}
+          whyNot={offline}
           onPress={() => action.run(() => mark(leftOut.map(({ id }) => id)))}
         />
       )}

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { confirm, Icon, type IconName, Row, RowCard, Section } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import type { DayRange } from '@/domain/calendar/days';
 import { BOOKS } from '@/domain/exports/invoices';
 import { type Action, useAction } from '@/hooks/useAction';
-import { useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
+import { useFormat, useWorkspace } from '@/hooks/useSession';
 import { saveDownload } from '@/services/device/saveDownload';
 import { serverUrl } from '@/services/device/serverUrl';
 import { palette } from '@/theme/tokens';
@@ -22,7 +23,8 @@ interface DownloadRowProps {
 }
 
 function DownloadRow({ action, ...look }: DownloadRowProps): ReactNode {
-  if (!useOnline()) return <Row {...look} tone="grey" detail="Needs a connection" />;
+  const offline = useWhyOffline();
+  if (offline) return <Row {...look} tone="grey" detail={offline} />;
   const end = action.busy ? (
     <ActivityIndicator color={palette.brand} aria-label="Downloading" />
   ) : (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button, ChoiceChip, ChoiceRow, Screen, SearchBox } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { monthOf } from '@/domain/calendar/days';
 import { fold } from '@/domain/text/search';
 import { useAsked } from '@/hooks/useAsked';
@@ -25,6 +26,7 @@ const searchText = ({ name }: ReportRow): string => fold(name);
 export function ReportsScreen(): ReactNode {
   const format = useFormat();
   const desk = useDesk();
+  const offline = useWhyOffline();
   const today = useToday();
   const [report, setReport] = useState<ReportName>('months');
   const [period, setPeriod] = useState<Period>({
@@ -107,7 +109,7 @@ export function ReportsScreen(): ReactNode {
                   icon="download-outline"
                   label="Download CSV"
                   busy={csv.busy}
-                  whyNot={asked.state === 'offline' && 'It needs a connection.'}
+                  whyNot={offline}
                   onPress={csv.run}
                 />
               </ReportSummary>

@@ -15,8 +15,9 @@ import {
 } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';
+import { toggled } from '@/domain/lists';
 import { unfinishedBy } from '@/domain/reports/monthEnd';
-import { firstName, plural } from '@/domain/text/words';
+import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
@@ -26,6 +27,7 @@ import { goBack } from '@/utils/goBack';
 import type { Job, JobStatus } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
 import { UnsentPill } from '../outbox/Unsent';
+import { useCrewNames } from '../series/useCrewNames';
 import { JOB_STATUS } from '../statuses';
 
 /** Visits that are over and were neither completed nor cancelled, to settle many at once. */
@@ -35,7 +37,7 @@ export function UnfinishedVisits({ to }: { to?: Day }): ReactNode {
   const occasion = useOccasion();
   const today = useToday();
   const customers = useTable('customers');
-  const members = useTable('members');
+  const crewOf = useCrewNames();
   const lastDay = to ?? today;
   // Those in progress are always on the device.
   const loading = useList('jobs', { status: 'scheduled', to: lastDay });
@@ -63,8 +65,6 @@ export function UnfinishedVisits({ to }: { to?: Day }): ReactNode {
 
   const nameOf = ({ customerId }: Job): string => customerName(customers.get(customerId));
   const dateOf = ({ start }: Job): string => format.date(dayOf(start, occasion.business.timeZone));
-  const crewOf = ({ assigneeIds }: Job): string =>
-    assigneeIds.map((id) => firstName(members.get(id)?.name ?? '')).join(', ') || 'Nobody';
   const pillsOf = ({ id, status }: Job): ReactNode => (
     <View className="flex-row flex-wrap gap-1 pb-2.5 desk:pb-0">
       <Pill {...JOB_STATUS[status]} />
@@ -78,7 +78,7 @@ export function UnfinishedVisits({ to }: { to?: Day }): ReactNode {
     { title: 'Crew', share: 2, cell: crewOf },
     { title: 'Status', share: 2, cell: pillsOf },
   ];
-  const tick = (jobs: Job[]): void => setTicked(new Set(jobs.map(({ id }) => id)));
+  const tick = (jobs: Job[], on: boolean): void => setTicked(toggled(ticked, jobs, on));
 
   return (
     <Screen
@@ -118,7 +118,7 @@ export function UnfinishedVisits({ to }: { to?: Day }): ReactNode {
               <TickBox
                 label={`All ${visits.length} visits`}
                 value={chosen.length > 0 && (chosen.length === visits.length || 'mixed')}
-                set={(on) => tick(on ? visits : [])}
+                set={(on) => tick(visits, on)}
               />
             </View>
           )
@@ -128,7 +128,7 @@ export function UnfinishedVisits({ to }: { to?: Day }): ReactNode {
             bare
             label={`${nameOf(job)}, ${dateOf(job)}`}
             value={ticked.has(job.id)}
-            set={(on) => tick(on ? [...chosen, job] : chosen.filter(({ id }) => id !== job.id))}
+            set={(on) => tick([job], on)}
           />
         )}
         columns={columns}

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button, Card, confirm, Screen, Section, Text, toast } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { useAction } from '@/hooks/useAction';
-import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';
+import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { serverUrl } from '@/services/device/serverUrl';
 import { copyText, shareText } from '@/services/device/shareText';
 import { palette } from '@/theme/tokens';
@@ -13,22 +14,20 @@ const QR_SIZE = 208;
 
 export function BookingLinkScreen(): ReactNode {
   const { ask } = useWorkspace();
-  const online = useOnline();
+  const offline = useWhyOffline();
   const link = `${serverUrl}/book/${useBusiness().slug}`;
 
   const regenerate = useAction(async () => {
-    await ask(businessEndpoints.newSlug, {});
-    toast.done('Your new link is ready');
-  });
-  async function askToRegenerate(): Promise<void> {
     const question = {
       title: 'Regenerate the link?',
       message:
         'The current link and its QR code stop working for good, wherever you have shared or printed them. You keep the requests that you have.',
       action: 'Regenerate',
     };
-    if (await confirm(question)) await regenerate.run();
-  }
+    if (!(await confirm(question))) return;
+    await ask(businessEndpoints.newSlug, {});
+    toast.done('Your new link is ready');
+  });
 
   return (
     <Screen title="Share booking link" subtitle="Customers need no app and no account" back="/requests">
@@ -69,8 +68,8 @@ export function BookingLinkScreen(): ReactNode {
             icon="refresh"
             label="Regenerate link"
             busy={regenerate.busy}
-            whyNot={!online && 'You need a connection to make a new link.'}
-            onPress={askToRegenerate}
+            whyNot={offline}
+            onPress={regenerate.run}
           />
         </Card>
       </Section>

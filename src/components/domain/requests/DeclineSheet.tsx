@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button, Notice, Sheet, Text, TextField, toast } from '@/components/ui';
+import { Text, TextField, toast } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { isWanted } from '@/domain/messages/topics';
 import { useEditor } from '@/hooks/useEditor';
 import { useTable } from '@/hooks/useRecords';
@@ -21,16 +22,12 @@ export function DeclineSheet({ request, onClose }: { request: BookingRequest; on
   });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title="Decline this request?"
-      dirty={form.dirty}
+      label="Decline request"
+      kind="confirmDestructive"
       onClose={onClose}
-      footer={
-        <>
-          <Notice tone="red" title={form.problem} />
-          <Button kind="confirmDestructive" label="Decline request" busy={form.busy} onPress={form.submit} />
-        </>
-      }
     >
       <Text ink="muted">
         {mailed
@@ -45,6 +42,6 @@ export function DeclineSheet({ request, onClose }: { request: BookingRequest; on
         hint="Only admins see it."
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

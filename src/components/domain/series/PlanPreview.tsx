@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Notice, Pill, RowCard, type Status, Text } from '@/components/ui';
+import { Notice, Pill, type Status, Text } from '@/components/ui';
+import { LongCard } from '@/components/ui/LongCard';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';
 import { sum } from '@/domain/money/amounts';
@@ -10,9 +11,7 @@ import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Effect, Preview, VisitChange } from '@contracts/series';
-import { useCrewNames } from './wording';
-
-const FIRST_SHOWN = 4;
+import { useCrewNames } from './useCrewNames';
 
 /** Each label follows "3 visits". */
 const EFFECTS: Record<Effect, Status> = {
@@ -74,10 +73,8 @@ export function PlanPreview({
 }: {
   preview: Preview;
 }): ReactNode {
-  const [whole, setWhole] = useState(false);
   if (visits.length === 0) return <Text ink="muted">No visit that is on the calendar now will change.</Text>;
 
-  const shown = whole ? visits : visits.slice(0, FIRST_SHOWN);
   const unlisted = sum(Object.values(counts)) - visits.length;
   const clashes = [
     overlaps > 0 && `${plural(overlaps, 'visit')} will overlap another job`,
@@ -94,19 +91,13 @@ export function PlanPreview({
         )}
       </View>
       <Notice tone="amber" title={clashes.filter(Boolean).join(', and ')} detail="You can still go ahead." />
-      <RowCard>
-        {shown.map((visit, index) => (
-          <VisitLine key={index} visit={visit} />
-        ))}
-      </RowCard>
-      {shown.length < visits.length && (
-        <Button
-          kind="plain"
-          label={`Show ${visits.length - shown.length} more`}
-          onPress={() => setWhole(true)}
-        />
-      )}
-      {whole && unlisted > 0 && <Text ink="muted">And {plural(unlisted, 'later visit')}.</Text>}
+      <LongCard items={visits} atFirst={4} row={(visit, index) => <VisitLine key={index} visit={visit} />}>
+        {unlisted > 0 && (
+          <Text ink="muted" className="py-2.5">
+            And {plural(unlisted, 'later visit')}.
+          </Text>
+        )}
+      </LongCard>
     </>
   );
 }

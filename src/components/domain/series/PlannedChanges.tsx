@@ -8,7 +8,8 @@ import { useFormat } from '@/hooks/useSession';
 import type { Series } from '@contracts/series';
 import type { Day } from '@contracts/stored';
 import { RestartSheet, ResumeSheet } from './SeriesSheets';
-import { priceInWords, useCrewNames } from './wording';
+import { useCrewNames } from './useCrewNames';
+import { priceInWords } from './wording';
 
 /** What is in store for a series, by date: new terms, a new rule, pauses and its end. */
 export function PlannedChanges({ series }: { series: Series }): ReactNode {

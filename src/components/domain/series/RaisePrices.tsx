@@ -14,12 +14,14 @@ import {
   Screen,
   SearchBox,
   Section,
+  TickBox,
   TickField,
   toast,
 } from '@/components/ui';
-import { TickBox } from '@/components/ui/fields/TickField';
 import { addDays, monthOf } from '@/domain/calendar/days';
+import { toggled } from '@/domain/lists';
 import { raisedPrice, raiseSchema } from '@/domain/series/raise';
+import { hasEnded } from '@/domain/series/slots';
 import { plural } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';
 import { useToday } from '@/hooks/useNow';
@@ -32,7 +34,7 @@ import { seriesEndpoints } from '@contracts/series';
 import { NEEDS_CONNECTION } from './usePlan';
 import { useReview } from './useReview';
 import { keywordsOf, type SeriesLine, useSeriesLines } from './useSeriesLines';
-import { hasEnded, priceInWords } from './wording';
+import { priceInWords } from './wording';
 
 const WAYS = [
   { value: 'percent', label: 'A percentage' },
@@ -83,11 +85,7 @@ export function RaisePrices(): ReactNode {
   const count = lines.filter(({ id }) => chosen.has(id)).length;
   const allFound = found.every(({ id }) => chosen.has(id));
 
-  function choose(those: SeriesLine[], on: boolean): void {
-    const ids = new Set(chosen);
-    for (const { id } of those) ids[on ? 'add' : 'delete'](id);
-    setChosen(ids);
-  }
+  const choose = (those: SeriesLine[], on: boolean): void => setChosen(toggled(chosen, those, on));
 
   function priceOf({ id, terms }: SeriesLine): string {
     if (!raise || !chosen.has(id)) return priceInWords(terms, format);

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button, Fact, LoadNotice, Pill, RoundButton, RowCard, Screen, Section, Text } from '@/components/ui';
+import { LongCard } from '@/components/ui/LongCard';
 import { customerName } from '@/domain/customers/names';
 import { lengthInWords } from '@/domain/jobs/times';
 import { repeatOn } from '@/domain/series/rules';
-import { openingDay } from '@/domain/series/slots';
+import { hasEnded, openingDay } from '@/domain/series/slots';
 import { termsOn } from '@/domain/series/terms';
 import { repeatInWords } from '@/domain/series/words';
 import { useList } from '@/hooks/useFetched';
@@ -17,9 +18,8 @@ import { AddressFact } from '../ContactFacts';
 import { JobRow } from '../customers/HistoryRows';
 import { PlannedChanges } from './PlannedChanges';
 import { EndSheet, PauseSheet } from './SeriesSheets';
-import { hasEnded, priceInWords, seriesStatus, useCrewNames } from './wording';
-
-const FIRST_SHOWN = 6;
+import { useCrewNames } from './useCrewNames';
+import { priceInWords, seriesStatus } from './wording';
 
 export function SeriesDetail({ series }: { series: Series }): ReactNode {
   const format = useFormat();
@@ -28,11 +28,8 @@ export function SeriesDetail({ series }: { series: Series }): ReactNode {
   const customer = useTable('customers').get(series.customerId);
   const coming = useList('jobs', { seriesId: series.id, from: today });
   const [sheet, setSheet] = useState<'pause' | 'end'>();
-  const [whole, setWhole] = useState(false);
-
   const terms = termsOn(series, today);
   const next = coming.records.find(({ status }) => status === 'scheduled');
-  const shown = whole ? coming.records : coming.records.slice(0, FIRST_SHOWN);
   const sheetProps = { series, from: today, onClose: () => setSheet(undefined) };
 
   return (
@@ -80,16 +77,9 @@ export function SeriesDetail({ series }: { series: Series }): ReactNode {
         </View>
       )}
       {customer && <PlannedChanges series={series} />}
-      {shown.length > 0 && (
+      {coming.records.length > 0 && (
         <Section title="Coming visits" aside={series.unplannedFrom ? 'Kept 26 weeks ahead' : undefined}>
-          <RowCard>
-            {shown.map((job) => (
-              <JobRow key={job.id} job={job} />
-            ))}
-          </RowCard>
-          {shown.length < coming.records.length && (
-            <Button kind="plain" label={`Show all ${coming.records.length}`} onPress={() => setWhole(true)} />
-          )}
+          <LongCard items={coming.records} atFirst={6} row={(job) => <JobRow key={job.id} job={job} />} />
         </Section>
       )}
       <LoadNotice of={coming} />

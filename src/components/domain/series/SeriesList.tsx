@@ -15,13 +15,15 @@ import {
   SearchBox,
   Text,
 } from '@/components/ui';
+import { hasEnded } from '@/domain/series/slots';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSearch';
 import { useFormat } from '@/hooks/useSession';
 import { HandOverSheet } from './HandOverSheet';
+import { useCrewNames } from './useCrewNames';
 import { keywordsOf, type SeriesLine, useSeriesLines } from './useSeriesLines';
-import { hasEnded, priceInWords, seriesStatus, useCrewNames } from './wording';
+import { priceInWords, seriesStatus } from './wording';
 
 const addSeries = (): void => router.push('/jobs/new');
 

@@ -8,7 +8,8 @@ import { useToday } from '@/hooks/useNow';
 import { useFormat } from '@/hooks/useSession';
 import type { Series } from '@contracts/series';
 import type { Day } from '@contracts/stored';
-import { priceInWords, seriesStatus, useCrewNames } from './wording';
+import { useCrewNames } from './useCrewNames';
+import { priceInWords, seriesStatus } from './wording';
 
 /** For a screen that already names the customer. It tells the series as it is on `day`, by default today. */
 export function SeriesRow({ series, day }: { series: Series; day?: Day }): ReactNode {

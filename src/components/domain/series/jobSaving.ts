@@ -11,10 +11,10 @@ import { fieldRefusal } from '@contracts/refusal';
 import { requestEndpoints } from '@contracts/requests';
 import { seriesEndpoints } from '@contracts/series';
 import { fieldsOf, type JobEditor, type JobValues } from '../jobs/form/jobValues';
-import { useSavedRepeat } from './ReachField';
 import { repeatOf, type RepeatValues } from './repeatValues';
 import { NEEDS_CONNECTION } from './usePlan';
 import { useReview } from './useReview';
+import { useSavedRepeat } from './useSavedRepeat';
 
 export function useSaveButton({ control }: JobEditor): { label: string; whyNot: string | false } {
   const { reach, often } = useWatch({ control, name: 'repeat' });

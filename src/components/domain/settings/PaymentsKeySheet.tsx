@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
-import { Button, Notice, Sheet, Text, TextField, toast } from '@/components/ui';
+import { Button, Text, TextField, toast } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useAction } from '@/hooks/useAction';
 import { useEditor } from '@/hooks/useEditor';
 import { useWorkspace } from '@/hooks/useSession';
@@ -10,7 +11,7 @@ const KEYS_PAGE = 'https://dashboard.stripe.com/apikeys';
 
 const STEPS = [
   'In Stripe, open API keys and create a restricted key.',
-  'Give it Write for Checkout Sessions and for Webhook Endpoints.',
+  'Give it Write for Checkout Sessions and Webhook Endpoints, and Read for Charges and Disputes.',
   'Copy the key, and paste it here. Crewlark sets up the rest.',
 ];
 
@@ -36,15 +37,12 @@ export function PaymentsKeySheet({ whyNot, onClose }: PaymentsKeySheetProps): Re
   });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title="Your Stripe key"
+      label="Check and connect"
+      whyNot={whyNot}
       onClose={onClose}
-      footer={
-        <>
-          <Notice tone="red" title={form.problem} />
-          <Button label="Check and connect" whyNot={whyNot} busy={form.busy} onPress={form.submit} />
-        </>
-      }
     >
       {STEPS.map((step, index) => (
         <View key={step} className="flex-row gap-2.5">
@@ -67,6 +65,6 @@ export function PaymentsKeySheet({ whyNot, onClose }: PaymentsKeySheetProps): Re
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, type Column, DataList, EmptyPanel, Notice, Row, Screen, Section } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';
+import { isOpen } from '@/domain/jobs/status';
 import { plural } from '@/domain/text/words';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
@@ -20,7 +21,7 @@ export function FormerMember({ member: { id, name } }: { member: Member }): Reac
   const customers = useTable('customers');
   const [open] = useRecords('timeEntries', { memberId: id, clockOut: null });
   const assigned = useList('jobs', { assigneeId: id, from: today });
-  const jobs = assigned.records.filter(({ status }) => status === 'scheduled' || status === 'in_progress');
+  const jobs = assigned.records.filter(isOpen);
 
   const who = (job: Job): string => customerName(customers.get(job.customerId));
   const when = ({ start, end }: Job): string =>

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, Card, confirm, Notice, RoundButton, Text, toast } from '@/components/ui';
+import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { useAction } from '@/hooks/useAction';
-import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';
+import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { serverUrl } from '@/services/device/serverUrl';
 import { copyText, shareText } from '@/services/device/shareText';
 import { businessEndpoints } from '@contracts/business';
@@ -11,7 +12,7 @@ import { businessEndpoints } from '@contracts/business';
 export function InviteCard(): ReactNode {
   const { id, name, inviteCode } = useBusiness();
   const { ask, records } = useWorkspace();
-  const online = useOnline();
+  const offline = useWhyOffline();
   const confirmedCode = useStore(records, ({ tables }) => tables.businesses.get(id)?.inviteCode);
   const replace = useAction(async () => {
     const question = {
@@ -65,7 +66,7 @@ export function InviteCard(): ReactNode {
         kind="plain"
         label="Replace the code"
         busy={replace.busy}
-        whyNot={!online && 'Needs a connection'}
+        whyNot={offline}
         onPress={replace.run}
       />
     </Card>

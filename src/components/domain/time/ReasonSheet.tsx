@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Notice, Sheet, Text, TextField, toast } from '@/components/ui';
+import { Text, TextField, toast } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useEditor } from '@/hooks/useEditor';
 import { goBack } from '@/utils/goBack';
 
@@ -41,23 +41,10 @@ export function ReasonSheet({
     },
   });
 
-  const buttons = (
-    <View className="flex-row items-center gap-2.5">
-      <Button kind="secondary" label="Keep" onPress={onClose} className="grow" />
-      <Button
-        kind="confirmDestructive"
-        label={action}
-        busy={form.busy}
-        onPress={form.submit}
-        className="shrink grow-2"
-      />
-    </View>
-  );
   return (
-    <Sheet title={title} dirty={form.dirty} onClose={onClose} footer={buttons}>
+    <FormSheet form={form} title={title} label={action} kind="confirmDestructive" onClose={onClose}>
       <Text ink="muted">{message}</Text>
       <TextField form={form} name="reason" label="Reason" aside={optional ? 'Optional' : 'Required'} />
-      <Notice tone="red" title={form.problem} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { Button, Row, RowCard, Section } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { Row, Section } from '@/components/ui';
+import { LongCard } from '@/components/ui/LongCard';
 import { FLAG_WORDS } from '@/domain/time/flags';
 import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';
 import type { TimeClaim, TimeEntry } from '@contracts/time';
 import { timesOf } from './wording';
-
-const AT_FIRST = 4;
-const MORE = 20;
 
 function ReviewRow({ item }: { item: TimeClaim | TimeEntry }): ReactNode {
   const format = useFormat();
@@ -42,17 +40,9 @@ interface ReviewQueueProps {
 
 /** Claims, and entries that are flagged or still run, each one tap from its fix. */
 export function ReviewQueue({ items, ...heading }: ReviewQueueProps): ReactNode {
-  const [shown, setShown] = useState(AT_FIRST);
   return (
     <Section {...heading}>
-      <RowCard>
-        {items.slice(0, shown).map((item) => (
-          <ReviewRow key={item.id} item={item} />
-        ))}
-        {items.length > shown && (
-          <Button kind="plain" label="Show more" onPress={() => setShown(shown + MORE)} />
-        )}
-      </RowCard>
+      <LongCard items={items} atFirst={4} row={(item) => <ReviewRow key={item.id} item={item} />} />
     </Section>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { MoneyField, SaveFooter, Sheet } from '@/components/ui';
+import { MoneyField } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { patchBetween } from '@/domain/records/patch';
 import { useEditor } from '@/hooks/useEditor';
 import { useWorkspace } from '@/hooks/useSession';
@@ -15,12 +16,7 @@ export function FeeSheet({ job, onClose }: { job: Job; onClose(): void }): React
     done: onClose,
   });
   return (
-    <Sheet
-      title="Cancellation fee"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<SaveFooter form={form} label="Save fee" />}
-    >
+    <FormSheet form={form} title="Cancellation fee" label="Save fee" onClose={onClose}>
       <MoneyField
         form={form}
         name="cancellationFeeMinor"
@@ -28,6 +24,6 @@ export function FeeSheet({ job, onClose }: { job: Job; onClose(): void }): React
         hint="Billed in place of the price. Leave it empty for no fee."
         autoFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }
