@@ -39,7 +39,7 @@ function SpreadsheetRow({ of, range }: { of: Spreadsheet; range: DayRange }): Re
   return <DownloadRow icon="bar-chart-outline" title={REPORT_WORDS[of].title} action={action} />;
 }
 
-function ArchiveRow(): ReactNode {
+export function ArchiveRow(): ReactNode {
   const { ask } = useWorkspace();
   const action = useAction(async () => {
     const wanted = await confirm({
