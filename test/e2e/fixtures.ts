@@ -8,6 +8,8 @@ export { expect };
 export const PHONE = { width: 360, height: 780 };
 export const DESK = { width: 1440, height: 900 };
 
+const BLOCKED_BY_POLICY = /Content Security Policy|Trusted ?(Type|HTML|Script)/;
+
 export const test = base.extend({
   /** The production server, with the same callers as in the server's tests. */
   server: [
@@ -38,6 +40,7 @@ export const test = base.extend({
       });
       contexts.push(context);
       context.on('weberror', (error) => errors.push(error.error().stack));
+      context.on('console', (line) => BLOCKED_BY_POLICY.test(line.text()) && errors.push(line.text()));
       const page = await context.newPage();
       await page.goto(path);
       return page;

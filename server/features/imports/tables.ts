@@ -1,4 +1,4 @@
-import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
 
@@ -14,4 +14,14 @@ export const imports = pgTable(
     spared: integer().notNull(),
   },
   (t) => [...recordKeys('imports', t), ownedByBusiness('imports', t.businessId)],
+);
+
+/** The row of a file that each imported series or single visit came from. */
+export const importedRows = pgTable(
+  'imported_rows',
+  { businessId: uuid().notNull(), recordId: uuid().notNull(), signHash: text().notNull() },
+  (t) => [
+    primaryKey({ columns: [t.businessId, t.recordId] }),
+    ownedByBusiness('imported_rows', t.businessId),
+  ],
 );

@@ -9,6 +9,7 @@ export const places = pgTable(
     customerId: uuid().notNull(),
     address: text().notNull(),
     crewNotes: text(),
+    mergedIds: uuid().array().notNull().default([]),
   },
   (t) => [
     ...recordKeys('places', t),
