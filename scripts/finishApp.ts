@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { cutFonts } from './cutFonts';
 
 const HEAD = `<link rel="manifest" href="/app/manifest.webmanifest">
 <link rel="apple-touch-icon" href="/app/icon-192.png">
@@ -15,7 +16,7 @@ const UNUSED_FONTS = '**/Fonts/!(Ionicons.*)';
 async function linkFromPage(folder: string): Promise<void> {
   const page = path.join(folder, 'index.html');
   const html = await readFile(page, 'utf8');
-  await writeFile(page, html.replace(HEAD, '').replace('</head>', `${HEAD}</head>`));
+  await writeFile(page, html.replace('</head>', [HEAD, ...(await cutFonts(folder)), '</head>'].join('\n')));
 }
 
 async function writeServiceWorker(folder: string): Promise<void> {
@@ -39,8 +40,8 @@ async function writeServiceWorker(folder: string): Promise<void> {
 
 async function compress(file: string): Promise<void> {
   const bytes = await readFile(file);
-  // The last two of Brotli's eleven levels take ten times as long.
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  // Brotli's highest level takes ten times as long, which only the first script is worth.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: path.basename(file).startsWith('entry-') ? 11 : 9 };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }

@@ -7,6 +7,7 @@ export const typefaces = {
   strong: 'DMSans_700Bold',
   figure: 'SpaceMono_400Regular',
   'figure-strong': 'SpaceMono_700Bold',
+  icon: 'ionicons',
 } as const;
 
 /** Size and line height. */
