@@ -1,12 +1,13 @@
 import '../global.css';
-import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AppFrame } from '@/components/domain/frame/AppFrame';
+import { STACK_OPTIONS } from '@/components/domain/frame/covering';
+import { SignedInProvider } from '@/components/domain/frame/SignedInProvider';
 import { useSession } from '@/hooks/useSession';
 import { crewlark } from '@/services/crewlark';
 import { watchConnection } from '@/services/device/watchConnection';
-import { fontFiles } from '@/theme/fontFiles';
+import { useTypefaces } from '@/theme/useTypefaces';
 
 export { CrashScreen as ErrorBoundary } from '@/components/domain/frame/Mishaps';
 
@@ -15,8 +16,7 @@ void crewlark.start();
 
 export default function RootLayout(): ReactNode {
   const { status } = useSession();
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const ready = status !== 'starting' && (fontsLoaded || fontError !== null);
+  const ready = useTypefaces() && status !== 'starting';
 
   useEffect(() => watchConnection(crewlark.connection), []);
   useEffect(() => {
@@ -26,17 +26,19 @@ export default function RootLayout(): ReactNode {
   if (!ready) return null;
   const signedIn = status === 'member';
   return (
-    <AppFrame signedIn={signedIn}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="(team)" />
-          <Stack.Screen name="(office)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!signedIn}>
-          <Stack.Screen name="(auth)" />
-        </Stack.Protected>
-      </Stack>
-    </AppFrame>
+    <SignedInProvider>
+      <AppFrame signedIn={signedIn}>
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Protected guard={signedIn}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="(team)" />
+            <Stack.Screen name="(office)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!signedIn}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
+      </AppFrame>
+    </SignedInProvider>
   );
 }

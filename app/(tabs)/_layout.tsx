@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { type ReactNode, useEffect } from 'react';
 import { Calendar } from '@/components/domain/calendar/Calendar';
+import { restWhenCovered } from '@/components/domain/frame/covering';
 import { TabRow } from '@/components/domain/frame/TabRow';
 import { useDesk } from '@/hooks/useDesk';
 import { useMay } from '@/hooks/useSession';
@@ -13,6 +14,7 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={restWhenCovered}
       tabBar={({ state }) => !desk && <TabRow routeName={state.routes[state.index].name} />}
     >
       <Tabs.Protected guard={manages}>

@@ -8,6 +8,7 @@ import type { FiltersOf, Kind, RecordOf } from '@contracts/kinds';
 import { LIMITS } from '@contracts/limits';
 import { useByContent, useOccasion, useRecords } from './useRecords';
 import { useOnline, useWorkspace } from './useSession';
+import { useShown } from './useShown';
 
 interface Fetching extends Loading {
   /** With `paged`: older records are still to be had. */
@@ -72,7 +73,7 @@ export function useRecord<K extends Kind>(
   kind: K,
   id: string | null | undefined,
 ): Loading & { record: RecordOf<K> | undefined } {
-  const stored = useStore(useWorkspace().shown, ({ tables }) => (id ? tables[kind].get(id) : undefined));
+  const stored = useShown(({ tables }) => (id ? tables[kind].get(id) : undefined));
   const occasion = useOccasion();
   const record = useMemo(() => stored && asOf(kind, stored, occasion), [kind, stored, occasion]);
   const { state, retry } = useFetching(kind, { id } as FiltersOf<K>, id && !stored ? 'whole' : 'none');

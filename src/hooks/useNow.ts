@@ -1,26 +1,20 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import { dayOf, MINUTE_MS } from '@/domain/calendar/days';
+import { use, useCallback, useSyncExternalStore } from 'react';
+import { MINUTE_MS } from '@/domain/calendar/days';
 import type { Day, Instant } from '@contracts/stored';
-import { useBusiness } from './useSession';
+import { SignedInContext } from './useSession';
 
-/** Renders again only when the value read from the clock changes. */
-function useClock(read: (nowMs: number) => string, everyMs: number): string {
+/** The time, cut to the minute or to another step. It renders again only when that changes. */
+export function useNow(stepMs = MINUTE_MS): Instant {
   const subscribe = useCallback(
     (notify: () => void) => {
-      const timer = setInterval(notify, everyMs);
+      const timer = setInterval(notify, Math.min(stepMs / 4, 1_000));
       return () => clearInterval(timer);
     },
-    [everyMs],
+    [stepMs],
   );
-  return useSyncExternalStore(subscribe, () => read(Date.now()));
+  const steps = useSyncExternalStore(subscribe, () => Math.floor(Date.now() / stepMs));
+  return new Date(steps * stepMs).toISOString();
 }
-
-/** The time, cut to the minute or to another step. */
-export const useNow = (stepMs = MINUTE_MS): Instant =>
-  useClock((now) => new Date(now - (now % stepMs)).toISOString(), Math.min(stepMs / 4, 1_000));
 
 /** The business's today. */
-export function useToday(): Day {
-  const { timeZone } = useBusiness();
-  return useClock((now) => dayOf(new Date(now).toISOString(), timeZone), 10_000);
-}
+export const useToday = (): Day => use(SignedInContext)!.today;

@@ -8,6 +8,7 @@ import type { Change } from '@/stores/outbox';
 import type { Kind, RecordOf } from '@contracts/kinds';
 import { useNow } from './useNow';
 import { useBusiness, useWorkspace } from './useSession';
+import { useShown } from './useShown';
 
 export function useOccasion(): Occasion {
   const business = useBusiness();
@@ -23,7 +24,7 @@ export function useByContent<T>(value: T): T {
 
 /** All of one kind by id, for looking up names. */
 export function useTable<K extends Kind>(kind: K): ReadonlyMap<string, RecordOf<K>> {
-  return useStore(useWorkspace().shown, ({ tables }) => tables[kind]);
+  return useShown(({ tables }) => tables[kind]);
 }
 
 export function useRecords<K extends Kind>(kind: K, where: Where<K> = {}, order?: Order<K>): RecordOf<K>[] {
@@ -39,8 +40,8 @@ export function useRecords<K extends Kind>(kind: K, where: Where<K> = {}, order?
 
 /** The first change to this record that the server does not have yet. */
 export function useUnsentChange(id: string | undefined): Change | undefined {
-  const { shown, outbox } = useWorkspace();
-  const changeId = useStore(shown, ({ unsent }) => id && unsent.get(id));
+  const { outbox } = useWorkspace();
+  const changeId = useShown(({ unsent }) => id && unsent.get(id));
   return useStore(outbox, ({ changes }) =>
     changeId ? changes.find((change) => change.id === changeId) : undefined,
   );

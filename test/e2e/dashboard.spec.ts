@@ -28,7 +28,7 @@ test('a new business opens on the empty Home, with zero counts', async ({ server
 
   // The chart and the calendar come apart from the app, and unasked.
   await page.waitForFunction(() =>
-    ['HoursChart', 'CalendarScreen'].every((part) =>
+    ['charts', 'CalendarScreen'].every((part) =>
       performance.getEntriesByType('resource').some(({ name }) => name.includes(part)),
     ),
   );

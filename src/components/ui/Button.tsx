@@ -1,10 +1,11 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 import { palette } from '@/theme/tokens';
 import type { Ink } from '@/theme/tones';
 import { BrandGradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
+import { View } from './plain';
 import { Text } from './Text';
 
 const KINDS = {
@@ -49,7 +50,7 @@ export function Button({
         disabled={Boolean(whyNot) || busy}
         onPress={() => onPress()}
         className={clsx(
-          'justify-center overflow-hidden rounded-full px-4 active:opacity-75',
+          'justify-center overflow-hidden rounded-full px-gutter active:opacity-75',
           large ? 'py-5' : 'py-2',
           whyNot ? 'min-h-control border border-grey-edge bg-grey-fill' : KINDS[kind].box,
         )}

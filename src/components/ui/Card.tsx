@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import { Children, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { View } from './plain';
 
 const LOOKS = {
   plain: 'border-line bg-white',

@@ -1,9 +1,11 @@
 import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useDesk } from '@/hooks/useDesk';
 import { Rule } from './Card';
 import { type Loading, LoadNotice } from './LoadNotice';
+import { LongList } from './LongList';
+import { View } from './plain';
 import { Text } from './Text';
 
 export interface Column<Item> {
@@ -72,19 +74,17 @@ export function DataList<Item extends { id: string }>({
     const content = cell(item);
     if (typeof content !== 'string') return content;
     return (
-      <Text variant={index === 0 ? 'strong' : 'body'} numberOfLines={1}>
+      <Text variant={index === 0 ? 'strong' : 'body'} className="max-w-full">
         {content}
       </Text>
     );
   }
 
   return (
-    <FlatList
-      data={items}
-      keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={16}
-      windowSize={7}
+    <LongList
+      items={items}
+      itemHeight={desk ? 53 : 60}
+      above={header ? 240 : 120}
       onEndReached={onEndReached}
       ListHeaderComponent={
         <>
@@ -105,7 +105,7 @@ export function DataList<Item extends { id: string }>({
       }
       ListEmptyComponent={!loading || loading.state === 'ready' ? empty : null}
       ListFooterComponent={<View className="pt-2.5 pb-4">{loading && <LoadNotice of={loading} />}</View>}
-      renderItem={({ item, index }) => (
+      draw={(item, index) => (
         <View className="justify-center">
           {lead && <View className="absolute left-[17px] z-10">{lead(item)}</View>}
           <Pressable

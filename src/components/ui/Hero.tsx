@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { BrandGradient } from './Gradient';
+import { View } from './plain';
 
 /** The gradient panel, at most one a screen. Its text is solid white. */
 export function Hero({ children }: { children: ReactNode }): ReactNode {

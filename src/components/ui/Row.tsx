@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { Tone } from '@/theme/tones';
 import { Icon, type IconName, IconTile } from './Icon';
+import { View } from './plain';
 import { Text } from './Text';
 
 interface RowProps {
@@ -19,14 +20,12 @@ interface RowProps {
 /** One line of a list: a title, a detail under it, and something at each end. */
 export function Row({ title, detail, icon, tone, lead, end, onPress }: RowProps): ReactNode {
   const content = (
-    <View className="min-h-14 flex-row items-center gap-3 py-2.5">
+    <View className="min-h-14 flex-row flex-wrap items-center justify-end gap-x-[12px] gap-y-1 py-2.5">
       {icon ? <IconTile name={icon} tone={tone} /> : lead}
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
+      <View className="min-w-24 flex-1">
+        <Text variant="strong">{title}</Text>
         {detail ? (
-          <Text variant="small" ink="muted" numberOfLines={2}>
+          <Text variant="small" ink="muted">
             {detail}
           </Text>
         ) : null}
@@ -53,7 +52,7 @@ interface FactProps {
 /** A labelled value on a detail screen. */
 export function Fact({ label, value, icon, children }: FactProps): ReactNode {
   return (
-    <View className="min-h-14 flex-row items-center gap-3 py-2">
+    <View className="min-h-14 flex-row items-center gap-[12px] py-2">
       {icon && <IconTile name={icon} />}
       <View className="flex-1">
         <Text variant="small" ink="muted">

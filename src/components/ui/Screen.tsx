@@ -1,13 +1,14 @@
 import clsx from 'clsx';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDesk } from '@/hooks/useDesk';
 import { goBack } from '@/utils/goBack';
 import { RoundButton } from './Button';
 import { PageGradient } from './Gradient';
 import { useScreenFocus } from './keyboard';
+import { View } from './plain';
 import { Text } from './Text';
 
 export interface ScreenProps {
@@ -55,11 +56,11 @@ export function Screen({
           />
         )}
         <View className="flex-1">
-          <Text role="heading" aria-level={1} variant={desk ? 'display' : 'title'} numberOfLines={2}>
+          <Text role="heading" aria-level={1} variant={desk ? 'display' : 'title'}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" ink="grey" numberOfLines={2}>
+            <Text variant="small" ink="grey">
               {subtitle}
             </Text>
           ) : null}

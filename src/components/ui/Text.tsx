@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 import { type Ink, INK_CLASS } from '@/theme/tones';
+import { PlainText } from './plain';
 
 const VARIANTS = {
   display: 'font-strong text-display',
@@ -35,5 +36,5 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', ink = 'ink', className, ...rest }: TextProps): ReactNode {
-  return <NativeText {...rest} className={clsx('min-w-0', VARIANTS[variant], INK_CLASS[ink], className)} />;
+  return <PlainText {...rest} className={clsx('min-w-0', VARIANTS[variant], INK_CLASS[ink], className)} />;
 }

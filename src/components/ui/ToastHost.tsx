@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 import { useStore } from 'zustand';
 import { lengths } from '@/theme/tokens';
 import type { Tone } from '@/theme/tones';
 import { Notice } from './Notice';
+import { View } from './plain';
 import { latestToast } from './toast';
 
 const SHOWN_MS = { success: 3_000, error: 6_000 };
@@ -22,7 +22,7 @@ const drawAs = (tone: Tone) =>
 const config = { success: drawAs('green'), error: drawAs('red') };
 
 /** Toasts lie over the screen, and let every tap through. */
-export default function ToastHost(): ReactNode {
+export function ToastHost(): ReactNode {
   const { message } = useStore(latestToast);
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {

@@ -14,7 +14,7 @@ interface SplitOff<Props> {
  * that it has arrived, and a failed load is tried again instead of crashing the screen.
  */
 export function splitOff<Props extends object>(
-  load: () => Promise<{ default: ComponentType<Props> }>,
+  load: () => Promise<ComponentType<Props>>,
   frameNotice: (notice: ReactNode) => ReactNode = (notice) => notice,
 ): SplitOff<Props> {
   const code = createStore<{ Loaded?: ComponentType<Props>; failed?: boolean }>(() => ({}));
@@ -23,7 +23,7 @@ export function splitOff<Props extends object>(
     if (code.getState().Loaded) return;
     code.setState({ failed: false });
     load().then(
-      (module) => code.setState({ Loaded: module.default }),
+      (Loaded) => code.setState({ Loaded }),
       () => code.setState({ failed: true }),
     );
   }

@@ -30,8 +30,10 @@ export const clockTimeOf = (instant: Instant, timeZone: string): ClockTime =>
   wallClock(instant, timeZone).slice(11, 16);
 
 /** A time that the clocks skip moves forward; one that they repeat is the earlier. */
-export const instantAt = (day: Day, time: ClockTime, timeZone: string): Instant =>
-  moment.tz(`${day}T${time}`, 'YYYY-MM-DDTHH:mm', timeZone).toISOString();
+export function instantAt(day: Day, time: ClockTime, timeZone: string): Instant {
+  const wall = `${day}T${time}Z`;
+  return addMs(wall, moment.tz.zone(timeZone)!.parse(Date.parse(wall)) * MINUTE_MS);
+}
 
 export const startOfDay = (day: Day, timeZone: string): Instant => instantAt(day, '00:00', timeZone);
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { SectionList, View } from 'react-native';
 import { Button } from '@/components/ui';
+import { LongList } from '@/components/ui/LongList';
+import { View } from '@/components/ui/plain';
 import { dayOf } from '@/domain/calendar/days';
 import { jobsOn } from '@/domain/schedule/periods';
 import { useBusiness } from '@/hooks/useSession';
@@ -19,29 +20,42 @@ interface AgendaProps {
   onAdd?(day: Day): void;
 }
 
+/** A job on a day, or without one the day's heading. */
+interface Line {
+  id: string;
+  day: Day;
+  count: number;
+  job?: Job;
+}
+
 export function Agenda({ days, jobs, header, onAdd }: AgendaProps): ReactNode {
   const { timeZone } = useBusiness();
-  const sections = days
-    .map((day) => ({ key: day, data: jobsOn(day, jobs, timeZone) }))
-    .filter(({ data }, index) => index === 0 || data.length > 0);
+  const lines = days.flatMap((day, index): Line[] => {
+    const ofDay = jobsOn(day, jobs, timeZone);
+    const heading = { id: day, day, count: ofDay.length };
+    return index > 0 && ofDay.length === 0
+      ? []
+      : [heading, ...ofDay.map((job) => ({ ...heading, id: day + job.id, job }))];
+  });
   return (
-    <SectionList
-      sections={sections}
-      windowSize={5}
-      stickySectionHeadersEnabled={false}
+    <LongList
+      items={lines}
+      itemHeight={110}
+      above={header ? 480 : 120}
       ListHeaderComponent={header}
-      renderSectionHeader={({ section: { key: day, data } }) => (
-        <DayHeading day={day} count={data.length}>
-          {onAdd && data.length === 0 && (
-            <Button kind="secondary" icon="add" label="Add a job" onPress={() => onAdd(day)} />
-          )}
-        </DayHeading>
-      )}
-      renderItem={({ item: job, section }) => (
-        <View className="pb-2">
-          <JobCard job={job} under={dayOf(job.start, timeZone) === section.key ? 'day' : undefined} />
-        </View>
-      )}
+      draw={({ day, count, job }) =>
+        job ? (
+          <View className="pb-2">
+            <JobCard job={job} under={dayOf(job.start, timeZone) === day ? 'day' : undefined} />
+          </View>
+        ) : (
+          <DayHeading day={day} count={count}>
+            {onAdd && count === 0 && (
+              <Button kind="secondary" icon="add" label="Add a job" onPress={() => onAdd(day)} />
+            )}
+          </DayHeading>
+        )
+      }
     />
   );
 }

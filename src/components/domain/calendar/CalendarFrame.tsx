@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button, PeriodSwitch, RoundButton, Screen, Segments } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { periodOf, stepBy, type Unit } from '@/domain/schedule/periods';
 import { useDesk } from '@/hooks/useDesk';
 import { useBusiness, useFormat } from '@/hooks/useSession';

@@ -29,7 +29,7 @@ const jobsOf = ({ id }: Whose, jobs: Job[]): Job[] =>
 
 const inWords = ({ id, name }: Whose): string => (id ? `for ${firstName(name)}` : 'unassigned');
 
-export default function CalendarScreen(): ReactNode {
+export function CalendarScreen(): ReactNode {
   const { timeZone, weekStartsOn } = useBusiness();
   const format = useFormat();
   const desk = useDesk();

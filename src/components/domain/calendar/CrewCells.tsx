@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import { memo, type ReactNode, useMemo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { View } from '@/components/ui/plain';
 import { awayOn } from '@/domain/crew/absences';
 import { type Cell, isMovable } from '@/domain/schedule/moves';
 import { jobsIn, type Span } from '@/domain/schedule/periods';

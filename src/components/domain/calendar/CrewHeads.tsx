@@ -1,8 +1,9 @@
 /** The headings of the crew's week: days along the top, people down the side. */
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Avatar, IconTile, Text } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import type { CrewRow } from '@/domain/schedule/crewRows';
 import { dayNumber } from '@/domain/schedule/periods';
 import { plural } from '@/domain/text/words';

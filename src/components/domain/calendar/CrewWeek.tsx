@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue, useMemo, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { View } from '@/components/ui/plain';
 import { type DayRange, daysIn } from '@/domain/calendar/days';
 import { crewRows } from '@/domain/schedule/crewRows';
 import { carried, type Cell } from '@/domain/schedule/moves';

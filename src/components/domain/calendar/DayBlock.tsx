@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { Icon, Text } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { briefTimes } from '@/domain/schedule/briefTimes';
 import type { Block } from '@/domain/schedule/dayLayout';
 import { isMovable, type Slot } from '@/domain/schedule/moves';

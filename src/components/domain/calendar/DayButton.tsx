@@ -1,13 +1,13 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon, type Status, Text } from '@/components/ui';
-import { awayOn } from '@/domain/crew/absences';
+import { View } from '@/components/ui/plain';
 import { customerName } from '@/domain/customers/names';
 import { dayNumber } from '@/domain/schedule/periods';
 import { firstName } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';
-import { useRecords, useTable } from '@/hooks/useRecords';
+import { useTable } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';
 import { palette } from '@/theme/tokens';
 import { TINT_CLASS } from '@/theme/tones';
@@ -71,6 +71,7 @@ interface DayButtonProps {
   day: Day;
   /** The day's. */
   jobs: Job[];
+  away: Absence[];
   selected: boolean;
   /** It belongs to the month before or after. */
   outside?: boolean;
@@ -80,11 +81,10 @@ interface DayButtonProps {
 }
 
 /** A day of a month or a week, with its jobs in their colours. */
-export function DayButton({ day, jobs, selected, outside, roomy, onPress }: DayButtonProps): ReactNode {
+export function DayButton({ day, jobs, away, selected, outside, roomy, onPress }: DayButtonProps): ReactNode {
   const format = useFormat();
   const isToday = useToday() === day;
   const summary = tally(jobs).map(({ words }) => words);
-  const away = awayOn({ from: day, to: day }, useRecords('absences'));
   const plain = away.length > 0 ? 'border-dashed border-outline bg-grey-fill' : 'border-transparent';
   return (
     <Pressable

@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import { type ReactNode, useRef } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Text } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { clockTimeOf, dayOf } from '@/domain/calendar/days';
 import { briefTime } from '@/domain/schedule/briefTimes';
 import { type Block, hoursOf, openingMinute } from '@/domain/schedule/dayLayout';

@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon, Text } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { needsCleaner } from '@/domain/jobs/status';
 import { briefTimes } from '@/domain/schedule/briefTimes';
 import type { Span } from '@/domain/schedule/periods';

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { jobsIn, spanOfDay } from '@/domain/schedule/periods';
 import { useBusiness } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';

@@ -4,7 +4,7 @@ import { FieldFrame, type FieldProps, SelectBox, useField } from '@/components/u
 import { customerName } from '@/domain/customers/names';
 import { useTable } from '@/hooks/useRecords';
 import type { Customer } from '@contracts/customers';
-import { customerOptions } from './customerOptions';
+import { useCustomerOptions } from './directory';
 import { NewCustomerSheet } from './NewCustomerSheet';
 
 interface CustomerFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
@@ -22,9 +22,10 @@ export function CustomerField<Values extends FieldValues>(props: CustomerFieldPr
   const { value, error, set } = useField<string, Values>(frame);
   const customers = useTable('customers');
   const [newName, setNewName] = useState<string>();
+  const known = useCustomerOptions();
   const options = useMemo(
-    () => [...(optional ? [{ value: '', label: emptyLabel }] : []), ...customerOptions(customers.values())],
-    [customers, optional, emptyLabel],
+    () => (optional ? [{ value: '', label: emptyLabel }, ...known] : known),
+    [known, optional, emptyLabel],
   );
 
   function choose(customer: Customer | undefined): void {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import {
   AddButton,
   Avatar,
@@ -14,17 +13,17 @@ import {
   SearchBox,
   Text,
 } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { owedByCustomer } from '@/domain/customers/balances';
-import { customerRules } from '@/domain/customers/kind';
-import { byName } from '@/domain/customers/names';
 import { UNPAID } from '@/domain/invoices/status';
 import { plural } from '@/domain/text/words';
-import { useList } from '@/hooks/useFetched';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords, useTable } from '@/hooks/useRecords';
 import { useSearch } from '@/hooks/useSearch';
 import { useFormat } from '@/hooks/useSession';
 import type { Customer } from '@contracts/customers';
+import { useFirstSync } from '../dashboard/useFirstSync';
 import { UnsentPill } from '../outbox/Unsent';
+import { inNameOrder, searchTextOf } from './directory';
 
 const COLUMNS: Column<Customer>[] = [
   { title: 'Name', share: 3, cell: ({ name }) => name },
@@ -37,10 +36,10 @@ const addCustomer = (): void => router.push('/customers/new');
 
 export function CustomerList(): ReactNode {
   const { money } = useFormat();
-  const customers = useList('customers', {});
-  const sorted = useMemo(() => byName(customers.records), [customers.records]);
+  const firstSync = useFirstSync();
+  const sorted = inNameOrder(useTable('customers'));
   const [typed, setTyped] = useState('');
-  const found = useSearch(sorted, customerRules.searchText!, typed);
+  const found = useSearch(sorted, searchTextOf, typed);
   const unpaid = useRecords('invoices', { status: { in: UNPAID } });
   const owed = useMemo(() => owedByCustomer(unpaid), [unpaid]);
 
@@ -73,7 +72,7 @@ export function CustomerList(): ReactNode {
       <SearchBox placeholder="Name, email, phone or address" value={typed} onChangeText={setTyped} />
       <DataList
         items={found}
-        loading={customers}
+        loading={firstSync}
         columns={[...COLUMNS, { title: 'Unpaid', share: 2, alignEnd: true, cell: standing }]}
         row={(customer) => (
           <Row

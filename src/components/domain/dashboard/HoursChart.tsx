@@ -12,7 +12,7 @@ const SHORTEST_BAR = 4;
 const WHOLE_HOURS_FROM = 100 * 60;
 const THEME = { background: palette.transparent, plotBackground: palette.transparent };
 
-export default function HoursChart({
+export function HoursChart({
   days,
   width,
   height,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Section } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { splitOff } from '@/components/ui/splitOff';
 import { useSize } from '@/components/ui/useSize';
 import { type DayRange, daysIn } from '@/domain/calendar/days';
@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useSession';
 import type { Day } from '@contracts/stored';
 import type { TimeEntry } from '@contracts/time';
 
-export const HoursChart = splitOff(() => import('./HoursChart'));
+export const HoursChart = splitOff(async () => (await import('../reports/charts')).HoursChart);
 
 export function WeekHours({
   week,

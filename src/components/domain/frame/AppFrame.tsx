@@ -1,24 +1,29 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { ConfirmHost } from '@/components/ui/confirm';
+import { View } from '@/components/ui/plain';
 import { splitOff } from '@/components/ui/splitOff';
+import { latestToast } from '@/components/ui/toast';
 import { useDesk } from '@/hooks/useDesk';
 import { Reminders } from '../crew/Reminders';
+import { DirectoryAhead } from '../customers/directory';
 import { FilesAhead } from '../media/FilesAhead';
 import { ConnectionStrip } from '../outbox/ConnectionStrip';
 import { Sidebar } from './Sidebar';
 
 // Its library brings ten icon sets, which the first screen need not wait for.
 const ToastHost = splitOff(
-  () => import('@/components/ui/ToastHost'),
+  async () => (await import('@/components/ui/ToastHost')).ToastHost,
   () => null,
 );
 
 /** What surrounds every screen. */
 export function AppFrame({ signedIn, children }: { signedIn: boolean; children: ReactNode }): ReactNode {
   const desk = useDesk();
+  const toasted = useStore(latestToast, ({ message }) => message !== undefined);
   const { top, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -33,9 +38,10 @@ export function AppFrame({ signedIn, children }: { signedIn: boolean; children: 
         {children}
       </View>
       {signedIn && <FilesAhead />}
+      {signedIn && <DirectoryAhead />}
       <Reminders signedIn={signedIn} />
       <ConfirmHost />
-      <ToastHost />
+      {(signedIn || toasted) && <ToastHost />}
     </KeyboardAvoidingView>
   );
 }

@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import { router, usePathname } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView } from 'react-native';
 import { Avatar, CountDot, Icon, Mark, Row, Rule, Text } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { useBusiness, useMe } from '@/hooks/useSession';
 import { type Destination, DESTINATIONS, isAt, MORE, REQUESTS } from './destinations';
 import { useNewRequestCount } from './useNewRequests';

@@ -1,9 +1,10 @@
 import clsx from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountDot, Icon, Text } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { useMe } from '@/hooks/useSession';
 import { DESTINATIONS, MORE } from './destinations';
 import { useNewRequestCount } from './useNewRequests';
@@ -29,7 +30,7 @@ export function TabRow({ routeName }: { routeName: string }): ReactNode {
           >
             <View
               className={clsx(
-                'h-7.5 w-13 items-center justify-center rounded-full',
+                'h-[30px] w-[52px] items-center justify-center rounded-full',
                 selected && 'bg-blue-fill',
               )}
             >

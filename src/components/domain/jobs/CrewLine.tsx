@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Avatar, Icon, Text } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { needsCleaner } from '@/domain/jobs/status';
 import { firstName } from '@/domain/text/words';
 import { useTable } from '@/hooks/useRecords';

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { FlatList, View } from 'react-native';
 import { type Loading, LoadNotice, Section } from '@/components/ui';
+import { LongList } from '@/components/ui/LongList';
+import { View } from '@/components/ui/plain';
 import { type JobDay, jobsByDay } from '@/domain/jobs/agenda';
 import { plural } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';
@@ -28,15 +29,14 @@ function DayHeading({ day, jobs }: JobDay): ReactNode {
 export function JobAgenda({ jobs, first, card, header, empty, loading }: JobAgendaProps): ReactNode {
   const { timeZone } = useBusiness();
   const items = useMemo(
-    () => jobsByDay(jobs, timeZone, first).flatMap((day) => [day, ...day.jobs]),
+    () => jobsByDay(jobs, timeZone, first).flatMap((day) => [{ ...day, id: day.day }, ...day.jobs]),
     [jobs, first, timeZone],
   );
   return (
-    <FlatList
-      data={items}
-      keyExtractor={(item) => ('id' in item ? item.id : item.day)}
-      keyboardShouldPersistTaps="handled"
-      windowSize={7}
+    <LongList
+      items={items}
+      itemHeight={110}
+      above={280}
       ListHeaderComponent={<View className="gap-2.5 pb-1.5">{header}</View>}
       ListEmptyComponent={loading.state === 'ready' ? <View className="pt-1">{empty}</View> : null}
       ListFooterComponent={
@@ -44,8 +44,8 @@ export function JobAgenda({ jobs, first, card, header, empty, loading }: JobAgen
           <LoadNotice of={loading} />
         </View>
       }
-      renderItem={({ item }) => (
-        <View className="pb-2.5">{'id' in item ? card(item) : <DayHeading {...item} />}</View>
+      draw={(item) => (
+        <View className="pb-2.5">{'jobs' in item ? <DayHeading {...item} /> : card(item)}</View>
       )}
     />
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card, Icon, type IconName, Pill, Text } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { isUnbilled } from '@/domain/billing/unbilled';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';
@@ -32,7 +32,7 @@ function Line({ icon, children }: { icon: IconName; children: string }): ReactNo
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={icon} ink="grey" size="small" />
-      <Text variant="small" ink="grey" numberOfLines={2} className="shrink">
+      <Text variant="small" ink="grey" className="shrink">
         {children}
       </Text>
     </View>

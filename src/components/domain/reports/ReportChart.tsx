@@ -35,7 +35,7 @@ interface ReportChartProps {
   height: number;
 }
 
-export default function ReportChart({ rows, pair, ofMonths, width, height }: ReportChartProps): ReactNode {
+export function ReportChart({ rows, pair, ofMonths, width, height }: ReportChartProps): ReactNode {
   const format = useFormat();
   const letters = Math.min(LONGEST_NAME, Math.floor(width / FONT_SIZE / 2));
   const labels = new Map(

@@ -1,9 +1,8 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { Avatar, Card, Icon, Row, Section, SelectBox, Text } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { owedByCustomer } from '@/domain/customers/balances';
 import { matchCustomer, phoneKeyOf } from '@/domain/customers/matching';
-import { byName, contactLine } from '@/domain/customers/names';
 import { emptyTables, runInMemory } from '@/domain/records/memory';
 import { plural } from '@/domain/text/words';
 import { useList } from '@/hooks/useFetched';
@@ -11,6 +10,7 @@ import { useOccasion, useRecords, useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Customer } from '@contracts/customers';
 import type { BookingRequest } from '@contracts/requests';
+import { useCustomerOptions } from '../customers/directory';
 
 const NEW_CUSTOMER = 'new';
 
@@ -89,19 +89,15 @@ export function MatchedCustomer({
   request: BookingRequest;
   choice: CustomerChoice;
 }): ReactNode {
-  const customers = useTable('customers');
+  const known = useCustomerOptions();
   const options = useMemo(
     () => [
       { value: NEW_CUSTOMER, label: 'New customer', detail: `${request.name}, from this request` },
-      ...byName(customers.values()).map((known) => ({
-        value: known.id,
-        label: known.name,
-        detail: contactLine(known),
-      })),
+      ...known,
     ],
-    [customers, request.name],
+    [known, request.name],
   );
-  const picker = customers.size > 0 && (
+  const picker = known.length > 0 && (
     <SelectBox compact="Change" label="Customer" options={options} value={value} onChange={choose} />
   );
 

@@ -1,7 +1,7 @@
 /** The controls that the board has on a phone and on a desk alike. */
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button, ChoiceChip, ChoiceRow, EmptyPanel, PeriodSwitch, SelectBox } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { daysBetween } from '@/domain/calendar/days';
 import { EVERYONE, stepDates, UNASSIGNED } from '@/domain/jobs/board';
 import { useFormat } from '@/hooks/useSession';

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
 import { AddButton, Button, LoadNotice, Pill, Screen, SearchBox, Text } from '@/components/ui';
+import { LongList } from '@/components/ui/LongList';
+import { View } from '@/components/ui/plain';
 import { isOpen } from '@/domain/jobs/status';
 import { plural } from '@/domain/text/words';
 import { type JobStatus, jobStatusSchema } from '@contracts/jobs';
@@ -18,7 +19,7 @@ function StatusColumn({ board, status }: { board: Board; status: JobStatus }): R
     <View
       role="region"
       aria-label={JOB_STATUS[status].label}
-      className="w-56 grow overflow-hidden rounded-card border border-line bg-soft"
+      className="flex-1 overflow-hidden rounded-card border border-line bg-soft"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-1 p-3">
         <Pill {...JOB_STATUS[status]} />
@@ -26,13 +27,12 @@ function StatusColumn({ board, status }: { board: Board; status: JobStatus }): R
           {plural(jobs.length, 'job')}
         </Text>
       </View>
-      <FlatList
+      <LongList
         key={board.dates.from}
-        data={jobs}
-        keyExtractor={({ id }) => id}
-        initialNumToRender={6}
-        windowSize={5}
-        renderItem={({ item }) => (
+        items={jobs}
+        itemHeight={160}
+        above={200}
+        draw={(item) => (
           <View className="px-2 pb-2">
             <BoardCard job={item} under="status" next={item === board.next} />
           </View>
@@ -73,11 +73,11 @@ export function DeskBoard({ board }: { board: Board }): ReactNode {
       {board.jobs.length === 0 && board.loading.state === 'ready' ? (
         <NoJobs board={board} />
       ) : (
-        <ScrollView horizontal contentContainerClassName="grow gap-3 pb-5">
+        <View className="flex-1 flex-row gap-3 pb-5">
           {jobStatusSchema.options.map((status) => (
             <StatusColumn key={status} board={board} status={status} />
           ))}
-        </ScrollView>
+        </View>
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ChoiceChip, ChoiceRow, FieldFrame, useField } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 import { dayOf } from '@/domain/calendar/days';
 import { overlapsOf } from '@/domain/jobs/overlaps';
 import { useList } from '@/hooks/useFetched';

@@ -10,13 +10,14 @@ import { newId } from '@/services/device/newId';
 import { goBack } from '@/utils/goBack';
 import * as field from '@contracts/fields';
 import { useCreateJob } from '../../series/jobSaving';
+import { repeatValuesOf } from '../../series/repeatValues';
 import { JobForm } from './JobForm';
 import { FIELD_FOR, valuesOf } from './jobValues';
 
-type Params = Partial<Record<'customerId' | 'day' | 'time' | 'assigneeId' | 'back', string>>;
+type Params = Partial<Record<'customerId' | 'day' | 'time' | 'assigneeId' | 'repeats' | 'back', string>>;
 
 export function NewJob(): ReactNode {
-  const { customerId = '', assigneeId, day, time = '', back } = useLocalSearchParams<Params>();
+  const { customerId = '', assigneeId, day, time = '', repeats, back } = useLocalSearchParams<Params>();
   const createJob = useCreateJob();
   const occasion = useOccasion();
   const { timeZone } = occasion.business;
@@ -29,8 +30,9 @@ export function NewJob(): ReactNode {
     assigneeIds: field.id.array().safeParse([assigneeId]).data,
     ...proposedSpan({ day: field.day.safeParse(day).data, time: parseClockTime(time) }, occasion),
   };
+  const values = valuesOf(proposed, timeZone);
   const form = useEditor({
-    initial: valuesOf(proposed, timeZone),
+    initial: repeats ? { ...values, repeat: repeatValuesOf({ every: 1, unit: 'week' }, values.day) } : values,
     fieldFor: FIELD_FOR,
     save: createJob,
     done({ start }) {

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import { palette, typefaces, typeScale } from '@/theme/tokens';
+
+/** A model's words must neither fetch an image nor hide where a link leads. */
+const parser = MarkdownIt().disable(['image', 'link', 'autolink', 'reference']);
+
+const strong = { fontFamily: typefaces.strong, fontWeight: 'normal' } as const;
+const heading = { ...strong, fontSize: typeScale.title[0], marginTop: 4 };
+
+const styles = StyleSheet.create({
+  body: {
+    fontFamily: typefaces.body,
+    fontSize: typeScale.body[0],
+    lineHeight: typeScale.body[1],
+    color: palette.ink,
+    gap: 8,
+  },
+  paragraph: { marginTop: 0, marginBottom: 0 },
+  strong,
+  ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading])),
+});
+
+export function ReplyText({ text }: { text: string }): ReactNode {
+  return (
+    <Markdown markdownit={parser} style={styles}>
+      {text}
+    </Markdown>
+  );
+}
