@@ -27,6 +27,7 @@ module.exports = {
     roots: ['test/app'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', './test/app/phone.ts'],
+    transform: { '\\.[jt]sx?$': ['./test/app/transform.js', { platform }] },
     transformIgnorePatterns: [`/node_modules/(?!${SOURCE_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/app/noStyles.json',

@@ -1,6 +1,8 @@
 /** The native parts of a phone that jest-expo does not bring. */
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://crewlark.example';
 globalThis.navigator ??= { product: 'ReactNative' };
+// React records a stack for every element, and Jest makes each a hundred frames deep.
+Error.stackTraceLimit = 10;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

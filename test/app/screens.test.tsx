@@ -6,20 +6,18 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { httpApi } from '@/services/api/httpApi';
 import { crewlark } from '@/services/crewlark';
 import { seed } from '../fakeApi/seed';
+import { addRecords, addressOf, screensFor } from './screenList';
 
 // Reanimated's mock, which the router's helper installs, gives this hook no `get`.
 const reanimated = jest.requireMock('react-native-reanimated');
 reanimated.useScrollOffset = () => reanimated.useSharedValue(0);
 
 const api = httpApi();
-const areas = readdirSync(`${__dirname}/screens`).map((file) => jest.requireActual(`./screens/${file}`));
-const screensFor = (role) => areas.flatMap((area) => area[role] ?? []);
-const records = {};
-let business;
+let business, records;
 
 beforeAll(async () => {
   business = await seed({ api, lastCodeFor: api.lastCodeFor });
-  for (const { addRecords } of areas) Object.assign(records, await addRecords?.({ ...business, api }));
+  records = await addRecords({ ...business, api });
 });
 
 const measured = new WeakSet();
@@ -47,10 +45,7 @@ async function visitAll(screens) {
   const missing = [];
   await soon(() => screen.queryAllByRole('heading'));
   for (const [route, words, ...presses] of screens) {
-    const address = route
-      .replace(/([\w-]+)\/\[id\]/, (_, name) => `${name}/${records[name].id}`)
-      .replace('[kind]', 'unassigned');
-    await act(async () => router.push(address));
+    await act(async () => router.push(addressOf(route, records)));
     for (const name of presses) {
       const [control] = await soon(() => screen.queryAllByRole(/button|tab/, { name }));
       if (control) await act(async () => void fireEvent.press(control));
