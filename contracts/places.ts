@@ -12,6 +12,10 @@ export const placeSchema = baseRecord.extend({
     .describe(
       'Null until it first has any. A cleaner gets them from the day before their visit to the end of its day.',
     ),
+  mergedIds: z
+    .array(stored.id)
+    .optional()
+    .describe('The places that a merge of customers has folded into this one.'),
 });
 export type Place = z.infer<typeof placeSchema>;
 

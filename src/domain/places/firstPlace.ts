@@ -14,6 +14,7 @@ export const firstPlaceOf = (
   customerId: id,
   address: address ?? '',
   crewNotes: crewNotes || null,
+  mergedIds: [],
 });
 
 export function* keepFirstPlace(customer: Customer): Steps<void> {

@@ -5,6 +5,7 @@ import { refuseConflict } from '../records/patch';
 import { find, get, insert, need, remove, type Steps, update } from '../records/steps';
 import { placeAt } from './addresses';
 import { isFirstPlace } from './firstPlace';
+import { editOfTwin, placeNow } from './merging';
 import { adoptWork, relocateWork } from './work';
 
 /** What follows from a place's new address: the customer's own if it is their first, and work already booked there. */
@@ -29,7 +30,10 @@ export const placeOperations = {
       const fields = { customerId, address, crewNotes: crewNotes || (blank?.crewNotes ?? null) };
       const place = blank
         ? yield* update('places', blank, fields)
-        : yield* insert('places', customer.address ? (id ?? newId()) : customerId, fields);
+        : yield* insert('places', customer.address ? (id ?? newId()) : customerId, {
+            ...fields,
+            mergedIds: [],
+          });
       yield* settleAddress(place);
       yield* adoptWork(place);
       return place;
@@ -40,8 +44,9 @@ export const placeOperations = {
     kind: 'places',
     permission: 'customers:manage',
     label: 'Address changed',
-    *run({ id, was, ...fields }, context) {
-      const before = yield* need('places', id);
+    *run({ id, ...edit }, context) {
+      const before = yield* placeNow(id);
+      const { was, ...fields } = before.id === id ? edit : editOfTwin(edit, before);
       refuseConflict('places', before, { was, ...fields }, context);
       const place = yield* update('places', before, fields);
       if (place.address !== before.address) yield* settleAddress(place);
