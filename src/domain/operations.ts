@@ -8,7 +8,6 @@ import { businessOperations } from './business/operations';
 import { crewOperations } from './crew/operations';
 import { customerOperations } from './customers/operations';
 import { documentOperations } from './documents/operations';
-import { importsOperations } from './imports/operations';
 import { invoiceOperations } from './invoices/operations';
 import { jobOperations } from './jobs/operations';
 import { memberOperations } from './members/operations';
@@ -36,7 +35,6 @@ export const OPERATIONS = {
   ...documentOperations,
   ...crewOperations,
   ...messagesOperations,
-  ...importsOperations,
   ...billingOperations,
   ...payrollOperations,
 };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { assertRefused } from '../support/callers';
+import { addJob, assertRefused } from '../support/callers';
 import { importFile, importForm, sample, workbook } from '../support/imports';
 import { addInvoice } from '../support/invoices';
 import { serverForTests } from '../support/server';
@@ -55,6 +55,32 @@ test('a schedule gives series and single visits from the chosen day on, and adds
   }
   assert.deepEqual(counts(await bring()), [0, 6, []]);
   assert.equal((await all(owner, 'series')).length, 5);
+});
+
+test('what was moved or retimed since its import is not added again, but what was deleted is', async () => {
+  const { owner, visitsOf } = await arrived();
+  const bring = () => importFile(owner, 'schedules', sample('own-schedule.csv'));
+  await bring();
+  const [[single], [first]] = [await visitsOf('Celeste'), await visitsOf('Harriet')];
+  await owner.patch(`/jobs/${single.id}`, { start: '2027-02-03T16:00:00Z', end: '2027-02-03T20:00:00Z' });
+  await owner.post(`/series/${first.seriesId}/edit`, { from: '2027-01-18', startTime: '11:00' });
+  assert.equal((await visitsOf('Harriet'))[0].start, '2027-01-18T16:00:00.000Z');
+  assert.deepEqual(counts(await bring()), [0, 6, []]);
+
+  await owner.delete(`/jobs/${single.id}`);
+  assert.deepEqual(counts(await bring()), [1, 5, []]);
+});
+
+test('a row that gives only the street matches a visit at the whole address', async () => {
+  const { owner, ids } = await arrived();
+  await addJob(owner, {
+    customerId: ids.Omar,
+    start: '2027-02-01T14:00:00Z',
+    address: '4 Gull Rd, Rockport',
+  });
+  const content =
+    'Customer,Date,Time,Duration,Repeats,Address\nOmar Siddiqui,2027-02-01,9:00,2 h,once,4 Gull Rd';
+  assert.deepEqual(counts(await importFile(owner, 'schedules', content)), [0, 1, []]);
 });
 
 test('a schedule reads the same with decimal commas, the day first, or as a workbook', async () => {

@@ -10,6 +10,7 @@ import { activity } from '../../db/tables';
 import { type Scope, STORAGE } from '../../records/storage';
 import type { MemberCause, Writer } from '../../records/writer';
 import type { Services } from '../../services';
+import { rememberRows } from './earlierRows';
 
 /** What an import adds has ids that follow from its own, so Undo needs no list of them. */
 function* batchesOf({ id, subject }: Import, count: number): Generator<{ from: number; ids: string[] }> {
@@ -40,7 +41,7 @@ export async function saveImport(
   { id, ...named }: Pick<Import, 'id' | 'subject' | 'fileName'>,
   items: unknown[],
 ): Promise<void> {
-  const { add, batchSize, kinds } = IMPORTERS[named.subject];
+  const { add, batchSize, kinds, signOf } = IMPORTERS[named.subject];
   const planned = items.length;
   let record = await writer.asMember(cause, (tx) =>
     tx.run(insert('imports', id, { ...named, status: 'running', planned, created: 0, spared: 0 })),
@@ -52,6 +53,12 @@ export async function saveImport(
       const created = from + ids.length;
       record = await writer.asMember(cause, async (tx, context) => {
         await tx.run(add(batch, id, context));
+        if (signOf) {
+          await rememberRows(
+            tx,
+            batch.map((row) => ({ id: row.id, sign: signOf(row.item, context.business) })),
+          );
+        }
         return tx.run(update('imports', record, { created, status: created < planned ? 'running' : 'done' }));
       });
     }

@@ -13,6 +13,7 @@ import type { Database } from '../../db/database';
 import { readSteps } from '../../records/runSteps';
 import { notDeleted, select, toConditions } from '../../records/select';
 import type { Scope } from '../../records/storage';
+import { earlierRows } from './earlierRows';
 import { readSheets } from './formats';
 import { draining, eachInStretches } from './formats/rows';
 
@@ -78,8 +79,10 @@ export async function planImport(
     return { items, report, preview };
   }
 
-  const directory = await directoryOf({ db: database.db, businessId: business.id });
-  const reading = { business, now, directory, options: { ...given, dateOrder } };
+  const scope = { db: database.db, businessId: business.id };
+  const directory = await directoryOf(scope);
+  const wasImported = await earlierRows(scope);
+  const reading = { business, now, directory, wasImported, options: { ...given, dateOrder } };
   const reader = await readSteps(database, reading, importer.reader(table, reading));
   await eachInStretches(draining(table.rows), ({ row, cells }) => {
     const problem = (message: string): void => void report.problems.push({ row, message });

@@ -1,5 +1,6 @@
 /** What each subject brings to an import. The server reads the file, asks for a verdict on each row, and saves. */
 import type * as z from 'zod';
+import type { Business } from '@contracts/business';
 import type { ImportOptions, ImportPreview } from '@contracts/imports';
 import type { Kind } from '@contracts/kinds';
 import type { Context, Occasion } from '../records/operation';
@@ -51,6 +52,8 @@ export interface Reader<Item> {
 export interface Reading extends Occasion {
   options: ImportOptions;
   directory: Directory;
+  /** Whether the customer still has what an earlier import made from an item with this sign. */
+  wasImported(customerId: string, sign: string): boolean;
 }
 
 export interface Importer<Use extends string = string, Item = unknown> {
@@ -61,6 +64,8 @@ export interface Importer<Use extends string = string, Item = unknown> {
   needs: Use[][];
   dates: Use[];
   reader(table: Table<Use>, reading: Reading): Steps<Reader<Item>>;
+  /** For records that can be edited past recognising: what an item is known by when its file comes again. */
+  signOf?(item: Item, business: Business): string;
   /** The kinds of record that it adds. */
   kinds: Kind[];
   /** How many items make about 200 records. */

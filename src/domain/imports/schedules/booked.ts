@@ -6,14 +6,14 @@ import { clockTimeOf, dayOf, startOfDay } from '../../calendar/days';
 import { addressKeyOf } from '../../places/addresses';
 import { find, type Steps } from '../../records/steps';
 import { periodOf } from '../../series/repeat';
+import { streetOf } from '../directory';
 import type { Timing } from './timing';
 
-type Booking = Omit<Timing, 'durationMinutes'> & { customerId: string };
+type Booking = Omit<Timing, 'durationMinutes'> & { customerId: string; address: string };
 
-/** The same for two bookings of a customer that fall on the same days at the same time, whenever each began. */
-export function bookingKey(
-  { customerId, firstDate, startTime, repeat }: Booking,
-  address: string,
+/** The same for two bookings that fall on the same days at the same time and address, whenever each began. */
+export function bookingSign(
+  { firstDate, startTime, repeat, address }: Booking,
   { weekStartsOn }: Business,
 ): string {
   const days = repeat
@@ -26,8 +26,11 @@ export function bookingKey(
         repeat.nth,
       ]
     : [firstDate];
-  return [customerId, startTime, ...days, addressKeyOf(address)].join('|');
+  return [startTime, ...days, addressKeyOf(address)].join('|');
 }
+
+export const bookingKey = (booking: Booking, business: Business): string =>
+  booking.customerId + bookingSign(booking, business);
 
 /** As it is, and as it has been: a file that is imported again knows nothing of later edits. */
 const versionsOf = (series: Series): Series[] =>
@@ -35,7 +38,7 @@ const versionsOf = (series: Series): Series[] =>
     [{}, ...series.earlierTerms].map((terms) => ({ ...series, ...rule, ...terms })),
   );
 
-/** Each is there with its address, and without one for rows that give none. */
+/** Each is there three times, since a row may give the whole address, only the street, or neither. */
 export function* bookedKeys(series: Series[], from: Day, business: Business): Steps<Set<string>> {
   const { timeZone } = business;
   const jobs = yield* find('jobs', { seriesId: null, start: { gte: startOfDay(from, timeZone) } });
@@ -48,7 +51,9 @@ export function* bookedKeys(series: Series[], from: Day, business: Business): St
   }));
   return new Set(
     [...series.flatMap(versionsOf), ...single].flatMap((booking) =>
-      ['', booking.address].map((address) => bookingKey(booking, address, business)),
+      ['', streetOf(booking), booking.address].map((address) =>
+        bookingKey({ ...booking, address }, business),
+      ),
     ),
   );
 }

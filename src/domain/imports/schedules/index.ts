@@ -11,6 +11,7 @@ import type { Importer } from '../importer';
 import { CUSTOMER_HEADERS, withCustomers } from '../naming';
 import { byHeaders } from '../table';
 import type { UseOf } from '../uses';
+import { bookingSign } from './booked';
 import { type Schedule, scheduleReader } from './rows';
 
 /** A sheet often gives only the street. The place's whole address links the visit to its notes for the crew. */
@@ -40,6 +41,7 @@ export const scheduleImporter: Importer<UseOf<'schedules'>, Schedule> = {
   needs: [['customer', 'email', 'phone'], ['firstDate'], ['repeats']],
   dates: ['firstDate', 'lastDate'],
   reader: scheduleReader,
+  signOf: bookingSign,
 
   kinds: ['series', 'jobs'],
   batchSize: 8,

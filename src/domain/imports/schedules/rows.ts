@@ -12,7 +12,7 @@ import { checked, quoted, type Reader, type Reading } from '../importer';
 import { customerNamed } from '../naming';
 import { cellsByUse, type Table } from '../table';
 import type { UseOf } from '../uses';
-import { bookedKeys, bookingKey } from './booked';
+import { bookedKeys, bookingKey, bookingSign } from './booked';
 import { crewNamed } from './crew';
 import { type Timing, timingReader } from './timing';
 
@@ -23,7 +23,7 @@ export type Schedule = Timing & Required<Omit<JobFields, 'start' | 'end' | 'atta
 const MOST_OFFERED = 50;
 
 export function* scheduleReader(table: Table<UseOf<'schedules'>>, reading: Reading): Steps<Reader<Schedule>> {
-  const { business, now, options, directory } = reading;
+  const { business, now, options, directory, wasImported } = reading;
   const format = formatFor(business);
   const from = options.from ?? dayOf(now, business.timeZone);
   checkNear('from', from, reading);
@@ -78,8 +78,8 @@ export function* scheduleReader(table: Table<UseOf<'schedules'>>, reading: Readi
         ];
       }
 
-      const key = bookingKey(item, address, business);
-      if (booked.has(key)) return { shown };
+      const key = bookingKey(item, business);
+      if (booked.has(key) || wasImported(customer.id, bookingSign(item, business))) return { shown };
       for (const name of crew.unknown) {
         mention.problem(`${quoted(name)} is not on your team, so the visits are made without them.`);
         if (field.requiredText.safeParse(name).success) unknownCrew.add(name);
