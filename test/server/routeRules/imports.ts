@@ -8,7 +8,6 @@ export default {
     'POST /imports/schedules': {},
     'POST /imports/invoices': {},
     'POST /imports/{id}/undo': {},
-    'POST /customers/{id}/merge': { otherId: '{id}' },
   },
 };
 

@@ -1,0 +1,4 @@
+export default {
+  team: { 'POST /media': {} },
+  own: { 'GET /media/{key}': {} },
+};

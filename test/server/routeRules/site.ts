@@ -1,0 +1,6 @@
+export default {
+  anyone: {
+    'GET /health': {},
+    'GET /openapi.json': {},
+  },
+};

@@ -1,0 +1,6 @@
+export default {
+  team: {
+    'GET /sync': {},
+    'GET /sync/wait': {},
+  },
+};
