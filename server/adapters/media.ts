@@ -18,8 +18,14 @@ export function folderStore(folder: string): MediaStore {
       const file = path.join(folder, name);
       const partial = `${file}.${randomUUID()}.partial`;
       await mkdir(path.dirname(file), { recursive: true });
-      await writeFile(partial, bytes, { flush: true, mode: 0o600 });
-      await rename(partial, file);
+      try {
+        await writeFile(partial, bytes, { flush: true, mode: 0o600 });
+        await rename(partial, file);
+      } catch (error) {
+        // On a full disk, each of a device's tries would leave another.
+        await rm(partial, { force: true });
+        throw error;
+      }
     },
     open: async (name) => (await open(path.join(folder, name))).createReadStream(),
     remove: (name) => rm(path.join(folder, name), { recursive: true, force: true }),
