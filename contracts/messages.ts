@@ -21,12 +21,14 @@ const stateSchema = z.enum(['queued', 'sending', 'sent', 'failed', 'dismissed'])
 
 export const messageSchema = baseRecord.extend({
   kind: z.enum([
+    'newRequest',
     'requestReceived',
     'requestDeclined',
     'visitChange',
     'visitReminder',
     'paymentReceived',
     'overdueReminder',
+    'invoice',
     'statement',
     'scheduleChange',
     'cover',

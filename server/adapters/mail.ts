@@ -2,6 +2,12 @@ import { createTransport } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
 import { isLoopback } from '../settings';
 
+export interface Attachment {
+  filename: string;
+  content: Buffer;
+  contentType: string;
+}
+
 /** Plain text only, so that nothing a user typed can become markup. */
 export interface Mail {
   to: string;
@@ -12,7 +18,7 @@ export interface Mail {
   replyTo?: string | null;
   /** Makes the Message-ID, so that a repeated send is recognised as the same mail. */
   id?: string;
-  attachments?: { filename: string; content: Buffer; contentType: string }[];
+  attachments?: Attachment[];
 }
 
 export interface Mailer {

@@ -8,7 +8,6 @@ import { counters } from '../../db/tables';
 import { router } from '../../http/serve';
 import { readSteps } from '../../records/runSteps';
 import type { Feature } from '../../services';
-import { queueBatchMails } from '../invoices/mailInvoice';
 
 export const billingFeature: Feature = {
   routes(app, services) {
@@ -20,11 +19,7 @@ export const billingFeature: Feature = {
     );
 
     serve(billingEndpoints.batch, 'invoices:manage', ({ invoices: orders }, call) =>
-      writer.asMember(call, async (tx, context) => {
-        const { outcomes, invoices } = await tx.run(billBatch(orders, context));
-        await queueBatchMails(tx, invoices);
-        return { outcomes };
-      }),
+      writer.asMember(call, async (tx, context) => ({ outcomes: await tx.run(billBatch(orders, context)) })),
     );
 
     serve(billingEndpoints.leaveUnbilled, 'invoices:manage', ({ jobIds }, call) =>

@@ -7,7 +7,6 @@ import { needVisible } from '../../records/visible';
 import type { Feature } from '../../services';
 import { needInvoiceAt } from './atToken';
 import { closedTotals } from './closedTotals';
-import { mailInvoice } from './mailInvoice';
 import { markOverdue } from './overdue';
 import { type PdfFile, pdfFile } from './pdfFile';
 
@@ -73,10 +72,7 @@ export const invoicesFeature: Feature = {
     });
   },
 
-  tasks: (services) => ({
-    mailInvoice: (payload) => mailInvoice(services, payload),
-    markOverdue: () => markOverdue(services),
-  }),
+  tasks: (services) => ({ markOverdue: () => markOverdue(services) }),
 
   // Somewhere it is midnight at each quarter of an hour.
   cron: ['*/15 * * * * markOverdue'],

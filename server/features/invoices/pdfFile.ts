@@ -1,6 +1,7 @@
 import { type InvoiceView, invoiceView } from '@/domain/invoices/view';
 import type { Business } from '@contracts/business';
 import type { Invoice } from '@contracts/invoices';
+import { isRefusal } from '@contracts/refusal';
 import { getRecord } from '../../records/select';
 import type { Services } from '../../services';
 import { readMedia } from '../media/read';
@@ -11,16 +12,22 @@ export interface PdfFile {
   content: Buffer;
 }
 
-export async function viewAsPdf(services: Services, business: Business, view: InvoiceView): Promise<Buffer> {
-  const logo = business.logoKey
-    ? await readMedia(services, business.id, business.logoKey, 'thumb')
-    : undefined;
-  return renderPdf(view, logo && `data:${logo.mimeType};base64,${logo.bytes.toString('base64')}`);
+/** As a data URL. While the media store is failing, invoices go without it. */
+export async function logoForPdf(services: Services, { id, logoKey }: Business): Promise<string | undefined> {
+  if (!logoKey) return undefined;
+  try {
+    const { mimeType, bytes } = await readMedia(services, id, logoKey, 'thumb');
+    return `data:${mimeType};base64,${bytes.toString('base64')}`;
+  } catch (error) {
+    if (!isRefusal(error, 'unavailable')) throw error;
+    services.log.warn(error, 'A PDF goes without its logo.');
+    return undefined;
+  }
 }
 
 export async function pdfFile(services: Services, invoice: Invoice, business: Business): Promise<PdfFile> {
   const scope = { db: services.database.db, businessId: business.id };
   const customer = invoice.parties ? undefined : await getRecord(scope, 'customers', invoice.customerId);
   const view = invoiceView({ invoice, business, customer, publicUrl: services.publicUrl });
-  return { view, content: await viewAsPdf(services, business, view) };
+  return { view, content: await renderPdf(view, await logoForPdf(services, business)) };
 }

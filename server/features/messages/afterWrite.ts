@@ -1,4 +1,5 @@
 import type { Permission } from '@/domain/access/roles';
+import { tellAdmins } from '@/domain/messages/newRequests';
 import { hearOfPayments } from '@/domain/messages/receipts';
 import { hearOfRequest } from '@/domain/messages/requests';
 import { hearOfJobs } from '@/domain/messages/visitChanges';
@@ -24,6 +25,8 @@ export async function afterWrite(
   if ('permission' in cause && SCHEDULING.includes(cause.permission)) await tx.run(hearOfJobs(jobs, context));
   await tx.run(hearOfPayments(payments, context));
   for (const change of changes) {
-    if (change.kind === 'requests') await tx.run(hearOfRequest(change, context));
+    if (change.kind !== 'requests') continue;
+    if (!change.before) await tx.run(tellAdmins(change.after!, tx.actor?.id, context));
+    await tx.run(hearOfRequest(change, context));
   }
 }

@@ -13,10 +13,11 @@ export const messagesFeature: Feature = {
   },
 
   tasks: (services) => ({
-    sendMessages: (payload) => sendMessages(services, payload),
+    sendMessages: (payload, { abortSignal }) => sendMessages(services, payload, abortSignal),
     sendDueMessages: () => sendDueMessages(services),
     queueReminders: () => queueReminders(services),
   }),
 
   cron: ['* * * * * sendDueMessages', '*/15 * * * * queueReminders'],
+  ownWorkers: true,
 };

@@ -1,4 +1,4 @@
-/** What a customer reaches through the booking link, and the mail that tells the admins. */
+/** What a customer reaches through the booking link. */
 import { dayOf } from '@/domain/calendar/days';
 import { addRequest } from '@/domain/requests/operations';
 import { bookingEndpoints } from '@contracts/requests';
@@ -9,7 +9,6 @@ import { routeOptions, router } from '../../http/serve';
 import type { Feature } from '../../services';
 import { needBusinessAt } from '../business/slugs';
 import { serveLogos } from './logos';
-import { mailRequest } from './mailRequest';
 
 const limitRequests = hourlyLimit(5, 'booking requests');
 
@@ -47,6 +46,4 @@ export const requestsFeature: Feature = {
 
     serveLogos(app, services);
   },
-
-  tasks: (services) => ({ mailRequest: (payload) => mailRequest(services, payload) }),
 };

@@ -7,7 +7,7 @@ import { standing } from '../invoices/balance';
 import { visitOf } from '../invoices/billedJob';
 import { type InvoiceFields, newDraft } from '../invoices/draft';
 import { takeNumbers } from '../invoices/numbers';
-import { partiesOf, queuedMail } from '../invoices/sending';
+import { partiesOf, queuedMail, queueMails } from '../invoices/sending';
 import { dayOf } from '../calendar/days';
 import { manualPayment, paidAtOf } from '../payments/manual';
 import type { MemberContext } from '../records/operation';
@@ -130,18 +130,14 @@ const outcomeOf = ({ id, number, totalMinor, status, mail }: Invoice): Outcome =
   invoice: { id, number, totalMinor },
 });
 
-/** The caller queues the mail that each new invoice names. */
-export function* billBatch(
-  orders: Order[],
-  context: MemberContext,
-): Steps<{ outcomes: Outcome[]; invoices: Invoice[] }> {
+export function* billBatch(orders: Order[], context: MemberContext): Steps<Outcome[]> {
   const verdicts = yield* judge(orders, context);
   const accepted = verdicts.filter((verdict) => typeof verdict !== 'string');
   const invoices = accepted.length > 0 ? yield* create(accepted, context) : [];
-  const outcomes = verdicts.map((verdict) =>
+  yield* queueMails(invoices, context);
+  return verdicts.map((verdict) =>
     typeof verdict === 'string'
       ? { result: verdict, invoice: null }
       : outcomeOf(invoices[accepted.indexOf(verdict)]),
   );
-  return { outcomes, invoices };
 }

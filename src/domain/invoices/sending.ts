@@ -5,8 +5,9 @@ import { refusal } from '@contracts/refusal';
 import { cashWith, RECORD_CASH_FIRST } from '../billing/cash';
 import { dayOf } from '../calendar/days';
 import { customerName } from '../customers/names';
+import { addMessages } from '../messages/queue';
 import type { Context, Occasion } from '../records/operation';
-import { exists, get, later, need, type Steps, update } from '../records/steps';
+import { exists, get, need, type Steps, update } from '../records/steps';
 import { amend } from './balance';
 import { visitOf } from './billedJob';
 
@@ -59,12 +60,20 @@ export const queuedMail = (to: string, { newId, now }: Context): Invoice['mail']
   state: 'queued',
 });
 
+/** Queues the mail that each of these invoices has just been given, if any. */
+export function* queueMails(invoices: Invoice[], context: Context): Steps<void> {
+  const wanted = invoices.flatMap(({ id, customerId, mail }) =>
+    mail ? { recipientId: customerId, key: mail.id, about: { [id]: null } } : [],
+  );
+  yield* addMessages('invoice', wanted, 'now', context);
+}
+
 /** To the address that the customer has now, so that a mistyped one can be corrected after Send. */
 export function* emailInvoice(id: string, context: Context): Steps<Invoice> {
   const invoice = yield* sendInvoice(id, context);
   const to = (yield* get('customers', invoice.customerId))?.email;
   if (!to) throw refusal('no_email', 'This customer has no email address. Add one, or share the link.');
-  const mail = queuedMail(to, context);
-  yield* later('mailInvoice', { invoiceId: id, mail });
-  return yield* update('invoices', invoice, { mail, undelivered: null });
+  const onItsWay = yield* update('invoices', invoice, { mail: queuedMail(to, context), undelivered: null });
+  yield* queueMails([onItsWay], context);
+  return onItsWay;
 }

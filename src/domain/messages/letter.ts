@@ -11,6 +11,8 @@ export interface Letter {
   paragraphs: string[];
   /** The greeting leaves out the recipient's name. */
   nameless?: boolean;
+  /** In place of the business's own reply-to email. */
+  replyTo?: string | null;
   /** Attached as a PDF. */
   enclosed?: InvoiceView;
 }
@@ -26,6 +28,9 @@ export interface Sending extends Setting {
 
 /** Checks a queued mail at the moment of sending. Null if there is nothing left to say. */
 export type Compose = (message: Message, sending: Sending) => Steps<Letter | null>;
+
+/** Runs when a mail has gone, has been given up, or had nothing left to say. */
+export type Ended = (message: Message, how: 'sent' | 'failed' | 'dropped', occasion: Occasion) => Steps<void>;
 
 export const lines = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join('\n');

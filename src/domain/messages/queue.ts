@@ -1,5 +1,6 @@
 /** A queued mail holds no words. It is written when it is sent, from the records as they stand then. */
 import type { Message, MessageKind, Topic } from '@contracts/messages';
+import type { Instant } from '@contracts/stored';
 import { addMs, MINUTE_MS } from '../calendar/days';
 import type { Context } from '../records/operation';
 import { find, insertMany, later, type Steps, updateMany } from '../records/steps';
@@ -10,6 +11,37 @@ export const QUIET_MS = 10 * MINUTE_MS;
 type When = 'now' | 'whenQuiet';
 export type Wanted = Pick<Message, 'recipientId'> & Partial<Pick<Message, 'key' | 'about'>>;
 
+const dueAt = (when: When, { now }: Context): Instant => (when === 'now' ? now : addMs(now, QUIET_MS));
+
+/** For mails that cannot have been queued before. */
+export function* addMessages(
+  kind: MessageKind,
+  wanted: Wanted[],
+  when: When,
+  context: Context,
+): Steps<Message[]> {
+  if (wanted.length === 0) return [];
+  const untried = {
+    kind,
+    state: 'queued',
+    sendAt: dueAt(when, context),
+    attempts: 0,
+    mail: null,
+    problem: null,
+  } as const;
+  if (when === 'now') yield* later('sendMessages', {});
+  return yield* insertMany(
+    'messages',
+    wanted.map(({ recipientId, key = null, about = {} }) => ({
+      id: context.newId(),
+      ...untried,
+      recipientId,
+      key,
+      about,
+    })),
+  );
+}
+
 /**
  * Queues a mail for each of these different recipients, and answers with those that now wait.
  * One with a `key` is never queued twice. One without joins the mail of its kind that still waits for that
@@ -19,10 +51,10 @@ export function* queueMessages(
   kind: MessageKind,
   wanted: Wanted[],
   when: When,
-  { now, newId }: Context,
+  context: Context,
 ): Steps<Message[]> {
   if (wanted.length === 0) return [];
-  const sendAt = when === 'now' ? now : addMs(now, QUIET_MS);
+  const sendAt = dueAt(when, context);
   const keys = [...new Set(wanted.flatMap(({ key }) => key ?? []))];
   const found = yield* find('messages', {
     kind,
@@ -31,23 +63,14 @@ export function* queueMessages(
   });
   const earlier = new Map(found.map((message) => [`${message.recipientId} ${message.key}`, message]));
 
-  const fresh: Required<Wanted>[] = [];
+  const fresh: Wanted[] = [];
   const joined: [Message, Partial<Message>][] = [];
   for (const { recipientId, key = null, about = {} } of wanted) {
     const message = earlier.get(`${recipientId} ${key}`);
     if (!message) fresh.push({ recipientId, key, about });
     else if (key === null) joined.push([message, { about: { ...about, ...message.about }, sendAt }]);
   }
-  const untried = { kind, state: 'queued', sendAt, attempts: 0, mail: null, problem: null } as const;
-  const queued = [
-    ...(yield* insertMany(
-      'messages',
-      fresh.map((fields) => ({ id: newId(), ...untried, ...fields })),
-    )),
-    ...(yield* updateMany('messages', joined)),
-  ];
-  if (when === 'now' && queued.length > 0) yield* later('sendMessages', {});
-  return queued;
+  return [...(yield* addMessages(kind, fresh, when, context)), ...(yield* updateMany('messages', joined))];
 }
 
 /** One record that a customer should hear of. */

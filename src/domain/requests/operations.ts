@@ -1,23 +1,21 @@
 import type { Customer } from '@contracts/customers';
-import type { Member } from '@contracts/members';
 import { refusal } from '@contracts/refusal';
 import { type BookingRequest, requestEndpoints, type RequestInput } from '@contracts/requests';
 import { matchCustomer } from '../customers/matching';
 import { addCustomer } from '../customers/operations';
 import { scheduleJob } from '../jobs/operations';
 import { type Context, operation } from '../records/operation';
-import { find, given, insert, later, need, type Steps, update } from '../records/steps';
+import { given, insert, need, type Steps, update } from '../records/steps';
 import { repeatJob } from '../series/create';
 import { jobDefaults } from './jobDefaults';
 
-/** Every admin gets a mail about it, apart from one who entered it. */
 export function* addRequest(
   { id, ...input }: RequestInput,
-  { business, newId, actor }: Context & { actor?: Member },
+  { business, newId }: Context,
 ): Steps<BookingRequest> {
   // Linked at once, so that a known customer's history also holds what is waiting or was declined.
   const customer = yield* matchCustomer(input, business.country);
-  const request = yield* insert('requests', id ?? newId(), {
+  return yield* insert('requests', id ?? newId(), {
     email: null,
     phone: null,
     address: '',
@@ -32,15 +30,6 @@ export function* addRequest(
     jobId: null,
     customerId: customer?.id ?? null,
   });
-  // A task for each, so that one failing mailbox repeats nobody else's mail.
-  const admins = yield* find('members', {
-    role: 'admin',
-    active: true,
-    email: { not: null },
-    id: { not: actor?.id },
-  });
-  for (const admin of admins) yield* later('mailRequest', { requestId: request.id, memberId: admin.id });
-  return request;
 }
 
 function* needUnanswered(id: string): Steps<BookingRequest> {

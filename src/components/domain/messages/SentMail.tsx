@@ -36,7 +36,7 @@ export function SentMail({ first }: { first: keyof typeof VIEWS }): ReactNode {
             <EmptyPanel
               icon="paper-plane-outline"
               title="No mail yet"
-              detail="Once you turn a message on in Settings, what goes out is listed here."
+              detail="Invoices that you email, and the messages that you turn on in Settings, are listed here."
             />
           }
         />

@@ -23,7 +23,9 @@ export const CUSTOMER_TOPICS = {
 
 const KINDS: Record<MessageKind, { title: string }> = {
   ...TOPICS,
+  newRequest: { title: 'New booking request' },
   visitChange: { title: 'Change to visits' },
+  invoice: { title: 'Invoice' },
   statement: { title: 'Statement' },
   cover: { title: 'Cover' },
 };
