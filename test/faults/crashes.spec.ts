@@ -4,7 +4,7 @@ import { connect } from 'node:net';
 import { eventually, newEmail } from '../support/callers';
 import { sentInvoice, USUAL_LINES } from '../support/invoices';
 import { payableInvoice } from '../support/stripe';
-import { expect, test, waitForChange } from './site';
+import { expect, expectUnavailable, test, waitForChange } from './site';
 
 /** Devices that create invoices without a pause. As the app does, each repeats a write until it is answered. */
 async function busyOffice(owner) {
@@ -53,8 +53,9 @@ async function taskHalfWay(site, server, stripeLine) {
   await stripe.checkout(invoice);
   stripeLine.silence();
   await owner.post(`/invoices/${invoice.id}/void`);
-  const taken = `select from graphile_worker.jobs where task_identifier = 'closeCheckout' and locked_by is not null`;
-  await eventually(async () => (await site.query(taken)).length, 'the task to begin');
+  await site.until(
+    `select from graphile_worker.jobs where task_identifier = 'closeCheckout' and attempts > 0`,
+  );
   return {
     finished: () => eventually(() => stripe.sessions()[0].status === 'expired', 'the task to finish'),
   };
@@ -117,15 +118,12 @@ test('a server whose database connections are cut says so, loses nothing, and re
   stripeLine.down();
   await eventually(() => server.log().includes('Failed task'), 'the task to fail');
 
-  for (const [method, path, body] of [
+  for (const call of [
     ['GET', '/health'],
     ['GET', '/jobs'],
     ['POST', '/customers', { name: 'Felix Grant' }],
   ]) {
-    expect(await owner.send(method, path, body)).toMatchObject({
-      status: 503,
-      body: { code: 'unavailable', message: 'Crewlark is unavailable just now. Try again in a moment.' },
-    });
+    await expectUnavailable(owner.send(...call), 'Crewlark is unavailable just now');
   }
   for (const path of [`/book/${owner.business.slug}`, `/pay/${invoice.publicToken}`]) {
     const { status, headers, body } = await server.stranger().send('GET', path);

@@ -19,6 +19,7 @@ async function newSite(undo) {
     return async (text, values) => (await client.query(text, values)).rows;
   }
   const query = await connect();
+  const until = (select, values) => eventually(async () => (await query(select, values)).length > 0, select);
 
   async function closedAfterwards(starting) {
     const started = await starting;
@@ -30,6 +31,8 @@ async function newSite(undo) {
     environment,
     standIns,
     query,
+    /** Waits for a query to find a row. */
+    until,
     relayTo: (address) => closedAfterwards(relayTo(address)),
     bucket: () => closedAfterwards(startBucket()),
 
@@ -46,19 +49,15 @@ async function newSite(undo) {
       const waiting = `select from pg_locks join pg_database on database = pg_database.oid
         where datname = current_database() and relation = $1::regclass and not granted`;
       return {
-        reached: () => eventually(async () => (await query(waiting, [table])).length, `a write to ${table}`),
+        reached: () => until(waiting, [table]),
         release: () => holder('rollback'),
       };
     },
 
     addTask: (name) => query('select graphile_worker.add_job($1)', [name]),
     tasksDone: () =>
-      eventually(
-        async () =>
-          (await query('select from graphile_worker.jobs where run_at <= now() and attempts < max_attempts'))
-            .length === 0,
-        'background tasks',
-      ),
+      until(`select from graphile_worker.jobs
+        where locked_at is not null or (run_at <= now() and attempts < max_attempts) having count(*) = 0`),
   };
 }
 
@@ -79,4 +78,13 @@ export async function waitForChange(person) {
   // By the time that a later request has been answered, the wait has reached the server.
   await person.get('/sync');
   return { answer };
+}
+
+export async function expectUnavailable(answering, words) {
+  const { status, body } = await answering;
+  expect({ status, ...body }).toEqual({
+    status: 503,
+    code: 'unavailable',
+    message: expect.stringContaining(words),
+  });
 }
