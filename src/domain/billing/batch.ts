@@ -97,11 +97,13 @@ function issued(draft: InvoiceFields, { customer, cash }: Accepted, context: Mem
 
 function* create(accepted: Accepted[], context: MemberContext): Steps<Invoice[]> {
   const numbers = yield* takeNumbers(accepted.length);
+  // Lists order what was made at one instant by id, so the ids must run as the numbers do.
+  const ids = accepted.map(() => context.newId()).sort();
   const invoices = yield* insertMany(
     'invoices',
     accepted.map((order, index) => {
       const draft = draftOf(order, numbers[index], context);
-      return { id: context.newId(), ...(order.held ? draft : issued(draft, order, context)) };
+      return { id: ids[index], ...(order.held ? draft : issued(draft, order, context)) };
     }),
   );
   yield* updateMany(
