@@ -6,6 +6,8 @@ import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/gl
 import subsetFont from 'subset-font';
 
 const LETTERS = `${String.fromCharCode(...Array(256).keys())}–—‘’“”•…€−→`;
+/** Of a font's features, those that a browser applies to such letters unasked. */
+const CUT = { targetFormat: 'woff2', keepFeatures: ['kern', 'liga', 'calt'] } as const;
 
 async function iconsInUse(): Promise<string> {
   const files = (await readdir('src', { recursive: true })).filter((file) => /\.tsx?$/.test(file));
@@ -30,9 +32,11 @@ export async function cutFonts(folder: string): Promise<string[]> {
     const family = /(DMSans_\w+|SpaceMono_\w+|Ionicons)\.\w+\.ttf$/.exec(file)?.[1];
     if (!family) continue;
     const text = family === 'Ionicons' ? await iconsInUse() : LETTERS;
-    const cut = await subsetFont(await readFile(path.join(folder, file)), text, { targetFormat: 'woff2' });
+    const cut = await subsetFont(await readFile(path.join(folder, file)), text, CUT);
     const address = await publish(family, 'woff2', cut);
-    tags.push(`<link rel="preload" as="font" href="${address}" crossorigin>`);
+    // Signing in shows no figures.
+    if (!family.startsWith('SpaceMono'))
+      tags.push(`<link rel="preload" as="font" href="${address}" crossorigin>`);
     rules.push(`@font-face { font-family: ${family}; src: url(${address}) }`);
   }
   return [...tags, `<link rel="stylesheet" href="${await publish('fonts', 'css', rules.join('\n'))}">`];

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { PayrollScreen } from '@/components/domain/payroll/PayrollScreen';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+const PayrollScreen = backOfficeScreen('PayrollScreen');
 
 export default function PayrollRoute(): ReactNode {
   const { day } = useLocalSearchParams<{ day?: string }>();

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { type ReactNode, useEffect } from 'react';
-import { Calendar } from '@/components/domain/calendar/Calendar';
 import { restWhenCovered } from '@/components/domain/frame/covering';
+import { loadAhead } from '@/components/domain/frame/later';
 import { TabRow } from '@/components/domain/frame/TabRow';
 import { useDesk } from '@/hooks/useDesk';
 import { useMay } from '@/hooks/useSession';
@@ -9,7 +9,7 @@ import { useMay } from '@/hooks/useSession';
 export default function TabsLayout(): ReactNode {
   const desk = useDesk();
   const manages = useMay('business:manage');
-  useEffect(() => Calendar.preload(), []);
+  useEffect(() => loadAhead(manages), [manages]);
   return (
     <Tabs
       backBehavior="history"

@@ -1,1 +1,1 @@
-export { Calendar as default } from '@/components/domain/calendar/Calendar';
+export { Calendar as default } from '@/components/domain/frame/later';

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { ImportScreen } from '@/components/domain/imports/ImportScreen';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+const ImportScreen = backOfficeScreen('ImportScreen');
 
 export default function ImportCustomers(): ReactNode {
   return <ImportScreen subject="customers" />;

@@ -1,1 +1,3 @@
-export { ImportsScreen as default } from '@/components/domain/imports/ImportsScreen';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('ImportsScreen');

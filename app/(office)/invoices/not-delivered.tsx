@@ -1,1 +1,3 @@
-export { NotDelivered as default } from '@/components/domain/billing/NotDelivered';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('NotDelivered');

@@ -1,1 +1,3 @@
-export { OwedList as default } from '@/components/domain/chasing/OwedList';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('OwedList');

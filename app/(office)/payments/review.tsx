@@ -1,1 +1,3 @@
-export { PaymentsToReview as default } from '@/components/domain/billing/PaymentsToReview';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('PaymentsToReview');

@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { ExportsScreen } from '@/components/domain/reports/ExportsScreen';
+import { backOfficeScreen } from '@/components/domain/frame/later';
 
-export default function ExportsRoute(): ReactNode {
-  return <ExportsScreen />;
-}
+export default backOfficeScreen('ExportsScreen');

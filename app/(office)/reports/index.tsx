@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { ReportsScreen } from '@/components/domain/reports/ReportsScreen';
+import { backOfficeScreen } from '@/components/domain/frame/later';
 
-export default function ReportsRoute(): ReactNode {
-  return <ReportsScreen />;
-}
+export default backOfficeScreen('ReportsScreen');

@@ -1,1 +1,3 @@
-export { RaisePrices as default } from '@/components/domain/series/RaisePrices';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('RaisePrices');

@@ -1,1 +1,3 @@
-export { InvoiceNumbers as default } from '@/components/domain/billing/InvoiceNumbers';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('InvoiceNumbers');

@@ -1,1 +1,3 @@
-export { MessageSettings as default } from '@/components/domain/messages/MessageSettings';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('MessageSettings');

@@ -1,1 +1,3 @@
-export { PaymentsScreen as default } from '@/components/domain/settings/PaymentsScreen';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('PaymentsScreen');

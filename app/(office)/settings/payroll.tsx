@@ -1,1 +1,3 @@
-export { PayrollSettingsForm as default } from '@/components/domain/payroll/PayrollSettingsForm';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('PayrollSettingsForm');

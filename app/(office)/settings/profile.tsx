@@ -1,1 +1,3 @@
-export { ProfileForm as default } from '@/components/domain/settings/ProfileForm';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('ProfileForm');

@@ -1,1 +1,3 @@
-export { RegionForm as default } from '@/components/domain/settings/RegionForm';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('RegionForm');

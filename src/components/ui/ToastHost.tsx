@@ -40,7 +40,7 @@ export function ToastHost(): ReactNode {
         useModal={false}
         config={config}
         position="bottom"
-        bottomOffset={bottom + 2 * lengths.primary}
+        bottomOffset={bottom + 3.2 * lengths.primary}
       />
     </View>
   );

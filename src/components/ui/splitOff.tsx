@@ -3,38 +3,39 @@ import { createStore, useStore } from 'zustand';
 import { useOnline } from '@/hooks/useSession';
 import { LoadNotice } from './LoadNotice';
 
-interface SplitOff<Props> {
-  (props: Props): ReactNode;
-  /** Fetches its code ahead of need. */
+interface SplitOff<Module> {
+  /** Fetches the code ahead of need. */
   preload(): void;
+  /** One of the module's components. Until its code is here, a notice stands in its place. */
+  part<Name extends keyof Module>(name: Name, frameNotice?: (notice: ReactNode) => ReactNode): Module[Name];
 }
 
 /**
- * A component whose code stays out of the web app's first bundle. Unlike React's `lazy`, it shows the moment
+ * Components whose code stays out of the web app's first load. Unlike with React's `lazy`, they show the moment
  * that it has arrived, and a failed load is tried again instead of crashing the screen.
  */
-export function splitOff<Props extends object>(
-  load: () => Promise<ComponentType<Props>>,
-  frameNotice: (notice: ReactNode) => ReactNode = (notice) => notice,
-): SplitOff<Props> {
-  const code = createStore<{ Loaded?: ComponentType<Props>; failed?: boolean }>(() => ({}));
+export function splitOff<Module>(load: () => Promise<Module>): SplitOff<Module> {
+  const code = createStore<{ loaded?: Module; failed?: boolean }>(() => ({}));
 
   function preload(): void {
-    if (code.getState().Loaded) return;
+    if (code.getState().loaded) return;
     code.setState({ failed: false });
     load().then(
-      (Loaded) => code.setState({ Loaded }),
+      (loaded) => code.setState({ loaded }),
       () => code.setState({ failed: true }),
     );
   }
 
-  function Part(props: Props): ReactNode {
-    const { Loaded, failed } = useStore(code);
-    const online = useOnline();
-    useEffect(() => preload(), [online]);
-    if (Loaded) return <Loaded {...props} />;
-    return frameNotice(<LoadNotice of={{ state: failed ? 'failed' : 'loading', retry: preload }} />);
-  }
-
-  return Object.assign(Part, { preload });
+  return {
+    preload,
+    part: (name, frameNotice = (notice) => notice) =>
+      function Part(props: object): ReactNode {
+        const { loaded, failed } = useStore(code);
+        const online = useOnline();
+        useEffect(() => preload(), [online]);
+        const Loaded = loaded?.[name] as ComponentType | undefined;
+        if (Loaded) return <Loaded {...props} />;
+        return frameNotice(<LoadNotice of={{ state: failed ? 'failed' : 'loading', retry: preload }} />);
+      } as never,
+  };
 }

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button, Card } from '@/components/ui';
 import { View } from '@/components/ui/plain';
-import { splitOff } from '@/components/ui/splitOff';
 import { copyText, shareText } from '@/services/device/shareText';
-
-const ReplyText = splitOff(async () => (await import('./ReplyText')).ReplyText);
+import { ReplyText } from '../frame/later';
 
 export function Reply({ text }: { text: string }): ReactNode {
   return (

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { LoadNotice, RoundButton, Screen } from '@/components/ui';
 import { clockTimeOf, dayOf, weekOf } from '@/domain/calendar/days';
 import { dayOutlook, greetingAt } from '@/domain/dashboard/today';
@@ -9,7 +8,8 @@ import { firstName } from '@/domain/text/words';
 import { useDesk } from '@/hooks/useDesk';
 import { useList } from '@/hooks/useFetched';
 import { useOccasion, useTable } from '@/hooks/useRecords';
-import { useFormat, useMe, useWorkspace } from '@/hooks/useSession';
+import { useFormat, useMe } from '@/hooks/useSession';
+import { useShown } from '@/hooks/useShown';
 import type { Kind } from '@contracts/kinds';
 import { AccountButton } from '../frame/AccountButton';
 import { DayHero } from '../jobs/DayHero';
@@ -20,7 +20,7 @@ import { SettingUp } from './SettingUp';
 import { Shortcuts } from './Shortcuts';
 import { StillToday } from './StillToday';
 import { useFirstSync } from './useFirstSync';
-import { HoursChart, WeekHours } from './WeekHours';
+import { WeekHours } from './WeekHours';
 
 const ACTIVITY: Kind[] = ['customers', 'requests', 'jobs', 'timeEntries', 'invoices'];
 
@@ -35,12 +35,7 @@ export function Dashboard(): ReactNode {
   const customers = useTable('customers');
   const jobs = useList('jobs', { from: today, to: today });
   const entries = useList('timeEntries', week);
-  const active = useStore(useWorkspace().shown, ({ tables }) =>
-    ACTIVITY.some((kind) => tables[kind].size > 0),
-  );
-  // A business's first customer may be added offline, and the chart appears with them.
-  useEffect(() => HoursChart.preload(), []);
-
+  const active = useShown(({ tables }) => ACTIVITY.some((kind) => tables[kind].size > 0));
   const synced = firstSync.state === 'ready';
   const greeting = synced && !active ? 'Welcome' : greetingAt(clockTimeOf(now, business.timeZone));
 

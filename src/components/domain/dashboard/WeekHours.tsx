@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { Section } from '@/components/ui';
 import { View } from '@/components/ui/plain';
-import { splitOff } from '@/components/ui/splitOff';
 import { useSize } from '@/components/ui/useSize';
 import { type DayRange, daysIn } from '@/domain/calendar/days';
 import { totalsOf } from '@/domain/time/wages';
 import { useFormat } from '@/hooks/useSession';
 import type { Day } from '@contracts/stored';
 import type { TimeEntry } from '@contracts/time';
-
-export const HoursChart = splitOff(async () => (await import('../reports/charts')).HoursChart);
+import { HoursChart } from '../frame/later';
 
 export function WeekHours({
   week,

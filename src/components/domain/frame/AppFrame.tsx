@@ -5,20 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { View } from '@/components/ui/plain';
-import { splitOff } from '@/components/ui/splitOff';
 import { latestToast } from '@/components/ui/toast';
 import { useDesk } from '@/hooks/useDesk';
 import { Reminders } from '../crew/Reminders';
 import { DirectoryAhead } from '../customers/directory';
 import { FilesAhead } from '../media/FilesAhead';
 import { ConnectionStrip } from '../outbox/ConnectionStrip';
+import { ToastHost } from './later';
 import { Sidebar } from './Sidebar';
-
-// Its library brings ten icon sets, which the first screen need not wait for.
-const ToastHost = splitOff(
-  async () => (await import('@/components/ui/ToastHost')).ToastHost,
-  () => null,
-);
 
 /** What surrounds every screen. */
 export function AppFrame({ signedIn, children }: { signedIn: boolean; children: ReactNode }): ReactNode {

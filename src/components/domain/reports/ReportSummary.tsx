@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { Metric, MetricGrid, Section, Text } from '@/components/ui';
 import { View } from '@/components/ui/plain';
-import { splitOff } from '@/components/ui/splitOff';
 import { useSize } from '@/components/ui/useSize';
 import { FIGURES, LAYOUTS } from '@/domain/reports/layouts';
 import { useFormat } from '@/hooks/useSession';
 import type { Report, ReportName } from '@contracts/reports';
+import { ReportChart } from '../frame/later';
 import { figureText, REPORT_WORDS } from './wording';
-
-const ReportChart = splitOff(async () => (await import('./charts')).ReportChart);
 
 const CHARTED_NAMES = 6;
 const HEIGHTS = { months: 240, name: 36, axisAndLegend: 84 };

@@ -1,0 +1,21 @@
+/** Screens for the end of a week or a month, and for setting up. They load as one, as the charts do. */
+export { BatchScreen } from '../../billing/BatchScreen';
+export { InvoiceNumbers } from '../../billing/InvoiceNumbers';
+export { NotDelivered } from '../../billing/NotDelivered';
+export { PaymentsToReview } from '../../billing/PaymentsToReview';
+export { OwedList } from '../../chasing/OwedList';
+export { Statement } from '../../chasing/Statement';
+export { ImportScreen } from '../../imports/ImportScreen';
+export { ImportsScreen } from '../../imports/ImportsScreen';
+export { MessageSettings } from '../../messages/MessageSettings';
+export { PayrollScreen } from '../../payroll/PayrollScreen';
+export { PayrollSettingsForm } from '../../payroll/PayrollSettingsForm';
+export { CloseMonth } from '../../reports/CloseMonth';
+export { ExportsScreen } from '../../reports/ExportsScreen';
+export { ReportsScreen } from '../../reports/ReportsScreen';
+export { UnfinishedVisits } from '../../reports/UnfinishedVisits';
+export { RaisePrices } from '../../series/RaisePrices';
+export { PaymentsScreen } from '../../settings/PaymentsScreen';
+export { ProfileForm } from '../../settings/ProfileForm';
+export { RegionForm } from '../../settings/RegionForm';
+export { Timesheets } from '../../time/Timesheets';
