@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Section } from '@/components/ui';
+import { Section, Text } from '@/components/ui';
 import { View } from '@/components/ui/plain';
 import { useSize } from '@/components/ui/useSize';
 import { type DayRange, daysIn } from '@/domain/calendar/days';
@@ -30,6 +30,11 @@ export function WeekHours({
       <View className="overflow-hidden rounded-card border border-line bg-white">
         <View onLayout={measure} className="h-48 justify-center">
           {width > 0 && <HoursChart days={days} width={width} height={height} />}
+          {days.every(({ minutes }) => minutes === 0) && (
+            <Text ink="muted" className="absolute inset-x-6 pb-8 text-center">
+              Hours show here as your crew clocks out.
+            </Text>
+          )}
         </View>
       </View>
     </Section>
