@@ -21,7 +21,10 @@ export const paymentSchema = baseRecord.extend({
   refundedMinor: z.int(),
   disputed: z.boolean(),
   needsRefund: z.boolean().describe('It arrived for an invoice that no longer asked for it.'),
-  toReview: z.enum(['unwanted', 'disputed']).nullable().describe('Until an admin has dealt with it.'),
+  toReview: z
+    .enum(['unwanted', 'disputed', 'restored'])
+    .nullable()
+    .describe('Until an admin has dealt with it.'),
   spreadId: stored.id.nullable().describe('Shared by the parts of one sum that paid several invoices.'),
 });
 export type Payment = z.infer<typeof paymentSchema>;

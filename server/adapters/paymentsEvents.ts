@@ -5,6 +5,7 @@ import type { CheckoutEvent, PaymentEvent } from '@/domain/payments/events';
 import { fromStripeAmount } from '@/domain/payments/stripeAmounts';
 import { refusal } from '@contracts/refusal';
 import type { Instant } from '@contracts/stored';
+import { outlineIn } from './paymentsOutline';
 
 const OLDEST_SECONDS = 300;
 
@@ -29,38 +30,47 @@ const amount = z.int().nonnegative().catch(0);
 const optionalText = z.string().nullable().catch(null);
 
 /** The fields that we read of a checkout, a charge, a refund or a dispute. Each has only some of them. */
+export const objectSchema = z.object({
+  id: z.string(),
+  created: z.int().catch(0),
+  currency: z.string().toUpperCase().catch(''),
+  payment_intent: optionalText,
+  payment_status: optionalText,
+  client_reference_id: z.guid().nullable().catch(null),
+  amount,
+  amount_total: amount,
+  amount_refunded: amount,
+  metadata: z.record(z.string(), z.string()).catch({}),
+  customer_details: z
+    .object({ name: optionalText, email: z.string().toLowerCase().nullable().catch(null) })
+    .catch({ name: null, email: null }),
+});
+
 const eventSchema = z.object({
   id: z.string(),
   created: z.int(),
   livemode: z.boolean(),
-  data: z.object({
-    object: z.object({
-      id: z.string(),
-      created: z.int().catch(0),
-      currency: z.string().toUpperCase().catch(''),
-      payment_intent: optionalText,
-      payment_status: optionalText,
-      client_reference_id: z.guid().nullable().catch(null),
-      amount,
-      amount_total: amount,
-      amount_refunded: amount,
-    }),
-  }),
+  data: z.object({ object: objectSchema }),
 });
 
 type StripeEvent = z.infer<typeof eventSchema>;
 type StripeObject = StripeEvent['data']['object'];
 type Reader = (object: StripeObject, event: StripeEvent) => PaymentEvent | null;
 
-function aboutCheckout(type: CheckoutEvent['type']): Reader {
-  return ({ id, client_reference_id, payment_intent, amount_total, currency }, { livemode }) => {
-    const about = { sessionId: id, checkoutId: client_reference_id };
+export function aboutCheckout(type: CheckoutEvent['type']) {
+  return (session: StripeObject, { livemode }: Pick<StripeEvent, 'livemode'>): CheckoutEvent => {
+    const { id, payment_intent, amount_total, currency, customer_details: payer } = session;
+    const about = {
+      sessionId: id,
+      checkoutId: session.client_reference_id,
+      outline: outlineIn(session.metadata),
+    };
     if (type !== 'paid') return { ...about, type };
     const amountMinor = fromStripeAmount(amount_total, currency);
     return {
       ...about,
       type,
-      charge: { providerRef: payment_intent ?? id, amountMinor, currency, live: livemode },
+      charge: { providerRef: payment_intent ?? id, amountMinor, currency, live: livemode, payer },
     };
   };
 }

@@ -28,6 +28,7 @@ export const faultOf = (error: unknown): StripeFault | undefined =>
 export interface StripeCall<Answer> {
   path: string;
   answer: z.ZodType<Answer>;
+  deletes?: boolean;
   post?: { idempotencyKey: string; form?: Record<string, string> };
 }
 
@@ -75,12 +76,12 @@ async function send(url: string, request: RequestInit): Promise<Reply> {
 export async function callStripe<Answer>(
   baseUrl: string,
   secretKey: string,
-  { path, answer, post }: StripeCall<Answer>,
+  { path, answer, post, deletes }: StripeCall<Answer>,
 ): Promise<Answer> {
   const deadline = AbortSignal.timeout(DEADLINE_MS);
   const attempt = (): Promise<Reply | null> =>
     send(baseUrl + path, {
-      method: post ? 'POST' : 'GET',
+      method: post ? 'POST' : deletes ? 'DELETE' : 'GET',
       body: post && new URLSearchParams(post.form),
       headers: {
         Authorization: `Bearer ${secretKey}`,

@@ -4,7 +4,7 @@ import { deliver } from '@dev/standIns/stripe/webhooks';
 import { assertRefused, callerOf } from '../support/callers';
 import { sentInvoice } from '../support/invoices';
 import { serverForTests, startServer } from '../support/server';
-import { connectStripe, eventsOf } from '../support/stripe';
+import { connectStripe, eventsOf, payableInvoice } from '../support/stripe';
 
 const server = serverForTests();
 const connect = (owner, keys, headers = {}) => owner.send('PUT', '/business/payments', keys, headers);
@@ -77,6 +77,57 @@ test('a new key closes the old account’s pages, and its webhook is no longer b
   assert.equal(session.status, 'expired');
   assert.equal((await deliver(before.endpoint, eventsOf(session).paid())).status, 400);
   assert.ok(await after.checkout(invoice));
+});
+
+test('a payment that is confirming outlasts a disconnection and a move to another account, and is made once', async () => {
+  const { owner, stripe: before, invoice } = await payableInvoice(server);
+  const session = await before.checkout(invoice);
+  before.holdEvents();
+  await before.enterCard(session);
+
+  await owner.delete('/business/payments');
+  assertRefused(await before.pay(invoice), 409, 'payment_pending');
+  const after = await connectStripe(server, owner);
+  assertRefused(await after.pay(invoice), 409, 'payment_pending');
+
+  const another = await after.checkout(await sentInvoice(owner));
+  assert.equal((await deliver(before.endpoint, eventsOf(another).paid())).status, 400);
+  await before.tell(eventsOf(session).paid());
+  assert.equal((await owner.get(`/invoices/${invoice.id}`)).status, 'paid');
+});
+
+test('a page that a revoked key could not close gets no second one in the new account, until it has run out', async () => {
+  const { owner, stripe: before, invoice } = await payableInvoice(server);
+  const abandoned = await sentInvoice(owner);
+  const [session] = [await before.checkout(invoice), await before.checkout(abandoned)];
+  before.account.revoked = true;
+
+  const after = await connectStripe(server, owner);
+  for (const open of [invoice, abandoned]) assertRefused(await after.pay(open), 409, 'payment_pending');
+  await before.enterCard(session);
+  assert.equal((await owner.get(`/invoices/${invoice.id}`)).status, 'paid');
+  server.setTime(Date.now() + 25 * 3_600_000);
+  assert.ok(await after.checkout(abandoned));
+});
+
+test('a revoked key shows on the business, through Pay or the daily check, until it works or is replaced', async () => {
+  const { owner, stripe, invoice } = await payableInvoice(server);
+  const isRefused = async () => (await owner.get('/business')).paymentKeyRefused;
+  await server.standIns.stripe.during('down', () => stripe.pay(invoice));
+  assert.equal(await isRefused(), false);
+
+  stripe.account.revoked = true;
+  assertRefused(await stripe.pay(invoice), 409, 'not_payable_online');
+  assert.equal(await isRefused(), true);
+  stripe.account.revoked = false;
+  await stripe.checkout(invoice);
+  assert.equal(await isRefused(), false);
+
+  stripe.account.revoked = true;
+  await server.runTask('checkStripeKeys');
+  assert.equal(await isRefused(), true);
+  await connectStripe(server, owner);
+  assert.equal(await isRefused(), false);
 });
 
 test('disconnecting closes open pages and stops Pay, while a later refund is still recorded', async () => {

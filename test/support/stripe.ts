@@ -8,8 +8,9 @@ export async function connectStripe(server, owner) {
   const { stripe } = server.standIns;
   const secretKey = newId('rk_test');
   await owner.put('/business/payments', { secretKey });
-  const [endpoint] = stripe.accountOf(secretKey).endpoints;
-  const sessions = () => stripe.sessionsOf(secretKey);
+  const account = stripe.accountOf(secretKey);
+  const [endpoint] = account.endpoints;
+  const sessions = () => stripe.sessionsOf(account);
 
   /** The customer presses Pay. */
   const pay = (invoice, headers = {}) =>
@@ -24,6 +25,7 @@ export async function connectStripe(server, owner) {
 
   return {
     secretKey,
+    account,
     endpoint,
     sessions,
     pay,

@@ -1,8 +1,8 @@
-/** The four calls of Stripe's API that Crewlark makes. */
+/** The calls of Stripe's API that Crewlark makes. */
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { API_VERSION, type Form, readEndpointForm, readSessionForm } from './forms';
+import { API_VERSION, type Form, pageOf, readEndpointForm, readSessionForm } from './forms';
 import type { Ledger } from './ledger';
-import { type Account, ApiError, type Checkout, newId } from './objects';
+import { type Account, ApiError, type Checkout, newId, seconds } from './objects';
 
 /**
  * `down` turns every call away. `broken` fails a write and keeps that failure for its idempotency key.
@@ -17,7 +17,7 @@ interface ApiOptions {
   host: string;
 }
 
-type Route = { Params: { id: string }; Body: Form | undefined };
+type Route = { Params: { id: string }; Querystring: Form; Body: Form | undefined };
 type Call = FastifyRequest<Route>;
 type Work = (account: Account, call: Call) => object;
 
@@ -26,7 +26,8 @@ export function serveApi(app: FastifyInstance, { ledger, trouble, host }: ApiOpt
   function admit({ headers }: Call): Account {
     if (trouble() === 'down') throw new ApiError(503, 'Stripe is down.', { type: 'api_error' });
     const key = /^Bearer ([rs]k_(test|live)_\w+)$/.exec(headers.authorization ?? '')?.[1];
-    if (!key || key.includes('revoked')) throw new ApiError(401, `Invalid API Key provided: ${key}`);
+    if (!key || key.includes('revoked') || ledger.accountOf(key).revoked)
+      throw new ApiError(401, `Invalid API Key provided: ${key}`);
     if (key.includes('powerless')) throw new ApiError(403, `The key ${key} lacks a permission.`);
     if (headers['stripe-version'] !== API_VERSION) throw new ApiError(400, 'Invalid Stripe API version.');
     return ledger.accountOf(key);
@@ -49,7 +50,7 @@ export function serveApi(app: FastifyInstance, { ledger, trouble, host }: ApiOpt
     throw new ApiError(400, 'This key was used with other parameters.', { type: 'idempotency_error' });
   }
 
-  function serve(method: 'GET' | 'POST', url: string, work: Work): void {
+  function serve(method: 'GET' | 'POST' | 'DELETE', url: string, work: Work): void {
     app.route<Route>({
       method,
       url,
@@ -76,6 +77,12 @@ export function serveApi(app: FastifyInstance, { ledger, trouble, host }: ApiOpt
     ledger.open(account, readSessionForm(body), `http://${host}:${socket.localPort}`),
   );
 
+  serve('GET', '/v1/checkout/sessions', (account, { query }) =>
+    pageOf(ledger.sessionsOf(account), query, ['created[gte]', 'status']),
+  );
+  serve('GET', '/v1/refunds', ({ refunds }, { query }) => pageOf(refunds, query, ['created[gte]']));
+  serve('GET', '/v1/disputes', ({ disputes }, { query }) => pageOf(disputes, query, ['created[gte]']));
+
   serve('GET', '/v1/checkout/sessions/:id', (account, call) => checkoutAt(account, call).session);
 
   serve('POST', '/v1/checkout/sessions/:id/expire', (account, call) => {
@@ -86,11 +93,31 @@ export function serveApi(app: FastifyInstance, { ledger, trouble, host }: ApiOpt
   });
 
   serve('POST', '/v1/webhook_endpoints', (account, { body = {} }) => {
-    const endpoint = { id: newId('we'), secret: newId('whsec'), ...readEndpointForm(body, account.livemode) };
+    const endpoint = {
+      id: newId('we'),
+      created: seconds(),
+      secret: newId('whsec'),
+      ...readEndpointForm(body, account.livemode),
+    };
     if (!['localhost', '127.0.0.1', host].includes(new URL(endpoint.url).hostname)) {
       throw new ApiError(400, 'This stand-in delivers only to its own computer.', { param: 'url' });
     }
     account.endpoints.push(endpoint);
     return endpoint;
+  });
+
+  serve('GET', '/v1/webhook_endpoints', ({ endpoints }, { query }) =>
+    pageOf(
+      endpoints.map(({ secret: _shownOnce, ...endpoint }) => endpoint),
+      query,
+      [],
+    ),
+  );
+
+  serve('DELETE', '/v1/webhook_endpoints/:id', ({ endpoints }, { params: { id } }) => {
+    const place = endpoints.findIndex((endpoint) => endpoint.id === id);
+    if (place < 0) throw new ApiError(404, `No such webhook endpoint: ${id}`, { code: 'resource_missing' });
+    endpoints.splice(place, 1);
+    return { id, object: 'webhook_endpoint', deleted: true };
   });
 }

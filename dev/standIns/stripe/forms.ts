@@ -73,7 +73,37 @@ export function readSessionForm(form: Form): SessionOrder {
     success_url: fields.success_url,
     cancel_url: fields.cancel_url ?? null,
     expires_at: fields.expires_at ?? seconds() + 86_400,
+    metadata: Object.fromEntries(
+      Object.entries(form)
+        .filter(([name]) => name.startsWith('metadata['))
+        .map(([name, value]) => [name.slice('metadata['.length, -1), value]),
+    ),
   };
+}
+
+const listForm = z.strictObject({
+  limit: wholeNumber.refine((limit) => limit >= 1 && limit <= 100).default(10),
+  starting_after: z.string().optional(),
+  'created[gte]': wholeNumber.default(0),
+  status: z.enum(['open', 'complete', 'expired']).optional(),
+});
+
+/** One page of a list, newest first. Each list takes only some filters. */
+export function pageOf(
+  oldestFirst: { id: string; created: number; status?: string }[],
+  query: Form,
+  filters: string[],
+): object {
+  const param = Object.keys(query).find((name) => !['limit', 'starting_after', ...filters].includes(name));
+  if (param) throw new ApiError(400, `Received unknown parameter: ${param}`, { param });
+  const [{ limit, starting_after, status, 'created[gte]': since }] = parse(listForm, query, METADATA);
+  const end = starting_after ? oldestFirst.findIndex(({ id }) => id === starting_after) : oldestFirst.length;
+  if (end < 0) throw new ApiError(400, 'No such object.', { param: 'starting_after' });
+  const rest = oldestFirst
+    .slice(0, end)
+    .filter((item) => item.created >= since && (!status || item.status === status))
+    .reverse();
+  return { object: 'list', data: rest.slice(0, limit), has_more: rest.length > limit };
 }
 
 export function readEndpointForm(form: Form, livemode: boolean): { url: string; enabled_events: string[] } {

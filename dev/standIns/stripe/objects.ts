@@ -13,11 +13,14 @@ export interface SessionTerms {
   success_url: string;
   cancel_url: string | null;
   expires_at: number;
+  metadata: Record<string, string>;
 }
 
 export interface Session extends SessionTerms {
   id: string;
   object: 'checkout.session';
+  created: number;
+  customer_details: { name: string; email: string } | null;
   url: string | null;
   status: 'open' | 'complete' | 'expired';
   payment_status: 'paid' | 'unpaid';
@@ -25,8 +28,19 @@ export interface Session extends SessionTerms {
   livemode: boolean;
 }
 
+/** A refund or a dispute. */
+export interface Reversal {
+  id: string;
+  created: number;
+  payment_intent: string;
+  amount: number;
+  currency: string;
+  status: 'succeeded' | 'failed' | 'needs_response';
+}
+
 export interface WebhookEndpoint {
   id: string;
+  created: number;
   url: string;
   enabled_events: string[];
   secret: string;
@@ -35,7 +49,11 @@ export interface WebhookEndpoint {
 /** Each key stands for an account of its own. */
 export interface Account {
   livemode: boolean;
+  /** Set it to have the key turned away. */
+  revoked?: boolean;
   endpoints: WebhookEndpoint[];
+  refunds: Reversal[];
+  disputes: Reversal[];
   /** By idempotency key. */
   replies: Map<string, { request: string; status: number; body: string }>;
 }

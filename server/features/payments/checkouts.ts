@@ -1,8 +1,8 @@
 /** The checkout rows. Only the server knows them, so they are no kind of record. */
 import { and, desc, eq, isNull, or, type SQL } from 'drizzle-orm';
-import { type Checkout, type CheckoutStatus, furthest } from '@/domain/payments/checkouts';
+import { type Checkout, furthest, mayLiveElsewhere } from '@/domain/payments/checkouts';
 import type { CheckoutEvent } from '@/domain/payments/events';
-import type { PaymentAccount } from '../../adapters/payments';
+import type { ClosedPage, PaymentAccount } from '../../adapters/payments';
 import type { Scope, WriteScope } from '../../records/storage';
 import type { Writer } from '../../records/writer';
 import { checkouts } from './tables';
@@ -62,14 +62,11 @@ export async function advanceCheckout(
   return advanced;
 }
 
-export const markCheckout = (
-  writer: Writer,
-  { businessId, id, sessionId }: Checkout,
-  status: CheckoutStatus,
-): Promise<Checkout> =>
-  writer.inBusiness(businessId, { action: 'markCheckout' }, (tx) =>
-    advanceCheckout(tx, id, { status, sessionId }),
-  );
+export const markCheckout = (writer: Writer, checkout: Checkout, page: ClosedPage): Promise<Checkout> =>
+  writer.inBusiness(checkout.businessId, { action: 'markCheckout' }, (tx, { now }) => {
+    const ifUnknown = mayLiveElsewhere(checkout, now) ? 'open' : 'expired';
+    return advanceCheckout(tx, checkout.id, { ...checkout, status: page === 'unknown' ? ifUnknown : page });
+  });
 
 /** The row stays open until Stripe has said that its page takes no more money. */
 export const expireCheckout = async (

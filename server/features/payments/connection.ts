@@ -1,6 +1,6 @@
 /** Connecting a business to its Stripe account, and parting from it. */
 import { hash, randomUUID } from 'node:crypto';
-import { update } from '@/domain/records/steps';
+import { later, update } from '@/domain/records/steps';
 import type { Business } from '@contracts/business';
 import type { StripeKeys } from '@contracts/checkout';
 import { fieldRefusal, type Refusal, refusal } from '@contracts/refusal';
@@ -9,9 +9,13 @@ import { earlierAnswer } from '../../records/receipts';
 import type { Cause, Transaction } from '../../records/writer';
 import type { Services } from '../../services';
 import { expireCheckout, openCheckouts } from './checkouts';
+import { wasRestored } from './hear';
 import { forgetSecretKey, readKeys, saveKeys } from './keys';
 
 type Needs = Pick<Services, 'database' | 'writer' | 'payments' | 'publicUrl' | 'secret'>;
+
+export const webhookUrl = (publicUrl: string, businessId: string): string =>
+  `${publicUrl}/webhooks/payments?business=${businessId}`;
 
 const badKey = (message: string): Refusal => fieldRefusal('secretKey', message);
 
@@ -46,7 +50,9 @@ async function changeKeys(
         Promise.allSettled(open.map((checkout) => expireCheckout(writer, payments(secretKey), checkout)));
     }
     await store(tx);
-    return tx.run(update('businesses', business, { paymentMode }));
+    // The key that was in use at the time of a restore may have been lost with it.
+    if (await wasRestored(tx)) await tx.run(later('findLostPayments', {}));
+    return tx.run(update('businesses', business, { paymentMode, paymentKeyRefused: false }));
   });
   await closeOldPages?.();
   return changed;
@@ -67,7 +73,7 @@ export async function connectStripe(
     .checkKey()
     .catch(explained({ no_permission: badKey('This key needs Write for Checkout Sessions.') }));
 
-  const url = `${needs.publicUrl}/webhooks/payments?business=${businessId}`;
+  const url = webhookUrl(needs.publicUrl, businessId);
   const attempt = cause.receipt ? hash('sha256', JSON.stringify(cause.receipt)) : randomUUID();
   const webhookSecret =
     keys.webhookSecret ??

@@ -2,10 +2,9 @@
 import type { FastifyInstance } from 'fastify';
 import { payStage } from '@/domain/payments/checkouts';
 import { checkoutEndpoints, type CheckoutReturn, returnSchema } from '@contracts/checkout';
-import { isRefusal } from '@contracts/refusal';
 import { InvoicePage, type InvoicePageProps, UnknownInvoicePage } from '@web/invoice/InvoicePage';
 import { hourlyLimit } from '../../http/hourlyLimit';
-import { sendPage } from '../../http/page';
+import { orElsePage, sendPage } from '../../http/page';
 import { routeOptions, router } from '../../http/serve';
 import { earlierAnswer } from '../../records/receipts';
 import type { Services } from '../../services';
@@ -36,10 +35,7 @@ export function serveCustomers(app: FastifyInstance, services: Services): void {
       { route: 'GET /pay/:token', summary: "An invoice's page", input: returnSchema },
       'anyone',
     ),
-    errorHandler(error, _request, reply) {
-      if (!isRefusal(error, 'not_found')) throw error;
-      sendPage(reply, UnknownInvoicePage(), 404);
-    },
+    errorHandler: orElsePage(UnknownInvoicePage),
     handler: async ({ params, query }, reply) =>
       sendPage(
         reply.header('X-Robots-Tag', 'noindex'),

@@ -1,8 +1,8 @@
 /** A business's Stripe secrets. They are stored encrypted, and leave this file only on their way to Stripe's adapter. */
 import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import type { Scope } from '../../records/storage';
-import { stripeKeys } from './tables';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import type { Scope, WriteScope } from '../../records/storage';
+import { checkouts, stripeKeys } from './tables';
 
 type Secrets = Record<'secretKey' | 'webhookSecret', string>;
 
@@ -37,11 +37,33 @@ export async function readKeys({ db, businessId }: Scope, appSecret: string): Pr
   return { secretKey: unseal(key, row?.secretKey), webhookSecret: unseal(key, row?.webhookSecret) };
 }
 
-export async function saveKeys(
+const unsettledIn = (businessId: string): SQL | undefined =>
+  and(eq(checkouts.businessId, businessId), sql`${checkouts.status} in ('open', 'submitted')`);
+
+/** For each checkout that is unsettled since before a change of key, the secret of the webhook that knows it. */
+export async function formerWebhooks(
   { db, businessId }: Scope,
+  appSecret: string,
+): Promise<{ sessionId: string | null; webhookSecret?: string }[]> {
+  const rows = await db.select().from(checkouts).where(unsettledIn(businessId));
+  const key = keyOf(appSecret, businessId);
+  return rows.map((row) => ({
+    sessionId: row.sessionId,
+    webhookSecret: unseal(key, row.formerWebhookSecret),
+  }));
+}
+
+export async function saveKeys(
+  { db, businessId, stamp }: WriteScope,
   appSecret: string,
   secrets: Secrets,
 ): Promise<void> {
+  const replaced = sql`(select webhook_secret from ${stripeKeys} where business_id = ${businessId})`;
+  await db
+    .update(checkouts)
+    .set({ keyChangedAt: stamp, formerWebhookSecret: replaced })
+    .where(and(unsettledIn(businessId), isNull(checkouts.keyChangedAt)));
+
   const key = keyOf(appSecret, businessId);
   const sealed = { secretKey: seal(key, secrets.secretKey), webhookSecret: seal(key, secrets.webhookSecret) };
   await db

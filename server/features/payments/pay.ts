@@ -1,20 +1,23 @@
 /** A customer's Pay. Each call to Stripe lies between two writes, never inside one. */
 import { payUrl } from '@/domain/invoices/sending';
+import { isUnpaid } from '@/domain/invoices/status';
 import {
   type Checkout,
   isOutdated,
   isUnsettled,
+  mayLiveElsewhere,
   payAnotherWay,
   payRefusal,
 } from '@/domain/payments/checkouts';
-import { need } from '@/domain/records/steps';
+import { outlineOf } from '@/domain/payments/lost';
+import { need, update } from '@/domain/records/steps';
 import type { Invoice } from '@contracts/invoices';
 import { type Refusal, refusal } from '@contracts/refusal';
 import type { PaymentAccount } from '../../adapters/payments';
 import { faultOf, StripeError, type StripeFault } from '../../adapters/paymentsHttp';
 import type { Services } from '../../services';
+import { withAccount } from './account';
 import { addCheckout, advanceCheckout, expireCheckout, latestCheckout, markCheckout } from './checkouts';
-import { readKeys } from './keys';
 
 const PAY = { action: 'pay' };
 
@@ -27,13 +30,18 @@ interface Claim {
   isNew: boolean;
 }
 
+const beingConfirmed = (): Refusal =>
+  refusal('payment_pending', 'Your payment is being confirmed. Please do not pay again.');
+
 /** The invoice's one unsettled checkout, committed before Stripe hears of it. */
 function claimCheckout({ writer }: Services, { businessId, id }: Invoice): Promise<Claim> {
   return writer.inBusiness<Claim>(businessId, PAY, async (tx, { business, newId }) => {
     const invoice = await tx.run(need('invoices', id));
+    const latest = await latestCheckout(tx, id);
+    // Before any refusal that asks the customer to pay another way.
+    if (latest?.status === 'submitted' && isUnpaid(invoice)) throw beingConfirmed();
     const refused = payRefusal(invoice, business);
     if (refused) throw refused;
-    const latest = await latestCheckout(tx, id);
     if (latest && isUnsettled(latest)) return { invoice, checkout: latest, isNew: false };
     const asked = { amountMinor: invoice.balanceMinor, currency: business.currency };
     return {
@@ -64,6 +72,7 @@ const openPage: Turn = async ({ writer, publicUrl }, account, claim) => {
   try {
     page = await account.createCheckout({
       ...checkout,
+      outline: outlineOf(invoice),
       title: `Invoice ${invoice.number}`,
       successUrl: `${payUrl(publicUrl, invoice)}?checkout=submitted`,
       cancelUrl: `${payUrl(publicUrl, invoice)}?checkout=left`,
@@ -75,11 +84,15 @@ const openPage: Turn = async ({ writer, publicUrl }, account, claim) => {
     throw error;
   }
 
-  const opened = await writer.inBusiness<Claim>(invoice.businessId, PAY, async (tx) => ({
-    isNew,
-    invoice: await tx.run(need('invoices', invoice.id)),
-    checkout: await advanceCheckout(tx, checkout.id, { status: 'open', sessionId: page.id }),
-  }));
+  const opened = await writer.inBusiness<Claim>(invoice.businessId, PAY, async (tx, { business }) => {
+    // Its permissions, or APP_SECRET, may have been put right with no new key.
+    await tx.run(update('businesses', business, { paymentKeyRefused: false }));
+    return {
+      isNew,
+      invoice: await tx.run(need('invoices', invoice.id)),
+      checkout: await advanceCheckout(tx, checkout.id, { status: 'open', sessionId: page.id }),
+    };
+  });
   const isOurs = opened.checkout.sessionId === page.id;
   return isOurs && isPayable(opened) ? page.url : expireCheckout(writer, account, opened.checkout);
 };
@@ -99,16 +112,19 @@ function refusalFor(fault: StripeFault): Refusal {
 /** The hosted page on which the invoice's balance can be paid. There is never more than one. */
 export async function hostedPageFor(services: Services, invoice: Invoice): Promise<string> {
   const { businessId } = invoice;
-  const { secretKey } = await readKeys({ db: services.database.db, businessId }, services.secret);
   try {
     for (let turns = 0; turns < MOST_TURNS; turns++) {
       const claim = await claimCheckout(services, invoice);
-      if (!secretKey) throw new StripeError('bad_key', 'the stored key cannot be read with this APP_SECRET');
       const turn = claim.checkout.sessionId ? resumePage : openPage;
-      const outcome = await turn(services, services.payments(secretKey), claim);
+      // The key is read after the claim, so a change of key finds every checkout that the old one makes.
+      const outcome = await withAccount(services, businessId, (account) => turn(services, account, claim));
       if (typeof outcome === 'string') return outcome;
-      if (outcome.status === 'submitted') {
-        throw refusal('payment_pending', 'Your payment is being confirmed. Please do not pay again.');
+      if (outcome.status === 'submitted') throw beingConfirmed();
+      if (outcome.status === 'open' && mayLiveElsewhere(outcome, services.clock())) {
+        throw refusal(
+          'payment_pending',
+          'A payment page for this invoice is still open. If you have not paid there, try again tomorrow.',
+        );
       }
     }
   } catch (error) {

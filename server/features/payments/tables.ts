@@ -67,6 +67,9 @@ export const checkouts = pgTable(
     status: text().$type<CheckoutStatus>().notNull(),
     sessionId: text(),
     createdAt: instant().notNull(),
+    keyChangedAt: instant(),
+    /** Encrypted. The webhook from before that change, which is still believed about this checkout. */
+    formerWebhookSecret: text(),
   },
   (t) => [
     primaryKey({ name: 'checkouts_pk', columns: [t.businessId, t.id] }),

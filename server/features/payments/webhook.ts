@@ -1,53 +1,38 @@
-/** Stripe's webhook: the only way in which an invoice is paid online. */
+/** Stripe's webhook: but for a restore, the only way in which an invoice is paid online. */
 import { and, eq, lt, notExists } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { addMs, DAY_MS } from '@/domain/calendar/days';
-import type { Adjustment, CheckoutEvent } from '@/domain/payments/events';
-import { adjustPayment, isAsAsked, receiveCharge } from '@/domain/payments/online';
-import type { Context } from '@/domain/records/operation';
 import { checkoutEndpoints, webhookQuery } from '@contracts/checkout';
 import { refusal } from '@contracts/refusal';
 import { isSigned, readEvent } from '../../adapters/paymentsEvents';
 import { routeOptions } from '../../http/serve';
-import type { Transaction } from '../../records/writer';
 import type { Services } from '../../services';
-import { advanceCheckout, checkoutOf } from './checkouts';
-import { readKeys } from './keys';
+import { hear } from './hear';
+import { formerWebhooks, readKeys } from './keys';
 import { paymentAdjustments as adjustments, payments } from './tables';
 
 /** Stripe tries an event for 3 days, and an owner may send it again by hand for a while longer. */
 const UNCLAIMED_DAYS = 45;
 
-async function applyAdjustments(tx: Transaction, providerRef: string, context: Context): Promise<void> {
-  const rows = await tx.db
-    .select()
-    .from(adjustments)
-    .where(and(eq(adjustments.businessId, tx.businessId), eq(adjustments.providerRef, providerRef)));
-  const reported = rows.map(({ adjustment }) => adjustment);
-  if (reported.length > 0) await tx.run(adjustPayment(providerRef, reported, context));
-}
-
-async function hearAdjustment(tx: Transaction, adjustment: Adjustment, context: Context): Promise<void> {
-  const { providerRef, eventId } = adjustment;
-  await tx.db
-    .insert(adjustments)
-    .values({ businessId: tx.businessId, providerRef, eventId, adjustment, receivedAt: tx.stamp })
-    .onConflictDoNothing();
-  await applyAdjustments(tx, providerRef, context);
-}
-
-async function hearOfCheckout(tx: Transaction, event: CheckoutEvent, context: Context): Promise<void> {
-  const checkout = await checkoutOf(tx, event);
-  if (!checkout) return;
-  const status = event.type === 'paid' && !isAsAsked(event.charge, checkout) ? 'failed' : event.type;
-  await advanceCheckout(tx, checkout.id, { status, sessionId: event.sessionId });
-  if (event.type !== 'paid') return;
-  await tx.run(receiveCharge(event.charge, checkout, context));
-  await applyAdjustments(tx, event.charge.providerRef, context);
+/** A webhook that has been replaced is believed only about a checkout that was unsettled at the time. */
+async function isGenuine(
+  { database, secret, clock }: Services,
+  businessId: string,
+  body: Buffer,
+  signature: string,
+): Promise<boolean> {
+  const scope = { db: database.db, businessId };
+  const hasSigned = ({ webhookSecret }: { webhookSecret?: string }): boolean =>
+    Boolean(webhookSecret && isSigned(body, signature, webhookSecret, clock()));
+  if (hasSigned(await readKeys(scope, secret))) return true;
+  return (await formerWebhooks(scope, secret)).filter(hasSigned).some(({ sessionId }) => {
+    const event = readEvent(body);
+    return event && 'sessionId' in event && event.sessionId === sessionId;
+  });
 }
 
 /** Give it a scope of its own: the signature covers the exact bytes, so no body is parsed here. */
-export function serveWebhook(app: FastifyInstance, { database, writer, secret, clock }: Services): void {
+export function serveWebhook(app: FastifyInstance, services: Services): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
@@ -57,14 +42,13 @@ export function serveWebhook(app: FastifyInstance, { database, writer, secret, c
     ...options,
     schema: { ...options.schema, querystring: webhookQuery },
     async handler({ query: { business: businessId }, headers, body = Buffer.alloc(0) }) {
-      const { webhookSecret } = await readKeys({ db: database.db, businessId }, secret);
-      if (!webhookSecret || !isSigned(body, String(headers['stripe-signature']), webhookSecret, clock())) {
+      if (!(await isGenuine(services, businessId, body, String(headers['stripe-signature'])))) {
         throw refusal('bad_signature', 'The signature is missing, wrong or too old.');
       }
       const event = readEvent(body);
       if (event) {
-        await writer.inBusiness(businessId, { action: webhook.route }, (tx, context) =>
-          'sessionId' in event ? hearOfCheckout(tx, event, context) : hearAdjustment(tx, event, context),
+        await services.writer.inBusiness(businessId, { action: webhook.route }, (tx, context) =>
+          hear(tx, event, context),
         );
       }
       return { received: true };

@@ -4,6 +4,7 @@ import type { CheckoutReturn, PayStage } from '@contracts/checkout';
 import type { Invoice } from '@contracts/invoices';
 import { type Refusal, refusal } from '@contracts/refusal';
 import type { Instant } from '@contracts/stored';
+import { addMs, DAY_MS } from '../calendar/days';
 import { isUnpaid } from '../invoices/status';
 import { later, type Steps } from '../records/steps';
 import type { Money } from './events';
@@ -22,6 +23,8 @@ export interface Checkout extends Money {
   sessionId: string | null;
   /** The business's stamp, so it compares exactly with the invoice's `updatedAt`. */
   createdAt: Instant;
+  /** Set if the business took another key, perhaps another account's, while this was unsettled. */
+  keyChangedAt: Instant | null;
 }
 
 export const furthest = (a: CheckoutStatus, b: CheckoutStatus): CheckoutStatus =>
@@ -29,6 +32,10 @@ export const furthest = (a: CheckoutStatus, b: CheckoutStatus): CheckoutStatus =
 
 /** It may yet bring money, so its invoice gets no other. */
 export const isUnsettled = ({ status }: Checkout): boolean => status === 'open' || status === 'submitted';
+
+/** A page lasts a day. Until then, one that the new key cannot find may still be paid in the old account. */
+export const mayLiveElsewhere = ({ keyChangedAt }: Checkout, now: Instant): boolean =>
+  keyChangedAt !== null && now < addMs(keyChangedAt, DAY_MS);
 
 export const isOutdated = (checkout: Checkout, invoice: Invoice): boolean =>
   checkout.createdAt < invoice.updatedAt;

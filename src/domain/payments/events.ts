@@ -1,4 +1,12 @@
-/** What Stripe's webhook reports, in our words and our minor units. Each may come twice, and in any order. */
+/** What Stripe reports, in our words and our minor units. Each may come twice, and in any order. */
+import type { Invoice } from '@contracts/invoices';
+
+/** Stripe keeps this with each checkout, so that a payment can be placed even if a restore has lost its invoice. */
+export type InvoiceOutline = Pick<
+  Invoice,
+  'id' | 'businessId' | 'updatedAt' | 'customerId' | 'subtotalMinor' | 'taxRate' | 'dueDate'
+> &
+  Record<'number' | 'issueDate' | 'publicToken', string> & { jobIds: string[] };
 
 export interface Money {
   amountMinor: number;
@@ -8,6 +16,8 @@ export interface Money {
 export interface Charge extends Money {
   providerRef: string;
   live: boolean;
+  /** As typed on the hosted page. */
+  payer: Record<'name' | 'email', string | null>;
 }
 
 interface AboutCheckout {
@@ -15,10 +25,11 @@ interface AboutCheckout {
   sessionId: string;
   /** Ours, if it is ours: the webhook hears the whole account. */
   checkoutId: string | null;
+  outline?: InvoiceOutline;
 }
 
 export type CheckoutEvent = AboutCheckout &
-  ({ type: 'submitted' | 'expired' | 'failed' } | { type: 'paid'; charge: Charge });
+  ({ type: 'open' | 'submitted' | 'expired' | 'failed' } | { type: 'paid'; charge: Charge });
 
 /** What befalls a payment afterwards. Times are Stripe's own, in seconds. */
 export type Adjustment = { eventId: string; providerRef: string } & (

@@ -12,10 +12,13 @@ import { formatFor } from '../text/format';
 import type { Adjustment, Charge, Money } from './events';
 import { refundsOf } from './refunds';
 
-const TEST_NOTE = 'Stripe was in test mode, so no money moved.';
 const FAILED_REFUND_NOTE = 'A refund failed, so return that money another way.';
 
-const sentences = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' ');
+export const testModeNote = ({ live }: Charge): string | false =>
+  !live && 'Stripe was in test mode, so no money moved.';
+
+export const sentences = (...parts: (string | false | undefined)[]): string =>
+  parts.filter(Boolean).join(' ');
 
 export const isAsAsked = (charge: Money, asked: Money): boolean =>
   charge.amountMinor === asked.amountMinor && charge.currency === asked.currency;
@@ -54,7 +57,7 @@ export function* receiveCharge(
     status: counts ? 'succeeded' : 'pending',
     needsRefund: Boolean(unwanted),
     toReview: unwanted ? 'unwanted' : null,
-    note: sentences(unwanted, !charge.live && TEST_NOTE),
+    note: sentences(unwanted, testModeNote(charge)),
   } as const;
   yield* known
     ? update('payments', known, verdict)

@@ -20,6 +20,7 @@ const LOOKS = {
     tone: 'amber',
   },
   uncovered: { one: 'visit needs cover', many: 'visits need cover', icon: 'airplane-outline', tone: 'amber' },
+  stripe: { one: 'Stripe key to replace', many: 'Stripe keys to replace', icon: 'key-outline', tone: 'red' },
   notes: {
     one: 'note from the crew',
     many: 'notes from the crew',

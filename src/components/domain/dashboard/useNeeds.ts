@@ -74,6 +74,16 @@ export function useNeeds(): Record<NeedKind, Matter[]> {
   return {
     late: notStarted(scheduled, now).reverse().map(ofJob),
     ...crewNeeds,
+    stripe: business.paymentKeyRefused
+      ? [
+          {
+            id: business.id,
+            name: 'Card payments',
+            href: '/settings/payments',
+            detail: () => 'Stripe turned your key away',
+          },
+        ]
+      : [],
     notes: notes.map(({ id, memberId, text }) => ({
       id,
       name: memberName(memberId),

@@ -12,7 +12,9 @@ const QUESTION = {
   harmless: true,
 };
 
-/** An invoice's online payments that arrived unasked or are disputed. */
+const REASONS = { unwanted: 'needs a refund', disputed: 'is disputed', restored: 'was found again' };
+
+/** An invoice's online payments that an admin should look at. */
 export function ReviewNotices({ invoiceId }: { invoiceId: string }): ReactNode {
   const { money } = useFormat();
   const { change } = useWorkspace();
@@ -23,9 +25,9 @@ export function ReviewNotices({ invoiceId }: { invoiceId: string }): ReactNode {
     ({ id, amountMinor, toReview, note }) => (
       <Notice
         key={id}
-        tone="red"
+        tone={toReview === 'restored' ? 'amber' : 'red'}
         icon="flag"
-        title={`A payment of ${money(amountMinor)} ${toReview === 'disputed' ? 'is disputed' : 'needs a refund'}`}
+        title={`A payment of ${money(amountMinor)} ${REASONS[toReview!]}`}
         detail={toReview === 'disputed' ? 'Answer the dispute in Stripe before its deadline.' : note}
       >
         <Button kind="secondary" label="Dealt with" onPress={() => dealWith.run(id)} />

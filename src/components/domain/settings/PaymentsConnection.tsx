@@ -7,7 +7,7 @@ import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';
 import { checkoutEndpoints } from '@contracts/checkout';
 import { PaymentsKeySheet } from './PaymentsKeySheet';
 
-const MODES: Record<'off' | 'test' | 'live', Status & { meaning: string }> = {
+const MODES: Record<'off' | 'test' | 'live' | 'refused', Status & { meaning: string }> = {
   off: {
     label: 'Not connected',
     icon: 'unlink',
@@ -29,14 +29,21 @@ const MODES: Record<'off' | 'test' | 'live', Status & { meaning: string }> = {
     meaning:
       'Customers can pay by card, and their invoices are marked paid for you. Refunds that you make in Stripe show on the invoice.',
   },
+  refused: {
+    label: 'Key not working',
+    icon: 'alert-circle',
+    tone: 'red',
+    meaning:
+      'Your key has been revoked, has expired or lacks a permission. Card payments can fail until you change it for a new one.',
+  },
 };
 
 export function PaymentsConnection(): ReactNode {
   const { ask } = useWorkspace();
-  const { paymentMode, currency } = useBusiness();
+  const { paymentMode, paymentKeyRefused, currency } = useBusiness();
   const whyNot = !useOnline() && 'Needs a connection';
   const [pasting, setPasting] = useState(false);
-  const { meaning, ...status } = MODES[paymentMode ?? 'off'];
+  const { meaning, ...status } = MODES[paymentKeyRefused ? 'refused' : (paymentMode ?? 'off')];
 
   const disconnect = useAction(async () => {
     const question = {
