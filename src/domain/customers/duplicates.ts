@@ -15,18 +15,21 @@ export const nameKeyOf = (name: string): string =>
     .sort()
     .join(' ');
 
+const KEYS: Record<Duplicate['shared'], (customer: Customer) => string | null | undefined> = {
+  email: ({ email }) => email,
+  'phone number': ({ phoneKey }) => phoneKey,
+  name: ({ name }) => nameKeyOf(name),
+};
+
 /** Finds who among the customers is likely the same person, by the surest sign first. Blanks never match. */
 export function duplicateFinder(
   customers: Customer[],
   country: string,
 ): (typed: Contact & { name?: string }) => Duplicate | undefined {
-  const known = {
-    email: customers.map(({ email }) => email),
-    'phone number': customers.map(({ phoneKey }) => phoneKey),
-    name: customers.map(({ name }) => nameKeyOf(name)),
-  };
+  const known: Partial<Record<Duplicate['shared'], (string | null | undefined)[]>> = {};
+
   function sharing(shared: Duplicate['shared'], key?: string | null): Duplicate | undefined {
-    const index = key ? known[shared].indexOf(key) : -1;
+    const index = key ? (known[shared] ??= customers.map(KEYS[shared])).indexOf(key) : -1;
     return index < 0 ? undefined : { customer: customers[index], shared };
   }
   return ({ email, phone, name = '' }) =>

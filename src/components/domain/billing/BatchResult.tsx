@@ -11,12 +11,13 @@ import {
   Screen,
   Text,
 } from '@/components/ui';
+import { type Standing, standingOf } from '@/domain/billing/outcomes';
 import { totalOf } from '@/domain/billing/proposals';
 import { plural } from '@/domain/text/words';
+import { useTable } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';
 import type { Tone } from '@/theme/tones';
 import { goBack } from '@/utils/goBack';
-import type { Outcome } from '@contracts/billing';
 import { type BatchRun, isRunning } from './useBatchRun';
 
 interface Wording {
@@ -28,7 +29,7 @@ interface Wording {
 }
 
 /** What is still open comes first. */
-const RESULTS: Record<Outcome['result'], Wording> = {
+const RESULTS: Record<Standing, Wording> = {
   held: {
     words: 'kept as a draft',
     detail: 'Record the money that the crew reported.',
@@ -38,7 +39,7 @@ const RESULTS: Record<Outcome['result'], Wording> = {
   },
   not_delivered: {
     words: 'not delivered',
-    detail: 'No email. Text the link, or print.',
+    detail: 'Text, print or email each of them.',
     icon: 'print-outline',
     tone: 'amber',
     fix: '/invoices/not-delivered',
@@ -61,6 +62,12 @@ const RESULTS: Record<Outcome['result'], Wording> = {
     icon: 'cash-outline',
     tone: 'green',
   },
+  dealt_with: {
+    words: 'dealt with since',
+    detail: 'Nothing is left to do.',
+    icon: 'checkmark-done-outline',
+    tone: 'green',
+  },
   already_billed: {
     words: 'billed meanwhile',
     detail: 'Skipped, so that no visit is billed twice.',
@@ -74,6 +81,8 @@ export function BatchResult({ run, onReview }: { run: BatchRun; onReview(): void
   const { total, outcomes, problem } = run;
   const made = outcomes.flatMap(({ invoice }) => invoice ?? []);
   const numbers = [...new Set([made[0]?.number, made.at(-1)?.number])].join(' to ');
+  const invoices = useTable('invoices');
+  const standings = outcomes.map((outcome) => standingOf(outcome, invoices.get(outcome.invoice?.id ?? '')));
   const running = isRunning(run);
   return (
     <Screen
@@ -110,7 +119,7 @@ export function BatchResult({ run, onReview }: { run: BatchRun; onReview(): void
       {outcomes.length > 0 && (
         <RowCard>
           {Object.entries(RESULTS).map(([name, { words, fix, ...look }]) => {
-            const count = outcomes.filter(({ result }) => result === name).length;
+            const count = standings.filter((standing) => standing === name).length;
             return (
               count > 0 && (
                 <Row

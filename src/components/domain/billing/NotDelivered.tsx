@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
-import { Button, confirm, EmptyPanel, MoreMenu, Row, RowCard, Screen, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, confirm, EmptyPanel, MoreMenu, Row, RowCard, Screen, Text, toast } from '@/components/ui';
+import { LongList } from '@/components/ui/LongList';
 import { CASH_TO_RECORD, NOT_DELIVERED } from '@/domain/billing/attention';
 import { billedJobIds } from '@/domain/invoices/billedJob';
 import { plural } from '@/domain/text/words';
@@ -56,12 +57,13 @@ export function NotDelivered(): ReactNode {
     const message = 'Do this once you have texted, posted or handed over each of them.';
     if (!(await confirm({ title, message, action: 'Mark all delivered', harmless: true }))) return;
     for (const { id } of deliverable) await change('handOverInvoice', { id });
+    toast.done(`${plural(deliverable.length, 'invoice')} marked as delivered`);
   });
 
   return (
     <Screen
       title="Not delivered"
-      subtitle="Until they are, none is chased"
+      subtitle="No reminder goes out for these"
       back="/invoices"
       wide
       fixed
@@ -77,12 +79,11 @@ export function NotDelivered(): ReactNode {
         )
       }
     >
-      <FlatList
-        data={invoices}
-        initialNumToRender={6}
-        windowSize={5}
+      <LongList
+        items={invoices}
+        itemHeight={80}
         contentContainerClassName="gap-2.5 pb-4"
-        renderItem={({ item }) => <Undelivered invoice={item} cashLeft={hasCash(item)} />}
+        draw={(item) => <Undelivered invoice={item} cashLeft={hasCash(item)} />}
         ListEmptyComponent={
           <EmptyPanel
             icon="mail-outline"

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import {
   confirm,
   EmptyPanel,
@@ -13,8 +13,9 @@ import {
   Section,
   toast,
 } from '@/components/ui';
+import { LongList } from '@/components/ui/LongList';
 import { daysAway } from '@/domain/crew/absences';
-import { type Choices, decided, planCover } from '@/domain/crew/cover';
+import { type Choices, type Cover, decided, planCover } from '@/domain/crew/cover';
 import { firstName, plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import { useEditor } from '@/hooks/useEditor';
@@ -53,6 +54,14 @@ function AbsenceMenu({ id }: { id: string }): ReactNode {
   );
 }
 
+/** The stand-ins whom no mail can reach, by name. */
+const unreachableIn = (plan: Cover[]): string =>
+  [
+    ...new Set(
+      plan.flatMap(({ standIn }) => (standIn && !standIn.member.email ? firstName(standIn.member.name) : [])),
+    ),
+  ].join(' and ');
+
 /** The visits of someone who is away, each with a stand-in, and one button that hands them all over. */
 export function CoverScreen({ absence }: { absence: Absence }): ReactNode {
   const { id, memberId, note } = absence;
@@ -62,13 +71,17 @@ export function CoverScreen({ absence }: { absence: Absence }): ReactNode {
   const name = useTable('members').get(memberId)?.name ?? '';
   const { gaps, ...loading } = useGaps(absence);
 
+  // Their visits leave the list once they are handed over, but they have still to be told.
+  const [untold, setUntold] = useState('');
   const form = useEditor({
     initial: { chosen: {} as Choices },
     async save({ chosen }) {
-      const visits = decided(planCover(gaps, chosen));
+      const covers = planCover(gaps, chosen);
+      const visits = decided(covers);
       for (let done = 0; done < visits.length; done += MOST_AT_ONCE) {
         await change('coverAbsence', { id, visits: visits.slice(done, done + MOST_AT_ONCE) });
       }
+      setUntold(unreachableIn(covers));
       return visits.length;
     },
     done: (count) =>
@@ -79,9 +92,7 @@ export function CoverScreen({ absence }: { absence: Absence }): ReactNode {
   const chosen = useWatch({ control: form.control, name: 'chosen' });
   const plan = useMemo(() => planCover(gaps, chosen), [gaps, chosen]);
   const count = decided(plan).length;
-  const unreachable = new Set(
-    plan.flatMap(({ standIn }) => (standIn && !standIn.member.email ? firstName(standIn.member.name) : [])),
-  );
+  const unreachable = unreachableIn(plan) || untold;
 
   return (
     <Screen
@@ -94,21 +105,17 @@ export function CoverScreen({ absence }: { absence: Absence }): ReactNode {
       }
       fixed
     >
-      <FlatList
-        data={plan}
-        keyExtractor={({ job }) => job.id}
-        keyboardShouldPersistTaps="handled"
-        windowSize={7}
+      <LongList
+        items={plan.map((cover) => ({ ...cover, id: cover.job.id }))}
+        itemHeight={165}
         ListHeaderComponent={
           <View className="gap-2.5 pb-2">
             <RefusedNotice id={id} />
-            {unreachable.size > 0 && (
-              <Notice
-                tone="amber"
-                title={`Tell ${[...unreachable].join(' and ')} yourself`}
-                detail="Crewlark has no email for them."
-              />
-            )}
+            <Notice
+              tone="amber"
+              title={unreachable && `Tell ${unreachable} yourself`}
+              detail="Crewlark has no email for them."
+            />
             <LoadNotice of={loading} />
             {plan.length > 0 && <Section title="Visits to cover" aside={plural(plan.length, 'visit')} />}
           </View>
@@ -122,13 +129,13 @@ export function CoverScreen({ absence }: { absence: Absence }): ReactNode {
             />
           ) : null
         }
-        renderItem={({ item }) => (
+        draw={(item) => (
           <View className="pb-2.5">
             <CoverCard
               {...item}
               awayId={memberId}
               onChoose={(standInId) =>
-                form.setValue('chosen', { ...chosen, [item.job.id]: standInId }, { shouldDirty: true })
+                form.setValue('chosen', { ...chosen, [item.id]: standInId }, { shouldDirty: true })
               }
             />
           </View>

@@ -1,8 +1,12 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { LoadNotice, Row, RowCard, Section, Segments } from '@/components/ui';
 import { LongCard } from '@/components/ui/LongCard';
+import { aroundNow } from '@/domain/customers/visits';
 import { plural } from '@/domain/text/words';
 import { useList } from '@/hooks/useFetched';
+import { useNow } from '@/hooks/useNow';
+import type { Job } from '@contracts/jobs';
 import { type FiltersOf, KINDS, type RecordOf } from '@contracts/kinds';
 import { InvoiceRow } from '../invoices/InvoiceRow';
 import { PaymentRow } from '../payments/PaymentRow';
@@ -11,11 +15,35 @@ import { JobRow, RequestRow } from './HistoryRows';
 const TABS = { requests: 'Requests', jobs: 'Jobs', invoices: 'Invoices', payments: 'Payments' };
 type Tab = keyof typeof TABS;
 
-const ROWS: { [K in Tab]: (record: RecordOf<K>) => ReactNode } = {
-  requests: (request) => <RequestRow key={request.id} request={request} />,
-  jobs: (job) => <JobRow key={job.id} job={job} />,
-  invoices: (invoice) => <InvoiceRow key={invoice.id} invoice={invoice} />,
-  payments: (payment) => <PaymentRow key={payment.id} payment={payment} />,
+const AT_FIRST = 8;
+
+function Jobs({ jobs }: { jobs: Job[] }): ReactNode {
+  const { coming, earlier } = aroundNow(jobs, useNow());
+  const part = (title: string, items: Job[], atFirst: number): ReactNode =>
+    items.length > 0 && (
+      <Section title={title}>
+        <LongCard items={items} atFirst={atFirst} row={(job) => <JobRow key={job.id} job={job} />} />
+      </Section>
+    );
+  return (
+    <>
+      {part('Coming up', coming, 2)}
+      {part('Earlier', earlier, AT_FIRST)}
+    </>
+  );
+}
+
+const LISTS: { [K in Tab]: (records: RecordOf<K>[]) => ReactNode } = {
+  requests: (all) => (
+    <LongCard items={all} atFirst={AT_FIRST} row={(one) => <RequestRow key={one.id} request={one} />} />
+  ),
+  jobs: (all) => <Jobs jobs={all} />,
+  invoices: (all) => (
+    <LongCard items={all} atFirst={AT_FIRST} row={(one) => <InvoiceRow key={one.id} invoice={one} />} />
+  ),
+  payments: (all) => (
+    <LongCard items={all} atFirst={AT_FIRST} row={(one) => <PaymentRow key={one.id} payment={one} />} />
+  ),
 };
 
 const WHEN_EMPTY: Record<Tab, string> = {
@@ -35,14 +63,12 @@ function History<K extends Tab>({
   children: ReactNode;
 }): ReactNode {
   const { records, ...loading } = useList(tab, { customerId } as FiltersOf<K>);
-  // Jobs are listed as they happen, and the rest newest first.
-  const newestFirst = tab === 'jobs' ? [...records].reverse() : records;
   const whole = loading.state === 'ready';
 
   return (
     <Section title="History" aside={whole ? plural(records.length, KINDS[tab].noun) : undefined}>
       {children}
-      {records.length > 0 && <LongCard key={tab} items={newestFirst} row={ROWS[tab]} atFirst={8} />}
+      {records.length > 0 && <View key={tab}>{LISTS[tab](records)}</View>}
       {records.length === 0 && whole && (
         <RowCard>
           <Row icon="file-tray-outline" tone="grey" title={`No ${tab} yet`} detail={WHEN_EMPTY[tab]} />

@@ -21,7 +21,7 @@ import { useEditor } from '@/hooks/useEditor';
 import { useRecords } from '@/hooks/useRecords';
 import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { type Customer, customerEndpoints } from '@contracts/customers';
-import { customerOptions } from './customerOptions';
+import { useCustomerOptions } from './directory';
 
 function Outcome({ kept, other }: Record<'kept' | 'other', Customer>): ReactNode {
   const { name, phone, email, address, notes } = mergedFields(kept, other);
@@ -54,7 +54,11 @@ export function MergeScreen({ customer }: { customer: Customer }): ReactNode {
   const offline = useWhyOffline();
   const { country } = useBusiness();
   const others = useRecords('customers', { id: { not: customer.id } });
-  const options = useMemo(() => customerOptions(others), [others]);
+  const everyone = useCustomerOptions();
+  const options = useMemo(
+    () => everyone.filter(({ value }) => value !== customer.id),
+    [everyone, customer.id],
+  );
   const [likely] = useState(() => duplicateFinder(others, country)(customer));
 
   const form = useEditor({

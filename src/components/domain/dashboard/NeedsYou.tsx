@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Row, Section } from '@/components/ui';
 import { LongCard } from '@/components/ui/LongCard';
 import { plural } from '@/domain/text/words';
+import { useDesk } from '@/hooks/useDesk';
 import { NEED_KINDS, type NeedKind, NEEDS, needTitle } from './needs';
 import { type Matter, useNeeds } from './useNeeds';
 
@@ -17,6 +18,7 @@ function summaryOf(matters: Matter[]): string {
 
 /** A row for each kind of thing that waits. One thing opens at once, and several as a list. */
 export function NeedsYou(): ReactNode {
+  const desk = useDesk();
   const needs = useNeeds();
   const kinds = NEED_KINDS.filter((kind) => needs[kind].length > 0);
 
@@ -37,7 +39,7 @@ export function NeedsYou(): ReactNode {
 
   return (
     <Section title="Needs you">
-      <LongCard items={kinds} row={rowFor} atFirst={5}>
+      <LongCard items={kinds} row={rowFor} atFirst={desk ? NEED_KINDS.length : 5}>
         {kinds.length === 0 && (
           <Row
             icon="checkmark-done-outline"

@@ -9,6 +9,8 @@ const SHORTCUTS: Destination[] = [
   { href: '/jobs/new', label: 'Schedule a job', icon: 'calendar' },
   { href: '/invoices/new', label: 'Write an invoice', icon: 'receipt' },
   { href: '/booking-link', label: 'Booking link', icon: 'qr-code' },
+  { href: '/owed', label: 'Who owes what', icon: 'wallet' },
+  { href: '/close-month', label: 'Close the month', icon: 'checkmark-done' },
   ...DESTINATIONS.admin.groups[0],
 ];
 

@@ -85,8 +85,8 @@ export function DocumentDetail({ document }: { document: StoredDocument }): Reac
       }
       footer={
         <View className="flex-row items-center gap-2.5">
-          <Button kind="destructive" label="Delete" onPress={remove.run} className="flex-1" />
-          <Button icon="open-outline" label="Open" busy={open.busy} onPress={open.run} className="flex-2" />
+          <Button kind="destructive" label="Delete" onPress={remove.run} className="grow" />
+          <Button icon="open-outline" label="Open" busy={open.busy} onPress={open.run} className="grow-2" />
         </View>
       }
     >

@@ -76,7 +76,9 @@ export function DocumentList(): ReactNode {
       fixed
       actions={<AddButton label="New document" onPress={addDocument} />}
     >
-      <SearchBox placeholder="Title, customer or job" value={typed} onChangeText={setTyped} />
+      {(documents.records.length > 0 || typed !== '') && (
+        <SearchBox placeholder="Title, customer or job" value={typed} onChangeText={setTyped} />
+      )}
       <DataList
         items={found}
         loading={documents}

@@ -1,13 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LoadNotice, Row, RowCard, Screen, Section, Text } from '@/components/ui';
+import { useAsked } from '@/hooks/useAsked';
 import { useList } from '@/hooks/useFetched';
+import { billingEndpoints } from '@contracts/billing';
 import { IMPORT_SUBJECTS } from '@contracts/imports';
 import { ImportCard } from './ImportCard';
 import { SUBJECTS } from './subjects';
 
+const DONE = { icon: 'checkmark', tone: 'green' } as const;
+
 export function ImportsScreen(): ReactNode {
   const { records, ...loading } = useList('imports', {});
+  const numbered = (useAsked(billingEndpoints.numbering, {}).answer?.next ?? 1) > 1;
   return (
     <Screen title="Import" subtitle="Bring your business over, in this order" back="/settings">
       <RowCard>
@@ -17,8 +22,7 @@ export function ImportsScreen(): ReactNode {
           return (
             <Row
               key={subject}
-              icon={done ? 'checkmark' : icon}
-              tone={done ? 'green' : undefined}
+              {...(done ? DONE : { icon })}
               title={`${index + 1}. ${title}`}
               detail={about}
               onPress={() => router.push(`/imports/${subject}`)}
@@ -26,7 +30,7 @@ export function ImportsScreen(): ReactNode {
           );
         })}
         <Row
-          icon="keypad-outline"
+          {...(numbered ? DONE : { icon: 'keypad-outline' })}
           title="4. Next invoice number"
           detail="Carry on from your last one"
           onPress={() => router.push(SUBJECTS.invoices.next.href)}

@@ -60,7 +60,7 @@ export function InvoiceFields({ form, invoice }: { form: InvoiceForm; invoice?: 
       ) : (
         <FieldRow>
           {!invoice?.parties && (
-            <CustomerField form={form} name="customerId" onChosen={follow} className={HALF} />
+            <CustomerField form={form} name="customerId" onChosen={follow} className="min-w-56 flex-1" />
           )}
           {customerId ? (
             <JobField form={form} customerId={customerId} invoice={invoice} className={HALF} />

@@ -59,6 +59,14 @@ function Delivery({ invoice, cashLeft }: { invoice: Invoice; cashLeft: boolean }
   return (
     <>
       <MailNotice mail={invoice.mail} />
+      {isUnpaid(invoice) && !invoice.mail && !invoice.importId && (
+        <Notice
+          tone="grey"
+          icon="mail"
+          title="Not emailed"
+          detail="They have it only if you shared its link or its PDF."
+        />
+      )}
       <Button
         kind="secondary"
         icon="paper-plane-outline"
@@ -134,7 +142,7 @@ export function IssuedInvoice({ invoice }: { invoice: Invoice }): ReactNode {
         <Row
           icon="person-outline"
           title={view.to.name}
-          detail={view.to.details.join('\n')}
+          detail={view.to.details[0]}
           onPress={customerExists ? () => router.push(`/customers/${customerId}`) : undefined}
         />
         {visit && (

@@ -33,8 +33,8 @@ export function SendSheet({ invoice, onClose }: { invoice: Invoice; onClose(): v
   return (
     <Sheet title={`Send ${invoice.number}`} onClose={onClose}>
       <Text ink="muted">
-        At this link {invoice.parties?.to.name} can see the invoice and{' '}
-        {business.paymentMode ? 'pay it by card' : 'how to pay it'}.
+        {!invoice.mail && `Nothing goes to ${invoice.parties?.to.name} until you share or email it. `}
+        At this link they can see the invoice and {business.paymentMode ? 'pay it by card' : 'how to pay it'}.
       </Text>
       <Card look="soft">
         <Text variant="smallFigure" ink="blue" selectable>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { FlatList } from 'react-native';
 import { EmptyPanel, LoadNotice, Row, Screen, Segments } from '@/components/ui';
+import { LongList } from '@/components/ui/LongList';
 import { useList } from '@/hooks/useFetched';
 import type { OfficeNote } from '@contracts/officeNotes';
 import { NoteCard } from './NoteCard';
@@ -26,10 +26,11 @@ export function NoteList(): ReactNode {
   return (
     <Screen title="Notes from the crew" back="/" fixed>
       <Segments options={VIEWS} value={view} onChange={(chosen) => setView(chosen)} />
-      <FlatList
-        data={all ? notes.records : notes.records.filter(({ readAt }) => !readAt)}
+      <LongList
+        itemHeight={200}
+        items={all ? notes.records : notes.records.filter(({ readAt }) => !readAt)}
         contentContainerClassName="gap-2.5 pb-6"
-        renderItem={({ item }) => (
+        draw={(item) => (
           <NoteCard note={item}>
             <VisitRow note={item} />
           </NoteCard>

@@ -1,4 +1,3 @@
-import moment from 'moment-timezone';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -27,6 +26,7 @@ import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
 import { goBack } from '@/utils/goBack';
 import * as field from '@contracts/fields';
 import type { PayFrequency } from '@contracts/payroll';
+import { WEEKDAY_OPTIONS } from '../settings/weekdayOptions';
 
 const FREQUENCIES: { value: PayFrequency; label: string }[] = [
   { value: 'weekly', label: 'Every week' },
@@ -130,7 +130,7 @@ export function PayrollSettingsForm(): ReactNode {
           form={form}
           name="weekStartsOn"
           label="First day of the week"
-          options={moment.weekdays().map((label, index) => ({ value: String(index), label }))}
+          options={WEEKDAY_OPTIONS}
           hint="For periods, overtime and the calendar."
         />
         {!payroll?.approvedThrough && (

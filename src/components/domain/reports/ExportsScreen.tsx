@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { Screen } from '@/components/ui';
 import { monthToClose } from '@/domain/reports/monthEnd';
+import type { Period } from '@/domain/time/periods';
 import { useToday } from '@/hooks/useNow';
 import { PeriodPicker } from '../time/PeriodPicker';
-import type { Period } from '../time/periods';
 import { ExportList } from './ExportList';
 
 export function ExportsScreen(): ReactNode {

@@ -5,6 +5,7 @@ import { Button, ChoiceChip, ChoiceRow, Screen, SearchBox } from '@/components/u
 import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { monthOf } from '@/domain/calendar/days';
 import { fold } from '@/domain/text/search';
+import { monthsAround, type Period } from '@/domain/time/periods';
 import { useAsked } from '@/hooks/useAsked';
 import { useDesk } from '@/hooks/useDesk';
 import { useToday } from '@/hooks/useNow';
@@ -12,7 +13,6 @@ import { useSearch } from '@/hooks/useSearch';
 import { useFormat } from '@/hooks/useSession';
 import { REPORT_NAMES, reportEndpoints, type ReportName } from '@contracts/reports';
 import { PeriodPicker } from '../time/PeriodPicker';
-import { monthsAround, type Period } from '../time/periods';
 import { AskedNotice } from './AskedNotice';
 import { ReportSummary } from './ReportSummary';
 import { ReportTable } from './ReportTable';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
   ChoiceField,
@@ -18,6 +18,7 @@ import {
   TickField,
   toast,
 } from '@/components/ui';
+import { LongList } from '@/components/ui/LongList';
 import { addDays, monthOf } from '@/domain/calendar/days';
 import { toggled } from '@/domain/lists';
 import { raisedPrice, raiseSchema } from '@/domain/series/raise';
@@ -134,9 +135,10 @@ export function RaisePrices(): ReactNode {
         />
       }
     >
-      <FlatList
-        data={found}
-        keyboardShouldPersistTaps="handled"
+      <LongList
+        items={found}
+        itemHeight={85}
+        above={400}
         contentContainerClassName="gap-2 pb-6"
         ListHeaderComponent={fields}
         ListEmptyComponent={
@@ -146,7 +148,7 @@ export function RaisePrices(): ReactNode {
             detail="Try another date, or other words."
           />
         }
-        renderItem={({ item }) => (
+        draw={(item) => (
           <View className="rounded-metric border border-line bg-white px-3.5 py-2">
             <TickBox
               label={item.customer}

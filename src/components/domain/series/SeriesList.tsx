@@ -25,7 +25,7 @@ import { useCrewNames } from './useCrewNames';
 import { keywordsOf, type SeriesLine, useSeriesLines } from './useSeriesLines';
 import { priceInWords, seriesStatus } from './wording';
 
-const addSeries = (): void => router.push('/jobs/new');
+const addSeries = (): void => router.push('/jobs/new?repeats=weekly');
 
 export function SeriesList(): ReactNode {
   const format = useFormat();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { EmailField, PhoneField, SaveFooter, Screen, TextField } from '@/components/ui';
-import { useBusiness } from '@/hooks/useSession';
+import { useWatch } from 'react-hook-form';
+import { Button, EmailField, PhoneField, SaveFooter, Screen, TextField } from '@/components/ui';
+import { useBusiness, useMe } from '@/hooks/useSession';
 import { PhotoField } from '../media/PhotoField';
 import { useBusinessEditor } from './useBusinessEditor';
 
@@ -11,6 +12,9 @@ export function ProfileForm(): ReactNode {
     ({ logo, ...rest }) => ({ ...rest, logoKey: logo[0] ?? null }),
     { logoKey: 'logo' },
   );
+
+  const { email } = useMe();
+  const unanswerable = !useWatch({ control: form.control, name: 'replyToEmail' });
 
   return (
     <Screen
@@ -26,8 +30,16 @@ export function ProfileForm(): ReactNode {
         form={form}
         name="replyToEmail"
         label="Reply-to email"
-        hint="Where a customer's answer to an invoice mail goes."
+        hint="Without one, customers cannot answer your mails."
       />
+      {unanswerable && email && (
+        <Button
+          kind="plain"
+          label="Use my own email"
+          onPress={() => form.setValue('replyToEmail', email, { shouldDirty: true })}
+          className="-ml-3.5 self-start"
+        />
+      )}
       <PhotoField form={form} name="logo" label="Logo" most={1} />
     </Screen>
   );

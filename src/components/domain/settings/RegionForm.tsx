@@ -14,12 +14,11 @@ import {
 import { useBusiness } from '@/hooks/useSession';
 import { CURRENCY_OPTIONS, zoneOptions } from '../account/regionOptions';
 import { useBusinessEditor } from './useBusinessEditor';
+import { WEEKDAY_OPTIONS } from './weekdayOptions';
 
 const COUNTRIES: Option[] = Object.entries(english.countries)
   .filter(([code]) => moment.tz.zonesForCountry(code))
   .map(([value, names]) => ({ value, label: [names].flat()[0] }));
-
-const WEEKDAYS: Option[] = moment.weekdays().map((label, index) => ({ value: String(index), label }));
 
 export function RegionForm(): ReactNode {
   const {
@@ -86,7 +85,12 @@ export function RegionForm(): ReactNode {
           options={zones}
           hint="Jobs keep their moment, so another zone shows them at other times."
         />
-        <SelectField form={form} name="weekStartsOn" label="First day of the week" options={WEEKDAYS} />
+        <SelectField
+          form={form}
+          name="weekStartsOn"
+          label="First day of the week"
+          options={WEEKDAY_OPTIONS}
+        />
       </Section>
     </Screen>
   );

@@ -74,7 +74,7 @@ function Decision({
       <Notice tone="red" title={form.problem} />
       <View className="flex-row items-center gap-2.5">
         <Button kind="destructive" label="Decline" onPress={() => setDeclining(true)} className="grow" />
-        <Button icon="checkmark" label="Approve" busy={form.busy} onPress={form.submit} className="grow-3" />
+        <Button icon="checkmark" label="Approve" busy={form.busy} onPress={form.submit} className="grow-2" />
       </View>
     </>
   );

@@ -2,10 +2,17 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button, DaySheet, PeriodSwitch, Segments } from '@/components/ui';
 import { type DayRange, weekOf } from '@/domain/calendar/days';
+import {
+  includesDay,
+  monthsAround,
+  type Period,
+  periodName,
+  type PeriodUnit,
+  stepped,
+} from '@/domain/time/periods';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import type { Day } from '@contracts/stored';
-import { includesDay, monthsAround, type Period, periodName, type PeriodUnit, stepped } from './periods';
 
 const UNITS: Record<PeriodUnit, string> = {
   week: 'Week',

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField, FieldRow, SelectField, TickField, TimeField } from '@/components/ui';
 import { wageRateAt } from '@/domain/members/wageRates';
@@ -48,8 +48,11 @@ export function WorkedFields<Values extends WorkedValues>(props: WorkedFieldsPro
   const today = useToday();
   const day = field.day.safeParse(values.day).data ?? today;
   const jobs = useList('jobs', { from: day, to: day }).records;
-  const assigned = jobs.filter(({ assigneeIds }) => assigneeIds.includes(memberId));
-  const options = useTaskOptions([...new Set([...assigned, ...jobs])], original);
+  const ownFirst = useMemo(
+    () => [...new Set([...jobs.filter(({ assigneeIds }) => assigneeIds.includes(memberId)), ...jobs])],
+    [jobs, memberId],
+  );
+  const options = useTaskOptions(ownFirst, original);
 
   // Correcting a forgotten clock-out from 8 AM to 5 PM means that same afternoon, not the next day's.
   const { subscribe, setValue } = form;
