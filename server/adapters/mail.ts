@@ -38,6 +38,9 @@ function withoutReply(error: SendError): never {
   throw Object.assign(new Error(`The mail server answered ${status} to ${command}`), { permanent });
 }
 
+/** Mail programs would decode a typed `=?…?=` into other text. An invisible word joiner keeps it as typed. */
+const asTyped = (text: string): string => text.replaceAll('=?', '=\u2060?');
+
 export function smtpMailer(url: string, from: string): Mailer {
   const [sender] = addressparser(from, { flatten: true });
   const transport = createTransport({
@@ -52,12 +55,13 @@ export function smtpMailer(url: string, from: string): Mailer {
     disableUrlAccess: true,
   });
   return {
-    async send({ to, onBehalfOf, replyTo, id, ...content }, deadlineMs = WAITING_MS) {
+    async send({ to, subject, onBehalfOf, replyTo, id, ...content }, deadlineMs = WAITING_MS) {
       // As objects, addresses are never split at a comma into several recipients.
       await transport
         .sendMail({
           ...content,
-          from: { name: onBehalfOf ?? sender.name, address: sender.address },
+          subject: asTyped(subject),
+          from: { name: asTyped(onBehalfOf ?? sender.name), address: sender.address },
           to: { name: '', address: to },
           replyTo: replyTo ? { name: '', address: replyTo } : undefined,
           messageId: id && `<${id}@${sender.address.split('@')[1]}>`,
