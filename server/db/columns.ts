@@ -6,6 +6,7 @@ import {
   foreignKey,
   type ForeignKeyBuilder,
   index,
+  type IndexBuilder,
   type PgTableExtraConfigValue,
   primaryKey,
   uuid,
@@ -47,6 +48,21 @@ export const recordKeys = (
   primaryKey({ name: `${name}_pk`, columns: [table.businessId, table.id] }),
   index(`${name}_changes`).on(table.businessId, table.updatedAt, table.id),
 ];
+
+/** For a list in the usual order. */
+export const byAge = (
+  name: string,
+  table: Record<'businessId' | 'id' | 'createdAt', ExtraConfigColumn>,
+): IndexBuilder => index(`${name}_by_age`).on(table.businessId, table.createdAt, table.id);
+
+/** Finds any three letters of a record's text. Each search reads the pending list whole, so that is kept short. */
+export const bySearchText = (
+  name: string,
+  table: Record<'businessId' | 'searchText', ExtraConfigColumn>,
+): IndexBuilder =>
+  index(`${name}_by_search_text`)
+    .using('gin', table.businessId, table.searchText.op('gin_trgm_ops'))
+    .with({ gin_pending_list_limit: 64 });
 
 /** A foreign key that includes the business, so that it cannot point into another one. */
 export const link = (
