@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { link, recordColumns, recordKeys } from '../../db/columns';
+import { byAge, link, recordColumns, recordKeys } from '../../db/columns';
 import { customers } from '../customers/tables';
 
 export const places = pgTable(
@@ -15,5 +15,6 @@ export const places = pgTable(
     ...recordKeys('places', t),
     link('places_customer', [t.businessId, t.customerId], customers),
     index('places_by_customer').on(t.businessId, t.customerId),
+    byAge('places', t),
   ],
 );
