@@ -6,9 +6,9 @@ import { Text } from './Text';
 
 const SIZES = {
   small: { box: 'size-7', text: 'tag' },
-  medium: { box: 'size-9.5', text: 'label' },
+  medium: { box: 'size-[38px]', text: 'label' },
   target: { box: 'size-target', text: 'label' },
-  large: { box: 'size-13', text: 'title' },
+  large: { box: 'size-[52px]', text: 'title' },
 } as const;
 
 export function Avatar({ name, size = 'medium' }: { name: string; size?: keyof typeof SIZES }): ReactNode {

@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const CHIP =
-  'min-h-target max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full border px-2.5 desk:px-4 active:opacity-70 desk:grow-0';
+  'min-h-target max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full border px-[10px] py-1 desk:px-4 active:opacity-70 desk:grow-0';
 
 /** A suggestion that acts when it is pressed. */
 export function ActionChip({ label, onPress }: { label: string; onPress(): void }): ReactNode {
@@ -39,7 +39,7 @@ export function ChoiceChip({ label, selected, onPress, icon, count, multiple }: 
       className={clsx(CHIP, selected ? 'border-blue bg-blue' : 'border-blue-edge bg-white')}
     >
       {icon && <Icon name={icon} ink={ink} size="small" />}
-      <Text variant="label" ink={ink} numberOfLines={1} className="shrink">
+      <Text variant="label" ink={ink} className="shrink text-center">
         {label}
       </Text>
       {count !== undefined && (
@@ -89,7 +89,7 @@ export function Segments<Value extends string>({
               option === value && 'bg-white',
             )}
           >
-            <Text variant="label" ink={option === value ? 'ink' : 'blue'} numberOfLines={1}>
+            <Text variant="label" ink={option === value ? 'ink' : 'blue'}>
               {options[option]}
             </Text>
           </View>

@@ -4,11 +4,15 @@ import { Pressable, View } from 'react-native';
 import { addMonths, monthOf, weeksOfMonth } from '@/domain/calendar/days';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useFormat } from '@/hooks/useSession';
+import { lengths } from '@/theme/tokens';
 import type { Day } from '@contracts/stored';
 import { Button } from './Button';
 import { PeriodSwitch } from './PeriodSwitch';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+
+/** Room for the longest month, so that the arrows stay where they are. */
+const MOST_WEEKS = 6;
 
 interface DaySheetProps {
   title: string;
@@ -47,7 +51,7 @@ export function DaySheet({ title, selected, onChoose, onClose }: DaySheetProps):
           </Text>
         ))}
       </View>
-      <View className="min-h-66">
+      <View style={{ minHeight: MOST_WEEKS * lengths.target }}>
         {weeks.map((week) => (
           <View key={week[0]} className="flex-row">
             {week.map((day) => (
@@ -55,6 +59,7 @@ export function DaySheet({ title, selected, onChoose, onClose }: DaySheetProps):
                 key={day}
                 role="button"
                 aria-label={format.date(day)}
+                aria-current={day === selected ? 'date' : undefined}
                 onPress={() => choose(day)}
                 className={clsx(
                   'min-h-target flex-1 items-center justify-center rounded-field active:opacity-60',

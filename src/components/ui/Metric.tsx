@@ -16,7 +16,7 @@ interface MetricProps {
 
 export function Metric({ label, value, icon, figure, ink, onPress }: MetricProps): ReactNode {
   const box =
-    'min-w-[48%] max-w-full grow gap-1 rounded-metric border border-line bg-white p-3 desk:min-w-[23%]';
+    'min-w-[48%] max-w-full grow justify-between gap-1 rounded-metric border border-line bg-white p-[12px] desk:min-w-[23%]';
   const content = (
     <>
       <View className="flex-row items-start justify-between gap-1">
@@ -45,5 +45,5 @@ export function Metric({ label, value, icon, figure, ink, onPress }: MetricProps
 
 /** Two to a row on a phone, four on a desk. */
 export function MetricGrid({ children }: { children: ReactNode }): ReactNode {
-  return <View className="flex-row flex-wrap gap-2.5">{children}</View>;
+  return <View className="flex-row flex-wrap gap-[10px]">{children}</View>;
 }

@@ -26,8 +26,8 @@ export function Pill({ label, icon, tone }: Status): ReactNode {
 export function CountDot({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
-    <View className="min-h-5 min-w-5 items-center justify-center rounded-full bg-brand px-1">
-      <Text variant="tag" ink="white">
+    <View className="min-h-[20px] min-w-[20px] items-center justify-center rounded-full bg-brand px-1">
+      <Text variant="currentTab" ink="white" maxFontSizeMultiplier={1.2}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

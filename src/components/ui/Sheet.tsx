@@ -16,6 +16,17 @@ interface SheetProps {
   children?: ReactNode;
 }
 
+export function SheetHead({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3 px-gutter pt-4 pb-2">
+      <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+        {title}
+      </Text>
+      <RoundButton icon="close" label="Close" onPress={onClose} />
+    </View>
+  );
+}
+
 /** Open for as long as it is rendered: at the bottom of a phone, in the middle of a desk. */
 export function Sheet({ title, onClose, dirty, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -40,12 +51,7 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps): 
           className="z-10 max-h-[94%] w-full max-w-sheet self-center rounded-t-panel bg-white desk:rounded-panel"
           style={{ paddingBottom: insets.bottom }}
         >
-          <View className="flex-row items-center gap-3 px-gutter pt-4 pb-2">
-            <Text role="heading" aria-level={2} variant="heading" className="flex-1">
-              {title}
-            </Text>
-            <RoundButton icon="close" label="Close" onPress={close} />
-          </View>
+          <SheetHead title={title} onClose={close} />
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2.5 px-gutter pb-4">
             {children}
           </ScrollView>

@@ -24,7 +24,7 @@ export const admin = [
   ['/requests/new', 'Preferred date'],
   ['/requests/[id]', 'Reason', 'Decline'],
   ['/requests/[id]/accept', 'Save job'],
-  ['/booking-link', /crewlark.example\/book/],
+  ['/booking-link', /\/book\/harbor-shine/],
   ['/customers', 'Helen Marsh'],
   ['/customers/new', 'Save customer'],
   ['/customers/[id]', 'Paid to date'],

@@ -13,6 +13,9 @@ export const staff = [
   ['/more', '15 min', /^Reminders/],
 ];
 
+/** A browser has no reminders. */
+export const phonesOnly = staff;
+
 export async function addRecords({ owner, cleaner, job }) {
   const day = job.start.slice(0, 10);
   const days = { from: addDays(day, -1), to: addDays(day, 1) };

@@ -1,9 +1,10 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { Text } from '../Text';
 import { FieldFrame, type FieldProps, useField } from './FieldFrame';
+import { edgeClass } from './TextBox';
 
 interface CodeFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   digits: number;
@@ -14,6 +15,8 @@ interface CodeFieldProps<Values extends FieldValues> extends FieldProps<Values> 
 export function CodeField<Values extends FieldValues>(props: CodeFieldProps<Values>): ReactNode {
   const { label, digits, onFilled } = props;
   const { value, error, set, register } = useField<string, Values>(props);
+  const [focused, setFocused] = useState(false);
+  const caretAt = focused ? Math.min(value.length, digits - 1) : undefined;
 
   function type(text: string): void {
     const code = text.replace(/\D/g, '').slice(0, digits);
@@ -29,12 +32,8 @@ export function CodeField<Values extends FieldValues>(props: CodeFieldProps<Valu
             <View
               key={index}
               className={clsx(
-                'min-h-15 flex-1 items-center justify-center rounded-field bg-white',
-                error
-                  ? 'border border-red'
-                  : index === value.length
-                    ? 'border-2 border-brand'
-                    : 'border border-outline',
+                'min-h-15 flex-1 items-center justify-center rounded-field border bg-white',
+                edgeClass(index === caretAt, Boolean(error)),
               )}
             >
               <Text variant="total">{value[index]}</Text>
@@ -47,6 +46,8 @@ export function CodeField<Values extends FieldValues>(props: CodeFieldProps<Valu
           value={value}
           onChangeText={type}
           onSubmitEditing={onFilled}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

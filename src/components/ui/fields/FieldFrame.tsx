@@ -49,9 +49,10 @@ export function FieldFrame({
   aside,
   hint,
   error,
+  noteId,
   className,
   children,
-}: FrameProps & { error?: string; children: ReactNode }): ReactNode {
+}: FrameProps & { error?: string; noteId?: string; children: ReactNode }): ReactNode {
   return (
     <View className={clsx('gap-1.5', className)}>
       <View className="flex-row items-end justify-between gap-2 px-0.5">
@@ -67,6 +68,7 @@ export function FieldFrame({
       {children}
       {error || hint ? (
         <Text
+          id={noteId}
           role={error ? 'alert' : undefined}
           variant="small"
           ink={error ? 'red' : 'grey'}

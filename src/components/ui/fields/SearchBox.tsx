@@ -8,6 +8,7 @@ interface SearchBoxProps {
   placeholder: string;
   value: string;
   onChangeText(text: string): void;
+  onSubmitEditing?(): void;
   autoFocus?: boolean;
   className?: string;
 }

@@ -6,7 +6,9 @@ import { useDesk } from '@/hooks/useDesk';
 import { corners, lengths, palette, typefaces, typeScale } from '@/theme/tokens';
 import { Icon } from '../Icon';
 import { useFocusReturn } from '../keyboard';
+import { SheetHead } from '../Sheet';
 import { Text } from '../Text';
+import { SearchBox } from './SearchBox';
 
 export interface Option {
   value: string;
@@ -44,15 +46,14 @@ const styles = StyleSheet.create({
     borderRadius: corners.field,
     borderColor: palette.outline,
     paddingHorizontal: 14,
+    paddingVertical: 10,
   },
   compactBox: { width: 'auto', borderWidth: 0, paddingHorizontal: 0 },
   compactText: { flex: 0, flexBasis: 'auto', fontFamily: typefaces.strong, color: palette.blue },
   invalid: { borderColor: palette.red },
   text: { fontFamily: typefaces.body, fontSize: TEXT_SIZE, color: palette.ink },
   placeholder: { color: palette.muted },
-  title: { fontFamily: typefaces.strong, fontSize: typeScale.heading[0] },
-  head: { padding: lengths.gutter, borderBottomColor: palette.line },
-  close: { width: lengths.target, height: lengths.target, alignItems: 'center', justifyContent: 'center' },
+  hidden: { display: 'none' },
   page: { flex: 1, backgroundColor: palette.white },
   panel: {
     width: lengths.sheet,
@@ -90,20 +91,43 @@ export function SelectBox({
   const items = open ? options.filter((_, index) => matches(folded[index])) : [];
   if (create) items.unshift({ value: CREATE, label: create.label(typed.trim()) });
 
+  function choose(option: Option): void {
+    setOpen(false);
+    if (option.value === CREATE) create?.onPress(typed.trim());
+    else onChange(option.value);
+  }
+
+  function chooseOnlyMatch(): void {
+    const [only, another] = items.filter((option) => option.value !== CREATE);
+    if (typed && only && !another) choose(only);
+  }
+
+  // In place of the picker's own, whose close button has no role and whose search box hides the title.
+  const head = (
+    <View className="border-b border-line bg-white">
+      <SheetHead title={label} onClose={() => setOpen(false)} />
+      {(create || options.length >= SEARCH_FROM) && (
+        <SearchBox
+          placeholder="Search"
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={chooseOnlyMatch}
+          autoFocus
+          className="mx-gutter mb-3"
+        />
+      )}
+    </View>
+  );
+
   function drawOption({ item }: RenderListItemPropsInterface<string>): React.JSX.Element {
     const option = item as Option;
     const creates = option.value === CREATE;
-    function choose(): void {
-      setOpen(false);
-      if (creates) create?.onPress(typed.trim());
-      else onChange(option.value);
-    }
     return (
       <Pressable
         role="radio"
         aria-checked={option === chosen}
-        onPress={choose}
-        className="min-h-13 flex-row items-center gap-3 px-gutter py-2 hover:bg-soft active:bg-blue-fill"
+        onPress={() => choose(option)}
+        className="min-h-13 flex-row items-center gap-3 px-gutter py-2 hover:bg-soft active:bg-blue-fill web:scroll-mt-36 web:-outline-offset-2"
       >
         {creates && <Icon name="add" />}
         <View className="flex-1">
@@ -111,7 +135,7 @@ export function SelectBox({
             {option.label}
           </Text>
           {option.detail ? (
-            <Text variant="small" ink="muted" numberOfLines={1}>
+            <Text variant="small" ink="muted">
               {option.detail}
             </Text>
           ) : null}
@@ -137,38 +161,28 @@ export function SelectBox({
       showArrowIcon={!compact}
       containerStyle={compact ? { width: 'auto' } : undefined}
       placeholderStyle={compact ? styles.compactText : !chosen && styles.placeholder}
-      labelProps={{ numberOfLines: 1 }}
       props={{
         accessibilityRole: 'button',
         'aria-label': `${label}: ${chosen?.label ?? placeholder}`,
         'aria-expanded': open,
       }}
       renderListItem={drawOption}
-      flatListProps={{ keyboardShouldPersistTaps: 'handled', initialNumToRender: 16, windowSize: 5 }}
-      searchable={Boolean(create) || options.length >= SEARCH_FROM}
-      disableLocalSearch
-      onChangeSearchText={setTyped}
-      searchPlaceholder="Search"
-      searchPlaceholderTextColor={palette.muted}
-      searchTextInputProps={{ 'aria-label': 'Search', value: typed, autoFocus: true, autoCorrect: false }}
+      flatListProps={{
+        keyboardShouldPersistTaps: 'handled',
+        initialNumToRender: 16,
+        windowSize: 5,
+        ListHeaderComponent: head,
+        stickyHeaderIndices: [0],
+      }}
       translation={{ NOTHING_TO_SHOW: 'Nothing matches.' }}
-      modalTitle={label}
       modalProps={{ transparent: true, presentationStyle: 'overFullScreen', 'aria-label': label }}
       ArrowDownIconComponent={() => <Icon name="chevron-down" ink="muted" />}
       ArrowUpIconComponent={() => <Icon name="chevron-up" ink="muted" />}
-      CloseIconComponent={() => (
-        <View role="img" aria-label="Close">
-          <Icon name="close" size="large" />
-        </View>
-      )}
       style={[styles.box, invalid && styles.invalid, Boolean(compact) && styles.compactBox]}
       zIndex={0}
       textStyle={styles.text}
-      modalTitleStyle={styles.title}
       modalContentContainerStyle={[styles.page, desk && styles.panel]}
-      searchContainerStyle={styles.head}
-      searchTextInputStyle={[styles.box, styles.text]}
-      closeIconContainerStyle={styles.close}
+      searchContainerStyle={styles.hidden}
     />
   );
 }

@@ -14,6 +14,12 @@ export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+export const edgeClass = (focused: boolean, invalid?: boolean): string =>
+  clsx(
+    invalid ? 'border-red' : focused ? 'border-brand' : 'border-outline',
+    focused && ['outline-1', invalid ? 'outline-red' : 'outline-brand'],
+  );
+
 /** The bare box that every typed field is made of. */
 export function TextBox({
   label,
@@ -33,8 +39,7 @@ export function TextBox({
       className={clsx(
         'flex-row items-center rounded-field border',
         disabled ? 'bg-grey-fill' : 'bg-white',
-        invalid ? 'border-red' : focused ? 'border-brand' : 'border-outline',
-        focused && ['outline-1', invalid ? 'outline-red' : 'outline-brand'],
+        edgeClass(focused, invalid),
         className,
       )}
     >
@@ -56,7 +61,7 @@ export function TextBox({
           onBlur?.(event);
         }}
         className={clsx(
-          'min-w-0 flex-1 py-2.5 text-title text-ink outline-none',
+          'min-w-0 flex-1 py-[10px] text-title text-ink outline-none',
           start ? 'pl-2' : 'pl-3.5',
           !end && 'pr-3.5',
           figure ? 'font-figure' : 'font-body',
