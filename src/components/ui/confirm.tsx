@@ -33,7 +33,7 @@ export function confirm(question: Question): Promise<boolean> {
 export function ConfirmHost(): ReactNode {
   const { asked } = useAsked();
   if (!asked) return null;
-  const { title, message, action, cancel = 'Keep', harmless, answer } = asked;
+  const { title, message, action, harmless, cancel = harmless ? 'Not yet' : 'Keep', answer } = asked;
   return (
     <Sheet
       title={title}

@@ -30,7 +30,7 @@ export function WorkButtons({ job, quiet }: { job: Job; quiet?: boolean }): Reac
 
   const take = useAction(async (run: () => Promise<unknown>, outcome: string, completes?: boolean) => {
     const question = early ? startEarly : completes && left.length > 0 && leaveTasks;
-    if (question && !(await confirm({ ...question, cancel: 'Not yet', harmless: true }))) return;
+    if (question && !(await confirm({ ...question, harmless: true }))) return;
     await outlastDoubleTap(run().then(() => toast.done(outcome)));
   });
 

@@ -19,6 +19,7 @@ import {
 import { addDays, weekOf } from '@/domain/calendar/days';
 import { payTotalsOf } from '@/domain/payroll/lines';
 import { payPeriodOf } from '@/domain/payroll/periods';
+import { periodName } from '@/domain/time/periods';
 import { totalsOf } from '@/domain/time/wages';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
@@ -34,7 +35,6 @@ import { periodState } from '../payroll/wording';
 import { ClaimSummary } from './ClaimSummary';
 import { EditTrail } from './EditTrail';
 import { PaySum } from './PaySum';
-import { periodName } from './periods';
 import { useTaskName } from './tasks';
 import { TimesLine } from './TimesLine';
 import { flagStatus, RUNNING, shortDay } from './wording';
