@@ -1,5 +1,5 @@
 import type { Payment } from '@contracts/payments';
-import type { Chronicle, Sentences, Words } from './chronicle';
+import type { Chronicle, Words } from './chronicle';
 
 type PaymentFacts = Pick<
   Payment,
@@ -26,9 +26,7 @@ function recorded({ amountMinor, kind, receivedOn }: PaymentFacts, words: Words)
   return `Recorded ${words.money(amountMinor)}, paid${way} on ${words.date(receivedOn)}`;
 }
 
-const flagged = (toReview: Payment['toReview']): Sentences => [
-  toReview === 'unwanted' && 'The payment is flagged for a refund',
-];
+const FLAGGED = 'The payment is flagged for review';
 
 export const paymentChronicle: Chronicle<'payments', PaymentFacts> = {
   subjectOf: ({ invoiceId }) => invoiceId,
@@ -51,7 +49,7 @@ export const paymentChronicle: Chronicle<'payments', PaymentFacts> = {
     payment.method === 'online'
       ? `Paid ${words.money(payment.amountMinor)} online`
       : recorded(payment, words),
-    ...flagged(payment.toReview),
+    payment.toReview && FLAGGED,
   ],
   changed: {
     status: (was, now, { money }, { amountMinor }) => [
@@ -67,7 +65,7 @@ export const paymentChronicle: Chronicle<'payments', PaymentFacts> = {
     disputed: (_, now, { money }, { amountMinor }) => [
       now && `The customer disputes the payment of ${money(amountMinor)}`,
     ],
-    toReview: (_, now, { money }, { amountMinor }) =>
-      now ? flagged(now) : [`The payment of ${money(amountMinor)} is dealt with`],
+    toReview: (was, now, { money }, { amountMinor }) =>
+      now ? [!was && FLAGGED] : [`The payment of ${money(amountMinor)} is dealt with`],
   },
 };

@@ -49,6 +49,7 @@ const HOW: Record<string, string | undefined> = {
   [billingEndpoints.recordCash.route]: 'From money that the crew reported',
   [invoiceEndpoints.duplicate.route]: 'As a copy of another invoice',
   [paymentEndpoints.spread.route]: 'As part of one sum for several invoices',
+  findLostPayments: 'Found at Stripe after a restore',
   [fileImportEndpoints.schedules.route]: 'From an imported file',
   [fileImportEndpoints.invoices.route]: 'From an imported file',
   [importEndpoints.undo.route]: 'By undoing an import',

@@ -19,6 +19,7 @@ const STATUSES: Record<Payment['status'], Status> = {
 export function paymentStatus(payment: Payment): Status {
   if (payment.reversalReason) return { ...STATUSES.refunded, label: 'Reversed' };
   if (payment.disputed) return { label: 'Disputed', icon: 'alert-circle', tone: 'red' };
+  if (payment.toReview === 'restored') return { label: 'To check', icon: 'flag', tone: 'amber' };
   if (payment.toReview) return { label: 'To refund', icon: 'flag', tone: 'red' };
   return STATUSES[payment.status];
 }

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { FlatList, View } from 'react-native';
-import { Rule, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { LongList, Rule, Text } from '@/components/ui';
 import type { DayRange } from '@/domain/calendar/days';
 import type { Timesheet } from '@/domain/time/timesheets';
 import type { TimeClaim } from '@contracts/time';
@@ -20,7 +20,7 @@ interface TimesheetListProps {
 }
 
 interface Line {
-  key: string;
+  id: string;
   type: 'member' | 'entry' | 'claim' | 'sum';
   content: ReactNode;
   /** It closes its member's card. */
@@ -42,7 +42,7 @@ export function TimesheetList({
     const { id } = sheet.member;
     const open = toggled[id] ?? (id === openAtFirst || sheets.length === 1);
     const head: Line = {
-      key: id,
+      id,
       type: 'member',
       last: !open,
       content: (
@@ -53,19 +53,19 @@ export function TimesheetList({
     return [
       head,
       ...sheet.entries.map((entry): Line => ({
-        key: entry.id,
+        id: entry.id,
         type: 'entry',
         content: <EntryLine entry={entry} />,
       })),
       ...unpaid
         .filter(({ memberId }) => memberId === id)
         .map((claim): Line => ({
-          key: `claim ${claim.id}`,
+          id: `claim ${claim.id}`,
           type: 'claim',
           content: <UnpaidLine claim={claim} />,
         })),
       {
-        key: `sum ${id}`,
+        id: `sum ${id}`,
         type: 'sum',
         last: true,
         content: <SumLines sheet={sheet} onAdd={() => onAdd(id)} />,
@@ -73,13 +73,10 @@ export function TimesheetList({
     ];
   });
 
-  // Not FlashList: in a browser the rows of a covered screen measure as zero, and it then draws them all.
   return (
-    <FlatList
-      data={lines}
-      keyExtractor={({ key }) => key}
-      initialNumToRender={20}
-      windowSize={5}
+    <LongList
+      items={lines}
+      itemHeight={50}
       ListHeaderComponent={header}
       ListFooterComponent={
         lines.length > 0 ? (
@@ -91,7 +88,7 @@ export function TimesheetList({
           </View>
         ) : null
       }
-      renderItem={({ item: { type, content, last } }) => (
+      draw={({ type, content, last }) => (
         <View
           className={clsx(
             'border-x border-line bg-white px-[17px]',
