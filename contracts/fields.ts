@@ -75,7 +75,15 @@ export const taxRate = threeDecimals.min(0, RATE_RANGE).max(100, RATE_RANGE);
 const TERMS_RANGE = 'Enter a number of days from 0 to 365.';
 export const termsDays = z.int(TERMS_RANGE).min(0, TERMS_RANGE).max(365, TERMS_RANGE);
 
-const lastSeen = z.record(z.string(), z.unknown()).optional();
+const isShallow = (value: unknown, levels: number): boolean =>
+  typeof value !== 'object' ||
+  (levels > 0 && Object.values(value ?? {}).every((part) => isShallow(part, levels - 1)));
+
+/** The one input of any shape. Nested without end, it would overflow the stack of whatever reads it. */
+const lastSeen = z
+  .record(z.string(), z.unknown())
+  .refine((values) => isShallow(values, 10), 'Give each value as the record held it.')
+  .optional();
 
 type Patch<Shape extends z.ZodRawShape> = { [F in keyof Shape]: z.ZodOptional<Shape[F]> } & {
   was: typeof lastSeen;
