@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { bookLines } from '@/domain/exports/books';
+import { csvText } from '@/domain/exports/csv';
 import { totalsOf } from '@/domain/invoices/totals';
 import { sum } from '@/domain/money/amounts';
 import { holds } from '../support/property';
@@ -27,4 +28,10 @@ test("an invoice's exported lines multiply out exactly, and add up to its subtot
       assert.equal(sum(written.map(({ tax }) => cents(tax))), totals.taxMinor);
     }),
   );
+});
+
+test('a formula in the middle of a cell is escaped, and a list or a phone number is not', () => {
+  const cell = (text) => csvText([[text]], { bom: false }).slice(1, -3);
+  assert.equal(cell('a;=1\n-2+cmd|x; +SUM(1)'), "a;'=1\n'-2+cmd|x;' +SUM(1)");
+  assert.equal(cell('Do:\n- oven (inside); +1 202 555 0143'), 'Do:\n- oven (inside); +1 202 555 0143');
 });

@@ -11,12 +11,19 @@ export interface CsvFile {
 
 export type Cell = string | number | null | undefined;
 
+/**
+ * Where Excel expects semicolons, it splits our cells at those and at line breaks, quoted or not. A dash or a plus
+ * there is mostly a list or a phone number, so it counts only before a call: `NAME(` or `program|`.
+ */
+const FORMULA_WITHIN = /([;\t\r\n])(?=[ "]*([=@]|[+-][^;\t\r\n]*(\w\(|\|)))/g;
+
 /** Without the byte order mark, Excel reads UTF-8 in the computer's own code page. */
 export const csvText = (rows: Cell[][], { bom = true } = {}): string =>
   stringify(rows, {
     bom,
     record_delimiter: 'windows',
     escape_formulas: true,
+    cast: { string: (text) => text.replace(FORMULA_WITHIN, "$1'") },
     // A lone line break is not the record delimiter, so it would go unquoted.
     quoted_match: /[\r\n;\t]/,
   });

@@ -64,9 +64,9 @@ export function checkPixels({ width, height }: { width: number; height: number }
 export const sizeInWords = (bytes: number): string =>
   bytes < 1_000 * KIB ? `${Math.ceil(bytes / KIB)} KB` : `${(bytes / MIB).toFixed(1)} MB`;
 
-/** A name that every file system takes. The end is kept, since it holds the extension. */
+/** A name that every file system takes, and that no bidi mark turns around. The end is kept, since it holds the extension. */
 export const safeFileName = (name: string): string =>
-  [...name.replace(/[\x00-\x1F"#%*/:<>?[\\\]^|]/g, '-')]
+  [...name.replace(/[\x00-\x1F\x7F-\x9F\u202A-\u202E\u2066-\u2069"#%*/:<>?[\\\]^|]/g, '-')]
     .slice(-60)
     .join('')
     .replace(/^[.\s]+/, '');
