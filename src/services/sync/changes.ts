@@ -11,6 +11,7 @@ import { splitRoute } from '@contracts/endpoint';
 import { parseInput, Refusal, refusal } from '@contracts/refusal';
 import type { Intake } from './intake';
 import type { Parts } from './parts';
+import { createSentHours, type SentHours } from './sentHours';
 
 const NO_ROOM = 'This could not be saved on your device. Free some space and try again.';
 
@@ -27,6 +28,8 @@ export interface Changes {
   stillUnsent(id: string): Promise<Change | undefined>;
   note(id: string, note: Note): Promise<void>;
   remove(ids: string[]): Promise<void>;
+  /** What stays of worked time once it has left the outbox. */
+  sentHours: SentHours;
 }
 
 function inputOf(operation: OperationName, args: Input): Input {
@@ -85,6 +88,8 @@ export function createChanges(parts: Parts, intake: Intake): Changes {
   }
 
   return {
+    sentHours: createSentHours(parts),
+
     load: () =>
       turn.runExclusive(async () => {
         const { changes, unreadable } = await readOutbox(saved);

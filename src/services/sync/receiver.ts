@@ -15,15 +15,15 @@ export function createReceiver(parts: Parts, intake: Intake, changes: Changes): 
 
   async function takePage(): Promise<boolean> {
     try {
-      const { rows, more, ...progress } = await api.call(
+      const { rows, more, epoch, ...progress } = await api.call(
         syncEndpoints.pull,
         { cursor: records.getState().progress.cursor },
         { timeoutMs: PAGE_TIMEOUT_MS, signal: closed },
       );
       intake.take(rows, more ? progress : { ...progress, syncedAt: clock() });
-      return more;
+      return (await changes.sentHours.follow(epoch)) || more;
     } catch (error) {
-      // The role has changed, the cursor is damaged, or the business is gone.
+      // The role has changed, the server has been restored, the cursor is damaged, or the business is gone.
       if (!(['stale_cursor', 'invalid', 'forbidden'] as const).some((code) => isRefusal(error, code)))
         throw error;
       const { member, business } = await api.call(accountEndpoints.me, {});

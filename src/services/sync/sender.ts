@@ -7,6 +7,7 @@ import type { Changes } from './changes';
 import type { Intake } from './intake';
 import type { Parts } from './parts';
 import { persistentTask, type Task } from './persistentTask';
+import { isWorkedTime } from './sentHours';
 
 export function createSender(
   { api, outbox, tabs, closed }: Parts,
@@ -18,8 +19,13 @@ export function createSender(
   async function deliver(change: Change): Promise<boolean> {
     const { endpoint, kind } = operationOf(change);
     try {
-      await api.call(endpoint, change.input, { idempotencyKey: change.id });
+      if (isWorkedTime(change)) await changes.sentHours.send(change);
+      else await api.call(endpoint, change.input, { idempotencyKey: change.id });
     } catch (error) {
+      if (isRefusal(error, 'stale_cursor')) {
+        await receive();
+        throw error;
+      }
       if (!isFinal(error)) throw error;
       const { problem } = error;
       if (!problem.kept) {
