@@ -34,6 +34,13 @@ test('a missing setting is named', () => {
   );
 });
 
+test('every missing setting is named at once', () => {
+  assert.throws(
+    () => readSettings({}),
+    ({ message }) => String(message.match(/^\w+/gm)) === String(Object.keys(required)),
+  );
+});
+
 test('a malformed setting is named, and its value is not repeated', () => {
   const malformed = [
     ['DATABASE_URL', 'mysql://root:hunter2@db'],
