@@ -31,15 +31,19 @@ async function main(): Promise<void> {
   await ensureDatabase();
   const standIns = await startStandIns({ mailboxPort: MAILBOX_PORT, host: phone ? host : undefined });
   const environment = {
-    APP_SECRET: 'only for development, and long enough for that',
-    MEDIA_DIR: '.data/media',
+    // The shell may hold production's settings, so each one that leads outside is replaced.
     ...process.env,
     ...standIns.settings,
+    APP_SECRET: 'only for development, and long enough for that',
+    MEDIA_DIR: '.data/media',
+    S3_URL: '',
+    ASSISTANT_KEY: '',
     DATABASE_URL: databaseUrl,
     PORT: String(SERVER_PORT),
     HOST: phone ? '0.0.0.0' : 'localhost',
     PUBLIC_URL: `http://localhost:${SERVER_PORT}`,
     EXPO_PUBLIC_SERVER_URL: serverUrl,
+    EXPO_PUBLIC_WEB_SERVER_URL: serverUrl,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     REACT_NATIVE_PACKAGER_HOSTNAME: host,

@@ -3,10 +3,11 @@ import { randomBytes } from 'node:crypto';
 import dotenv from 'dotenv';
 import pg from 'pg';
 
-dotenv.config({ quiet: true });
-
+/** Never DATABASE_URL, and nothing else from `.env`: those may be production's. */
 export const databaseUrl =
-  process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/crewlark_dev';
+  process.env.DEV_DATABASE_URL ||
+  dotenv.config({ quiet: true, processEnv: {} }).parsed?.DEV_DATABASE_URL ||
+  'postgres://postgres:postgres@localhost:5432/crewlark_dev';
 
 const NO_SUCH_DATABASE = '3D000';
 
@@ -21,7 +22,7 @@ async function runOn(url: string, statement: string): Promise<void> {
 function explain(error: NodeJS.ErrnoException): never {
   throw new Error(
     `PostgreSQL did not let us in (${error.message || error.code}).\n` +
-      'Start PostgreSQL 15 or later, or set DATABASE_URL in .env, like postgres://user:password@localhost:5432/crewlark_dev',
+      'Start PostgreSQL 15 or later, or set DEV_DATABASE_URL in .env, like postgres://user:password@localhost:5432/crewlark_dev',
   );
 }
 

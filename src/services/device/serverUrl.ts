@@ -1,7 +1,10 @@
 import { Platform } from 'react-native';
 
+// Expo reads `.env` for every build, so the phones' address must never lead a web build to production.
 const address =
-  process.env.EXPO_PUBLIC_SERVER_URL ?? (Platform.OS === 'web' ? window.location.origin : undefined);
+  Platform.OS === 'web'
+    ? process.env.EXPO_PUBLIC_WEB_SERVER_URL || window.location.origin
+    : process.env.EXPO_PUBLIC_SERVER_URL;
 if (!address)
   throw new Error('Set EXPO_PUBLIC_SERVER_URL to the address of your Crewlark server, and build again.');
 
