@@ -7,7 +7,7 @@ async function buildServer(): Promise<void> {
   await rm('dist/server', { recursive: true, force: true });
   await build({
     // A `.thread.js` file runs in a worker thread, and lands beside main.js.
-    entryPoints: ['server/main.ts', 'server/**/*.thread.js'],
+    entryPoints: ['server/main.ts', 'server/restored.ts', 'server/**/*.thread.js'],
     entryNames: '[name]',
     outdir: 'dist/server',
     bundle: true,

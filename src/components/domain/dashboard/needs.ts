@@ -50,8 +50,8 @@ const LOOKS = {
     list: '/payments/review',
   },
   cash: {
-    one: 'sum from the crew to record',
-    many: 'sums from the crew to record',
+    one: 'payment left with the crew',
+    many: 'payments left with the crew',
     icon: 'cash-outline',
     tone: 'amber',
     list: '/payments/review',

@@ -112,7 +112,8 @@ export function useNeeds(): Record<NeedKind, Matter[]> {
       ofCustomer(
         invoice,
         `/invoices/${invoice.id}`,
-        () => `${format.money(invoice.balanceMinor)} · ${plural(daysBetween(invoice.dueDate, today), 'day')}`,
+        () =>
+          `${format.money(invoice.balanceMinor)} · ${plural(daysBetween(invoice.dueDate, today), 'day')} late`,
       ),
     ),
     flagged: flagged.map(ofHours),
