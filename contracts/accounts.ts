@@ -17,7 +17,11 @@ export const accountEndpoints = {
   signIn: {
     route: 'POST /auth/sign-in',
     summary: 'Without a code, mail one (202). With it, start a session',
-    input: z.object({ email: field.email, code: field.text(20).optional() }),
+    input: z.object({
+      email: field.email,
+      code: field.text(20).optional(),
+      device: field.shortText.optional().describe('Names the session. By default, its browser does.'),
+    }),
     answer: identitySchema.extend({ token: z.string() }).partial(),
   },
   signOut: {
@@ -28,6 +32,13 @@ export const accountEndpoints = {
     status: 204,
   },
   me: { route: 'GET /me', summary: 'Who is signed in', input: noInput, answer: identitySchema },
+  remove: {
+    route: 'DELETE /me',
+    summary: "Delete the caller's sign-in, email and sessions. A business keeps their name, hours and pay",
+    input: z.object({ email: field.text(254).toLowerCase().describe("The caller's, typed to confirm.") }),
+    answer: noAnswer,
+    status: 204,
+  },
   createBusiness: {
     route: 'POST /businesses',
     summary: 'Create a business and become its first admin',

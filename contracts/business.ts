@@ -7,7 +7,9 @@ import { payrollSettingsSchema } from './payroll';
 import { exportSettingsSchema } from './reports';
 import { baseRecord, stored } from './stored';
 
-const skippedSetup = z.array(z.enum(['profile', 'services', 'team', 'customers', 'payments'])).max(5);
+const skippedSetup = z
+  .array(z.enum(['profile', 'services', 'team', 'customers', 'payments', 'messages']))
+  .max(6);
 
 export const businessSchema = baseRecord.extend({
   name: z.string(),
@@ -67,8 +69,8 @@ export const businessEndpoints = {
   },
   remove: {
     route: 'DELETE /business',
-    summary: 'Delete a business that was created by mistake, and end its sessions',
-    input: noInput,
+    summary: 'Delete the business with all its records and files. Its members become newcomers',
+    input: z.object({ name: field.shortText.describe("The business's, typed to confirm.") }),
     answer: noAnswer,
     status: 204,
   },

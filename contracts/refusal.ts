@@ -14,7 +14,6 @@ const STATUS_BY_CODE = {
   already_member: 409,
   last_admin: 409,
   currency_locked: 409,
-  business_in_use: 409,
   unpaid_invoices: 409,
   wrong_status: 409,
   already_invoiced: 409,

@@ -3,7 +3,9 @@ import { accountsFeature } from './accounts';
 import { assistantFeature } from './assistant';
 import { billingFeature } from './billing';
 import { businessFeature } from './business';
+import { clearingFeature } from './clearing';
 import { crewFeature } from './crew';
+import { erasureFeature } from './erasure';
 import { historyFeature } from './history';
 import { importsFeature } from './imports';
 import { invoicesFeature } from './invoices';
@@ -41,4 +43,6 @@ export const FEATURES: Feature[] = [
   payrollFeature,
   reportsFeature,
   historyFeature,
+  erasureFeature,
+  clearingFeature,
 ];

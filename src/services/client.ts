@@ -8,7 +8,7 @@ import { savedSession, type Session } from '@/persistence/savedSession';
 import type { ConnectionState } from '@/stores/connection';
 import type { SessionState } from '@/stores/session';
 import { accountEndpoints, type Identity } from '@contracts/accounts';
-import type { ArgsOf } from '@contracts/endpoint';
+import type { AnswerOf, ArgsOf, Endpoint } from '@contracts/endpoint';
 import { isRefusal, parseInput } from '@contracts/refusal';
 import type { Api } from './api/api';
 import { watchedApi } from './api/watchedApi';
@@ -28,7 +28,13 @@ export interface Client {
   enter<E extends Entrance>(endpoint: E, args: ArgsOf<E>): Promise<void>;
   /** Clears the cached records. Unsent changes stay for the person's next sign-in. */
   signOut(): Promise<void>;
+  /** For routes that concern the person, with or without a business. */
+  ask<E extends Endpoint>(endpoint: E, args: ArgsOf<E>): Promise<AnswerOf<E>>;
+  /** Like signing out, it leaves unsent changes on the device. */
+  deleteAccount(typedEmail: string): Promise<void>;
   leftBehind(): Promise<LeftBehind[]>;
+  /** The name of the business whose deletion has just made this member a newcomer. */
+  deletedBusiness(): string | undefined;
 }
 
 export function createClient(ports: Ports): Client {
@@ -36,6 +42,7 @@ export function createClient(ports: Ports): Client {
   const state = createStore<SessionState>(() => ({ status: 'starting' }));
   const connection = createStore<ConnectionState>(() => ({ online: true, ailing: false, inFront: true }));
   const turn = new Mutex();
+  let deletedBusiness: string | undefined;
 
   /** For news about a session, which is stale if this tab or another has moved on from it. */
   function whileSaved({ token }: Session, work: () => Promise<void>): void {
@@ -90,6 +97,8 @@ export function createClient(ports: Ports): Client {
     const { session: { email, member, business } = {}, workspace } = state.getState();
     if (email && member && business && workspace?.outbox.getState().changes.length)
       await noteAuthor(ports.storage, email, { member, business }).catch(() => {});
+    // Every other way out of a team also ends the session.
+    deletedBusiness = next?.token && !next.business ? business?.name : undefined;
     // Full storage can keep a person from signing in, but never from being signed out.
     await saved.write(next).catch((error: unknown) => (next?.token ? Promise.reject(error) : undefined));
     await open(next);
@@ -117,7 +126,11 @@ export function createClient(ports: Ports): Client {
     },
 
     async signIn(typedEmail, code) {
-      const input = parseInput(accountEndpoints.signIn.input, { email: typedEmail, code });
+      const input = parseInput(accountEndpoints.signIn.input, {
+        email: typedEmail,
+        code,
+        device: ports.deviceName,
+      });
       const {
         token = null,
         member = null,
@@ -145,6 +158,16 @@ export function createClient(ports: Ports): Client {
       await switchTo(undefined);
     },
 
+    ask: (endpoint, args) => apiFor(state.getState().session!).call(endpoint, args),
+
+    // In turn, so that the 401 which sync meets meanwhile does not save the email for another sign-in.
+    deleteAccount: (email) =>
+      turn.runExclusive(async () => {
+        await apiFor(state.getState().session!).call(accountEndpoints.remove, { email });
+        await replace(undefined);
+      }),
+
+    deletedBusiness: () => deletedBusiness,
     leftBehind: () => readLeftBehind(ports.storage, state.getState().session!),
   };
 }

@@ -1,5 +1,7 @@
 /** The client that this device runs. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { httpApi } from './api/httpApi';
 import { createClient } from './client';
 import { newId } from './device/newId';
@@ -14,6 +16,7 @@ export const crewlark = createClient({
   secrets,
   vault,
   tabs,
+  deviceName: Platform.OS === 'web' ? undefined : Constants.deviceName,
   clock: () => new Date().toISOString(),
   newId,
 });

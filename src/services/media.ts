@@ -2,8 +2,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Semaphore } from 'async-mutex';
 import { DAY_MS } from '@/domain/calendar/days';
+import { filesOf } from '@/domain/media/held';
+import type { Tables } from '@/domain/records/memory';
 import { type FileType, fileTypeOf } from '@/domain/media/files';
 import { queuedFiles } from '@/persistence/savedOutbox';
+import { type Kind, KIND_NAMES } from '@contracts/kinds';
 import type { MediaSize } from '@contracts/media';
 import { crewlark } from './crewlark';
 import { saveFile } from './device/saveFile';
@@ -27,7 +30,7 @@ crewlark.session.subscribe(({ status }, before) => {
 async function fetchCopy(key: string, size: MediaSize): Promise<string | undefined> {
   const { token, member } = crewlark.session.getState().session ?? {};
   if (!token || !member) return undefined;
-  const name = `${member.id}-${key}-${size}`;
+  const name = [member.id, key, size].join('_');
 
   async function download(): Promise<void> {
     await copies.download(name, `${serverUrl}/media/${key}?size=${size}`, {
@@ -79,6 +82,14 @@ export async function saveMedia(key: string, title: string): Promise<void> {
   const file = await readMedia(key, 'full');
   if (!file) throw new Error('This file is not on your device yet. Check your connection and try again.');
   await saveFile({ name: `${title}.${file.mimeType.split('/')[1]}`, ...file });
+}
+
+/** A photo or document that has been deleted or erased does not stay on the device. */
+export async function dropUnheldCopies(tables: Tables): Promise<void> {
+  const held = new Set(KIND_NAMES.flatMap((kind) => filesOf<Kind>(kind, tables[kind].values())));
+  for (const name of await copies.keptBefore(Infinity)) {
+    if (!held.has(name.split('_')[1])) await copies.remove(name);
+  }
 }
 
 /** Frees the room of old copies that are no longer `wanted`, and of files picked for a form that was never saved. */

@@ -20,6 +20,8 @@ export interface Ports {
   secrets: SecretStore;
   vault: FileVault;
   tabs: Tabs;
+  /** For the person's list of devices. The server names a browser itself. */
+  deviceName?: string;
   clock(): Instant;
   newId(): string;
 }

@@ -7,6 +7,7 @@ import { splitRoute } from '@contracts/endpoint';
 import { parseInput, Refusal, refusal } from '@contracts/refusal';
 import { memberRoutes } from './memberRoutes';
 import { findIn, membershipOf, openRoutes } from './openRoutes';
+import { privacyRoutes } from './privacyRoutes';
 
 const OUTAGES = {
   429: () => refusal('rate_limited', 'Too many requests. Try again in a moment.', { retryAfter: 1 }),
@@ -18,7 +19,10 @@ const overTheWire = (value) => (value instanceof Blob ? value : JSON.parse(JSON.
 export function fakeApi({ clock = () => new Date().toISOString() } = {}) {
   const world = { stores: [], sessions: new Map(), codes: new Map(), clock };
   const routes = new Map(
-    [...openRoutes(world), ...memberRoutes].map(([{ route }, ...rest]) => [route, rest]),
+    [...openRoutes(world), ...memberRoutes, ...privacyRoutes(world)].map(([{ route }, ...rest]) => [
+      route,
+      rest,
+    ]),
   );
   const receipts = new Map();
   /** `status` is 503 or 429 for as long as every call is to be answered with that. */

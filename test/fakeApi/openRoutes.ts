@@ -38,7 +38,7 @@ export function openRoutes({ stores, sessions, codes, clock }) {
     };
   }
 
-  function signIn({ email, code }) {
+  function signIn({ email, code, device = null }) {
     if (code === undefined) {
       codes.set(email, String(randomInt(100_000, 1_000_000)));
       return {};
@@ -47,7 +47,7 @@ export function openRoutes({ stores, sessions, codes, clock }) {
     codes.delete(email);
     if (!userIds.has(email)) userIds.set(email, randomUUID());
     const token = randomUUID();
-    sessions.set(token, { email, userId: userIds.get(email) });
+    sessions.set(token, { email, userId: userIds.get(email), id: randomUUID(), device, createdAt: clock() });
     return { token, ...identityOf(sessions.get(token)) };
   }
 

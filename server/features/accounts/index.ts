@@ -1,6 +1,6 @@
-/** Signing in, and becoming a member: by creating a business or by joining one. */
+/** A person's account, and becoming a member: by creating a business or by joining one. */
 import { randomUUID } from 'node:crypto';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { present } from '@/domain/access/present';
 import { plainSlug } from '@/domain/business/codes';
 import { foundBusiness } from '@/domain/business/founding';
@@ -9,16 +9,16 @@ import { accountEndpoints, type Identity } from '@contracts/accounts';
 import { fieldRefusal, type Refusal, refusal } from '@contracts/refusal';
 import type { Instant } from '@contracts/stored';
 import type { Db } from '../../db/database';
-import { rateLimits } from '../../db/tables';
 import { hourlyLimit, networkOf } from '../../http/hourlyLimit';
 import { router } from '../../http/serve';
 import type { Feature } from '../../services';
 import { claimSlug } from '../business/slugs';
 import { businesses } from '../business/tables';
 import { members } from '../members/tables';
-import { type Caller, callerFinder, endSession, endUnusedSessions, startSession } from './sessions';
+import { deleteAccount } from './deletion';
+import { serveSessions } from './sessionRoutes';
+import { browserName, type Caller, callerFinder, endSession, startSession } from './sessions';
 import { mailCode, spendCode } from './signInCodes';
-import { signInCodes } from './tables';
 
 const limitJoining = hourlyLimit(20, 'tries of an invite code');
 
@@ -50,14 +50,14 @@ export const accountsFeature: Feature = {
     } = services;
     const findCaller = callerFinder(db);
 
-    serve(accountEndpoints.signIn, 'anyone', async ({ email, code }, { request, reply, now }) => {
+    serve(accountEndpoints.signIn, 'anyone', async ({ email, code, device }, { request, reply, now }) => {
       if (code === undefined) {
         await mailCode(services, email, networkOf(request));
         reply.code(202);
         return {};
       }
       await spendCode(services, email, code);
-      const token = await startSession(db, email, now);
+      const token = await startSession(db, email, now, device || browserName(request.headers['user-agent']));
       return { token, ...identityOf((await findCaller(token, now))!, now) };
     });
 
@@ -65,6 +65,14 @@ export const accountsFeature: Feature = {
 
     serve(accountEndpoints.signOut, 'person', async (_input, { caller }) => {
       await endSession(db, caller);
+      return null;
+    });
+
+    serveSessions(serve, services);
+
+    serve(accountEndpoints.remove, 'person', async ({ email }, call) => {
+      if (email !== call.caller.email) throw fieldRefusal('email', 'Type the email that you signed in with.');
+      await deleteAccount(services, call);
       return null;
     });
 
@@ -93,14 +101,4 @@ export const accountsFeature: Feature = {
       });
     });
   },
-
-  cron: ['17 3 * * * clearExpiredSignIns'],
-  tasks: ({ database: { db }, clock }) => ({
-    async clearExpiredSignIns() {
-      const now = clock();
-      await endUnusedSessions(db, now);
-      await db.delete(signInCodes).where(lt(signInCodes.expiresAt, now));
-      await db.delete(rateLimits).where(lt(rateLimits.expire, Date.parse(now)));
-    },
-  }),
 };

@@ -26,6 +26,22 @@ export async function mailCode(
   await limitPerEmail(db, email);
 
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  await mail
+    .send({
+      to: email,
+      subject: `${code} is your Crewlark sign-in code`,
+      text: `Enter ${code} in Crewlark to sign in. It works once, for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, you can ignore this mail.\n`,
+    })
+    .catch(async (error: Error) => {
+      log.error(`A sign-in code could not be mailed: ${error.message}`);
+      await limitPerEmail.giveBack(db, email);
+      throw refusal(
+        'unavailable',
+        'We could not send the email. Check the address, and try again in a moment.',
+      );
+    });
+
+  // Only now, so that a mail outage leaves an earlier code working.
   const fresh = {
     codeHash: hashOf(secret, email, code),
     expiresAt: addMs(clock(), CODE_MINUTES * MINUTE_MS),
@@ -35,20 +51,6 @@ export async function mailCode(
     .insert(signInCodes)
     .values({ email, ...fresh })
     .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
-
-  await mail
-    .send({
-      to: email,
-      subject: `${code} is your Crewlark sign-in code`,
-      text: `Enter ${code} in Crewlark to sign in. It works once, for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, you can ignore this mail.\n`,
-    })
-    .catch((error: Error) => {
-      log.error(`A sign-in code could not be mailed: ${error.message}`);
-      throw refusal(
-        'unavailable',
-        'We could not send the email. Check the address, and try again in a moment.',
-      );
-    });
 }
 
 export async function spendCode(

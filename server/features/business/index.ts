@@ -1,13 +1,12 @@
-import { eq } from 'drizzle-orm';
 import { present } from '@/domain/access/present';
 import { inviteCodeFrom } from '@/domain/business/codes';
-import { requireUnused } from '@/domain/business/founding';
+import { namesBusiness } from '@/domain/business/deletion';
 import { update } from '@/domain/records/steps';
 import { businessEndpoints } from '@contracts/business';
-import { stamps } from '../../db/tables';
+import { fieldRefusal } from '@contracts/refusal';
 import { router } from '../../http/serve';
 import type { Feature } from '../../services';
-import { endSessionsOnRemoval } from '../members/removal';
+import { closeBusiness, purgeBusiness } from './deletion';
 import { claimSlug } from './slugs';
 
 export const businessFeature: Feature = {
@@ -19,13 +18,13 @@ export const businessFeature: Feature = {
       present('businesses', call.business, call),
     );
 
-    serve(businessEndpoints.remove, 'business:manage', async (_input, call) => {
-      await writer.asMember(call, async (tx, { actor }) => {
-        await tx.run(requireUnused(actor));
-        await endSessionsOnRemoval(tx, [{ before: actor }]);
-        await tx.db.delete(stamps).where(eq(stamps.businessId, tx.businessId));
+    serve(businessEndpoints.remove, 'business:manage', async ({ name }, call) => {
+      await writer.asMember(call, (tx, { business }) => {
+        if (!namesBusiness(name, business))
+          throw fieldRefusal('name', `Type “${business.name}” to delete it.`);
+        return closeBusiness(tx);
       });
-      await services.media.remove(call.business.id);
+      services.changes.announce(call.business.id);
       return null;
     });
 
@@ -41,4 +40,5 @@ export const businessFeature: Feature = {
       ),
     );
   },
+  tasks: (services) => ({ purgeBusiness: (remains) => purgeBusiness(services, remains) }),
 };

@@ -1,9 +1,7 @@
 import type { accountEndpoints, Membership } from '@contracts/accounts';
 import type { InputOf } from '@contracts/endpoint';
-import type { Member } from '@contracts/members';
-import { refusal } from '@contracts/refusal';
 import type { Person } from '../members/joining';
-import { exists, insert, type Steps } from '../records/steps';
+import { insert, type Steps } from '../records/steps';
 import { inviteCodeFrom } from './codes';
 import { checkRegion, countryOfZone, usualWeekStart } from './region';
 import { distinctNames, offerServices } from './services';
@@ -56,14 +54,4 @@ export function* foundBusiness(
     hourlyWageMinor: 0,
   });
   return { member, business };
-}
-
-/** A business can be deleted only while that takes nobody's place, pay or invoice with it. */
-export function* requireUnused(actor: Member): Steps<void> {
-  if (yield* exists('members', { active: true, userId: { not: null }, id: { not: actor.id } })) {
-    throw refusal('business_in_use', 'Other people have joined this business. Remove them first.');
-  }
-  if ((yield* exists('timeEntries', {})) || (yield* exists('invoices', {}))) {
-    throw refusal('business_in_use', 'This business holds hours or invoices, so it cannot be deleted.');
-  }
 }

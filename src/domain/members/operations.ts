@@ -1,20 +1,10 @@
-import { type Member, memberEndpoints } from '@contracts/members';
-import { fieldRefusal, refusal } from '@contracts/refusal';
-import { inviteCodeFrom } from '../business/codes';
+import { memberEndpoints } from '@contracts/members';
+import { fieldRefusal } from '@contracts/refusal';
 import { operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
 import { exists, insert, need, type Steps, update } from '../records/steps';
+import { keepAnAdmin, takeOffTeam } from './leaving';
 import { recordWage } from './wageRates';
-
-/** An admin who was added by name and never joined could not run the business, so does not count. */
-function* keepAnAdmin(leaving: Member): Steps<void> {
-  if (leaving.role !== 'admin') return;
-  if (
-    yield* exists('members', { role: 'admin', active: true, userId: { not: null }, id: { not: leaving.id } })
-  )
-    return;
-  throw refusal('last_admin', 'A business needs an admin. Make someone else an admin first.');
-}
 
 function* refuseTakenEmail(email: string | null | undefined, id: string): Steps<void> {
   if (email && (yield* exists('members', { email, active: true, id: { not: id } }))) {
@@ -69,12 +59,11 @@ export const memberOperations = {
     kind: 'members',
     permission: 'team:manage',
     label: 'Team member removed',
-    *run({ id }, { business, newId }) {
+    *run({ id }, context) {
       const member = yield* need('members', id);
       if (!member.active) return null;
       yield* keepAnAdmin(member);
-      yield* update('members', member, { active: false });
-      yield* update('businesses', business, { inviteCode: inviteCodeFrom(newId()) });
+      yield* takeOffTeam(member, context);
       return null;
     },
   }),

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { Button, Row, RowCard } from '@/components/ui';
+import { Button, Notice, Row, RowCard } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
 import { crewlark } from '@/services/crewlark';
+import { AccountScreen } from './AccountScreen';
 import { CodeStep } from './CodeStep';
+import { DeleteAccount } from './DeleteAccount';
 import { Doorway } from './Doorway';
 import { EmailStep } from './EmailStep';
 import { JoinForm } from './JoinForm';
@@ -27,14 +29,22 @@ function SignIn({ invited }: { invited: boolean }): ReactNode {
 }
 
 function Newcomer({ email, inviteCode }: { email: string; inviteCode?: string }): ReactNode {
-  const [way, setWay] = useState<'create' | 'join' | undefined>(
+  const [way, setWay] = useState<'create' | 'join' | 'account' | 'delete' | undefined>(
     inviteCode === undefined ? undefined : 'join',
   );
   const back = (): void => setWay(undefined);
   if (way === 'create') return <NewBusinessForm onBack={back} />;
   if (way === 'join') return <JoinForm inviteCode={inviteCode} onBack={back} />;
+  if (way === 'account') return <AccountScreen back={back} onDelete={() => setWay('delete')} />;
+  if (way === 'delete') return <DeleteAccount back={() => setWay('account')} />;
+  const deleted = crewlark.deletedBusiness();
   return (
     <Doorway title="Welcome" heading="How will you use Crewlark?" detail={`You are signed in as ${email}.`}>
+      <Notice
+        tone="blue"
+        title={deleted && `${deleted} has been deleted`}
+        detail="Its records are gone from this device too."
+      />
       <UnsentHours />
       <RowCard>
         <Row
@@ -51,6 +61,7 @@ function Newcomer({ email, inviteCode }: { email: string; inviteCode?: string })
         />
       </RowCard>
       <Button kind="plain" label="Use a different email" onPress={crewlark.signOut} />
+      <Button kind="plain" label="Account and devices" onPress={() => setWay('account')} />
     </Doorway>
   );
 }

@@ -1,4 +1,4 @@
-/** For someone who has left a team with hours unsent: the server no longer takes them, but they are still owed. */
+/** Hours that the server no longer takes, as after leaving a team. They are still owed. */
 import { type ReactNode, useEffect, useState } from 'react';
 import { Button, Row, RowCard, Section, Text } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
@@ -8,7 +8,9 @@ import { crewlark } from '@/services/crewlark';
 import { shareText } from '@/services/device/shareText';
 import { unsentShifts } from '@/stores/unsentShifts';
 
-function linesOf({ business, changes }: LeftBehind): { title: string; detail: string }[] {
+type Unsent = Omit<LeftBehind, 'email'>;
+
+function linesOf({ business, changes }: Unsent): { title: string; detail: string }[] {
   const format = formatFor(business);
   return unsentShifts(changes).map(({ clockIn, clockOut, minutes, subject }) => ({
     title:
@@ -19,7 +21,7 @@ function linesOf({ business, changes }: LeftBehind): { title: string; detail: st
   }));
 }
 
-function TeamHours({ team }: { team: LeftBehind }): ReactNode {
+export function TeamHours({ team }: { team: Unsent }): ReactNode {
   const lines = linesOf(team);
   if (lines.length === 0) return null;
   const heading = `Hours of ${team.memberName} that did not reach ${team.business.name}:`;
@@ -27,7 +29,7 @@ function TeamHours({ team }: { team: LeftBehind }): ReactNode {
   return (
     <Section title="Hours that were not sent">
       <Text variant="small" ink="grey">
-        You are no longer on the team of {team.business.name}. Share these with them so that you are paid.
+        Crewlark can no longer send these to {team.business.name}. Share them yourself, so that you are paid.
       </Text>
       <RowCard>
         {lines.map((line, index) => (

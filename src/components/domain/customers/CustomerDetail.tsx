@@ -16,6 +16,7 @@ import {
   toast,
 } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
+import { unpaidOf } from '@/domain/chasing/statement';
 import { owedByCustomer, paidToDate } from '@/domain/customers/balances';
 import { openInvoicesOf } from '@/domain/customers/operations';
 import { useAction } from '@/hooks/useAction';
@@ -60,7 +61,7 @@ function ContactCard({ customer }: { customer: Customer }): ReactNode {
 function Balances({ customerId }: { customerId: string }): ReactNode {
   const { money } = useFormat();
   const payments = useList('payments', { customerId });
-  const { records: invoices } = useList('invoices', { customerId });
+  const invoices = useRecords('invoices', unpaidOf(customerId));
   const overdue = invoices.some(({ status }) => status === 'overdue');
   // A device holds every unpaid invoice, but only recent payments until it has fetched the rest.
   const paid = payments.state === 'ready' ? money(paidToDate(payments.records)) : '–';
@@ -118,6 +119,12 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactNode 
                 destructive: true,
                 whyNot: invoiced && 'First settle or void their unpaid and draft invoices.',
                 onPress: remove.run,
+              },
+              {
+                label: 'Erase personal details',
+                icon: 'shield-checkmark-outline',
+                destructive: true,
+                onPress: () => router.push(`/settings/erase/${id}?from=customers`),
               },
             ]}
           />

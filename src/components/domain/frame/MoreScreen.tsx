@@ -35,6 +35,12 @@ export function MoreScreen(): ReactNode {
       <RowCard>
         <Row lead={<Avatar name={me.name} />} title={me.name} detail={me.email} />
         <Row
+          icon="key-outline"
+          title="Account and devices"
+          detail="Where you are signed in"
+          onPress={() => router.push('/account')}
+        />
+        <Row
           icon="cloud-upload-outline"
           title="Waiting to send"
           detail="Changes that the server does not have yet"

@@ -5,7 +5,7 @@ import { jobsDuring } from '@/domain/jobs/kind';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useByContent, useRecords } from '@/hooks/useRecords';
 import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';
-import { mediaUri, tidyFiles } from '@/services/media';
+import { dropUnheldCopies, mediaUri, tidyFiles } from '@/services/media';
 
 const RETRY_MS = 10 * MINUTE_MS;
 
@@ -14,7 +14,7 @@ const RETRY_MS = 10 * MINUTE_MS;
  * whole photos and the documents of the member's own jobs, and the logo for invoices. It draws nothing.
  */
 export function FilesAhead(): null {
-  const { memberId, outbox } = useWorkspace();
+  const { memberId, outbox, records, shown } = useWorkspace();
   const { timeZone, logoKey } = useBusiness();
   const today = useToday();
   const jobs = useRecords(
@@ -47,6 +47,12 @@ export function FilesAhead(): null {
       current = false;
     };
   }, [wanted, online, round, sending]);
+
+  const deletions = useStore(records, ({ gone }) => gone.size);
+  useEffect(() => {
+    // During a first sync, the record that holds a file may be yet to come.
+    if (records.getState().progress.days) dropUnheldCopies(shown.getState().tables).catch(() => {});
+  }, [records, shown, deletions, round]);
 
   return null;
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Fact, Pill, RowCard, Screen, Section, Text } from '@/components/ui';
+import { Button, Card, Fact, MoreMenu, Pill, RowCard, Screen, Section, Text } from '@/components/ui';
 import { preferredTime } from '@/domain/requests/timeWindows';
 import { plural } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';
@@ -26,7 +26,22 @@ export function RequestDetail({ request }: { request: BookingRequest }): ReactNo
     <Screen
       title="Booking request"
       back="/requests"
-      actions={<Pill {...REQUEST_STATUS[status]} />}
+      actions={
+        <>
+          <Pill {...REQUEST_STATUS[status]} />
+          <MoreMenu
+            title={name}
+            items={[
+              {
+                label: 'Erase personal details',
+                icon: 'shield-checkmark-outline',
+                destructive: true,
+                onPress: () => router.push(`/settings/erase/${id}?from=requests`),
+              },
+            ]}
+          />
+        </>
+      }
       footer={
         status === 'new' && (
           <View className="flex-row items-center gap-2.5">

@@ -1,12 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { confirm, type IconName, MoreMenu, Row, RowCard, Screen, Section } from '@/components/ui';
+import { type IconName, Row, RowCard, Screen, Section } from '@/components/ui';
 import { plural } from '@/domain/text/words';
-import { useAction } from '@/hooks/useAction';
 import { useRecords } from '@/hooks/useRecords';
-import { useBusiness, useFormat, useOnline, useWorkspace } from '@/hooks/useSession';
-import { crewlark } from '@/services/crewlark';
-import { businessEndpoints } from '@contracts/business';
+import { useBusiness, useFormat } from '@/hooks/useSession';
 import { RefusedNotice } from '../outbox/Unsent';
 
 const PAYMENT_MODES = {
@@ -24,10 +21,9 @@ export function SettingsScreen(): ReactNode {
   const { name, currency, timeZone, serviceTypes, taxName, defaultTaxRate = 0, paymentMode } = business;
   const format = useFormat();
   const team = useRecords('members', { active: true });
-  const alone = team.filter(({ userId }) => userId).length === 1;
 
   return (
-    <Screen title="Settings" subtitle={name} back="/more" actions={alone && <DeleteBusinessMenu />}>
+    <Screen title="Settings" subtitle={name} back="/more">
       <RefusedNotice id={business.id} />
       <Section title="Business">
         <RowCard>
@@ -67,37 +63,23 @@ export function SettingsScreen(): ReactNode {
           {link('/settings/messages', 'mail-outline', 'Messages', 'Confirmations, reminders and receipts')}
         </RowCard>
       </Section>
+      <Section title="Privacy">
+        <RowCard>
+          {link(
+            '/settings/erase',
+            'shield-checkmark-outline',
+            'Erase someone’s details',
+            'When they ask to be forgotten',
+          )}
+          <Row
+            icon="trash-outline"
+            tone="red"
+            title="Delete this business"
+            detail="With all its records and files"
+            onPress={() => router.push('/settings/delete')}
+          />
+        </RowCard>
+      </Section>
     </Screen>
-  );
-}
-
-function DeleteBusinessMenu(): ReactNode {
-  const { name } = useBusiness();
-  const { ask } = useWorkspace();
-  const online = useOnline();
-  const remove = useAction(async () => {
-    const question = {
-      title: `Delete ${name}?`,
-      message:
-        'Its customers, jobs and files are deleted for good. You can then sign in again and join another team.',
-      action: 'Delete business',
-    };
-    if (!(await confirm(question))) return;
-    await ask(businessEndpoints.remove, {});
-    await crewlark.signOut();
-  });
-  return (
-    <MoreMenu
-      title="Created by mistake?"
-      items={[
-        {
-          label: 'Delete this business',
-          icon: 'trash-outline',
-          destructive: true,
-          whyNot: !online && 'Needs a connection',
-          onPress: remove.run,
-        },
-      ]}
-    />
   );
 }

@@ -1,0 +1,1 @@
+export { DeleteBusiness as default } from '@/components/domain/privacy/DeleteBusiness';

@@ -1,0 +1,1 @@
+export { PeopleSearch as default } from '@/components/domain/privacy/PeopleSearch';

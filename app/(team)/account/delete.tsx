@@ -1,0 +1,1 @@
+export { DeleteMemberAccount as default } from '@/components/domain/account/DeleteMemberAccount';
