@@ -17,6 +17,7 @@ import { payrollFeature } from './payroll';
 import { recordsFeature } from './records';
 import { reportsFeature } from './reports';
 import { requestsFeature } from './requests';
+import { restoreFeature } from './restore';
 import { seriesFeature } from './series';
 import { siteFeature } from './site';
 import { syncFeature } from './sync';
@@ -45,4 +46,5 @@ export const FEATURES: Feature[] = [
   historyFeature,
   erasureFeature,
   clearingFeature,
+  restoreFeature,
 ];

@@ -14,7 +14,7 @@ const { server, business, failing } = mailingServer();
 
 /** All that must go begins with zq. */
 const MARKER = '\\mzq[a-z]+\\M';
-const PHONE = '(361) 555-0117';
+const PHONE = '(202) 555-0143';
 const photo = samplePhoto({ width: 64, height: 48 });
 
 /** As the app does it: every write with an Idempotency-Key, so that each leaves a receipt. */
@@ -35,7 +35,7 @@ test('erasing a customer leaves them only on their issued invoice, on the server
   const crewed = (start, fields) => addJob(owner, { start, assigneeIds: [cleaner.member.id], ...fields });
   const neighbour = await crewed('2027-03-09T19:00:00Z', { attachmentKeys: [await upload(owner, photo)] });
 
-  const early = await book(owner, { name: 'Zqearly', phone: '+1 361 555 0117' });
+  const early = await book(owner, { name: 'Zqearly', phone: '+1 202 555 0143' });
   await owner.post(`/requests/${early.id}/decline`, { reason: 'zqreason' });
   const asked = { name: 'Zqmaiden', email: 'zqmail@example.com', phone: PHONE, address: '1 Zqformer Rd' };
   const request = await book(owner, {
@@ -147,9 +147,9 @@ test('erasing a customer leaves them only on their issued invoice, on the server
   await owner.post(`/people/${customerId}/erase`);
   await made.wait(11);
 
-  assert.deepEqual(await tracesOf(server, `${MARKER}|555.?0117`), {
-    invoices: ['555-0117', 'zqmail', 'zqname', 'zqstreet'],
-    receipts: ['555-0117', 'zqmail', 'zqname', 'zqstreet'],
+  assert.deepEqual(await tracesOf(server, `${MARKER}|555[- ]0143`), {
+    invoices: ['555-0143', 'zqmail', 'zqname', 'zqstreet'],
+    receipts: ['555-0143', 'zqmail', 'zqname', 'zqstreet'],
   });
   const answers = await server.query(`select outcome from receipts where outcome::text ~* $1`, [MARKER]);
   assert.deepEqual(

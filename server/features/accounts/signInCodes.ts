@@ -41,7 +41,7 @@ export async function mailCode(
       );
     });
 
-  // Only now, so that a mail outage leaves an earlier code working.
+  // Only now, so that a send that fails neither ends the earlier code nor brings new tries.
   const fresh = {
     codeHash: hashOf(secret, email, code),
     expiresAt: addMs(clock(), CODE_MINUTES * MINUTE_MS),

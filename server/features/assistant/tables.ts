@@ -14,6 +14,6 @@ export const assistantMessages = pgTable(
   (t) => [
     ...recordKeys('assistant_messages', t),
     link('assistant_messages_member', [t.businessId, t.memberId], members),
-    index('assistant_messages_by_member').on(t.businessId, t.memberId, t.createdAt),
+    index('assistant_messages_by_member').on(t.businessId, t.memberId, t.createdAt, t.id),
   ],
 );

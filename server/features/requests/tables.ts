@@ -1,6 +1,6 @@
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { RequestStatus } from '@contracts/requests';
-import { link, recordColumns, recordKeys } from '../../db/columns';
+import { byAge, link, recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
 import { customers } from '../customers/tables';
 
@@ -27,7 +27,7 @@ export const requests = pgTable(
     ...recordKeys('requests', t),
     ownedByBusiness('requests', t.businessId),
     link('requests_customer', [t.businessId, t.customerId], customers),
-    index('requests_by_age').on(t.businessId, t.createdAt, t.id),
+    byAge('requests', t),
     index('requests_by_status').on(t.businessId, t.status, t.createdAt),
     index('requests_by_customer').on(t.businessId, t.customerId),
   ],
