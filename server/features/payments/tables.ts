@@ -13,7 +13,7 @@ import {
 import type { CheckoutStatus } from '@/domain/payments/checkouts';
 import type { Adjustment } from '@/domain/payments/events';
 import type { Payment } from '@contracts/payments';
-import { instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
+import { byAge, instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
 import { invoices } from '../invoices/tables';
 
@@ -42,7 +42,10 @@ export const payments = pgTable(
     ...recordKeys('payments', t),
     link('payments_invoice', [t.businessId, t.invoiceId], invoices),
     uniqueIndex('payments_provider_ref_once').on(t.businessId, t.providerRef),
-    index('payments_by_age').on(t.businessId, t.createdAt, t.id),
+    byAge('payments', t),
+    index('payments_to_review')
+      .on(t.businessId)
+      .where(sql`to_review is not null`),
     index('payments_by_day').on(t.businessId, t.receivedOn),
     index('payments_by_invoice').on(t.businessId, t.invoiceId),
     index('payments_by_customer').on(t.businessId, t.customerId),

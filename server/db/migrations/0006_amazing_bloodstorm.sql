@@ -1,0 +1,1 @@
+CREATE INDEX "payments_to_review" ON "payments" USING btree ("business_id") WHERE to_review is not null;
