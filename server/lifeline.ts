@@ -36,6 +36,7 @@ export function openLifeline(url: string): Lifeline {
   const closing = new AbortController();
   const others = new Set<Socket>();
   let silent = false;
+  let lost = false;
 
   /** False once it is closing. */
   const nextBeat = (): Promise<boolean> =>
@@ -57,11 +58,12 @@ export function openLifeline(url: string): Lifeline {
     try {
       await client.connect();
       await client.query(`listen ${NOTICE_CHANNEL}`);
-      silent = false;
+      silent = lost = false;
       events.emit('connected');
       for (missed = 0; await nextBeat(); missed = 0) await client.query('select');
     } catch (error) {
-      events.emit('lost', firstError ?? (error as Error));
+      if (!lost) events.emit('lost', firstError ?? (error as Error));
+      lost = true;
     }
     await client.end();
     clearInterval(watch);

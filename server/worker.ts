@@ -40,14 +40,13 @@ function taskListOf(features: Feature[], services: Services): TaskList {
 /** One runner's life. It ends when `stopped` resolves, or when the database fails it. */
 async function work(features: Feature[], services: Services, stopped: Promise<unknown>): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
-  const lockLost = new Promise((lose) => {
-    events.once('pool:listen:error', lose);
-    events.once('pool:listen:success', ({ client, workerPool }) =>
-      client.query('select pg_advisory_lock(hashtextextended($1, 0))', [workerPool.id]).catch(lose),
-    );
-    events.once('pool:listen:release', ({ client }) =>
-      client.query('select pg_advisory_unlock_all()').catch(lose),
-    );
+  let name = '';
+  const cutOff = new Promise((fail) => {
+    events.once('pool:listen:error', fail).once('worker:getJob:error', fail);
+    events.once('pool:listen:success', ({ client, workerPool }) => {
+      name = workerPool.id;
+      client.query('select pg_advisory_lock(hashtextextended($1, 0))', [name]).catch(fail);
+    });
   });
   const runner = await run({
     pgPool: services.database.pool,
@@ -63,7 +62,9 @@ async function work(features: Feature[], services: Services, stopped: Promise<un
       if (level === 'error' || level === 'warning') services.log.warn(message);
     }),
   });
-  if (await Promise.race([runner.promise, stopped, lockLost])) await runner.stop();
+  if (await Promise.race([runner.promise, stopped, cutOff])) await runner.stop();
+  // Its lock may live on in the pool, so it hands back by itself any job that it could not mark as ended.
+  await prepared(services.database.db, sql`select graphile_worker.force_unlock_workers(array[${name}])`);
 }
 
 /** Resolves once `stopping` has aborted and the tasks in hand have ended. */
@@ -75,8 +76,15 @@ export async function runWorkers(
   const stopped = once(stopping, 'abort');
 
   async function repeat(pauseMs: number, act: () => Promise<unknown>): Promise<void> {
-    do await act().catch(() => services.log.warn('Background work is waiting for the database.'));
-    while (await sleep(pauseMs, true, { signal: stopping }).catch(() => false));
+    let failures = 0;
+    do {
+      try {
+        await act();
+        failures = 0;
+      } catch (error) {
+        if (failures++ === 0) services.log.warn(error, 'Background work is interrupted.');
+      }
+    } while (await sleep(pauseMs, true, { signal: stopping }).catch(() => false));
   }
 
   const shares = [

@@ -9,7 +9,7 @@ export function UnavailablePage(): VNode {
   return (
     <Page title="Back in a moment" client="invoice">
       <Outcome tone="amber" icon="hourglass" title="Back in a moment">
-        This page cannot be shown just now. There is no need to book or pay a second time.
+        This page cannot be shown just now. If you have just booked or paid, you need not do so again.
       </Outcome>
       <a className="button" href="">
         <Icon name="retry" />
