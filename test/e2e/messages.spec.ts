@@ -15,7 +15,7 @@ test('the first-run list shrinks as steps are done or skipped, and then goes awa
   const owner = await server.newOwner();
   const page = await open('/app', { as: owner });
   await expect(text(page, 'No activity yet')).toBeVisible();
-  await expect(text(page, '5 of 5 left')).toBeVisible();
+  await expect(text(page, '6 of 6 left')).toBeVisible();
   await row(page, 'Bring your customers').click();
   await expect(page.getByRole('heading', { level: 1, name: /Import/ })).toBeVisible();
   await page.goBack();
@@ -23,7 +23,8 @@ test('the first-run list shrinks as steps are done or skipped, and then goes awa
   await owner.post('/customers', { name: 'Helen Marsh' });
   await owner.patch('/business', { phone: '(361) 555-0100', paymentInstructions: 'By cheque' });
   await owner.patch(`/services/${(await owner.get('/services')).items[0].id}`, { priceMinor: 9000 });
-  await expect(text(page, '1 of 5 left')).toBeVisible();
+  await owner.patch('/business/messaging', { on: { visitReminder: true } });
+  await expect(text(page, '1 of 6 left')).toBeVisible();
   await button(page, 'Skip team').click();
   await expect(text(page, 'Finish setting up')).toBeHidden();
 });

@@ -15,6 +15,7 @@ export function stepsLeft(
     team: members.size > 1,
     customers: customers.size > 0,
     payments: business.paymentMode || business.paymentInstructions,
+    messages: Object.values(business.messaging?.on ?? {}).includes(true),
   };
   return (Object.keys(done) as SetupStep[]).filter(
     (step) => !done[step] && !business.skippedSetup?.includes(step),

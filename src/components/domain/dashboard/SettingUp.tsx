@@ -38,6 +38,12 @@ const STEPS: Record<SetupStep, { icon: IconName; title: string; detail: string; 
     detail: 'Cards, or your own details',
     href: '/settings/payments',
   },
+  messages: {
+    icon: 'mail-outline',
+    title: 'Turn on messages',
+    detail: 'Reminders and receipts',
+    href: '/settings/messages',
+  },
 };
 const ALL = Object.keys(STEPS).length;
 
