@@ -13,6 +13,7 @@ import { createApp } from '@server/app';
 import { stamps } from '@server/db/tables';
 import { startSession } from '@server/features/accounts/sessions';
 import type { AppOptions } from '@server/services';
+import { leaveLooseEnds, runPayroll, turnOnMail } from './office';
 import { DEMO_CREW, DEMO_CUSTOMERS, DEMO_OWNER, DEMO_REQUESTS } from './people';
 import { drawRoom } from './pictures';
 import { addRoutine } from './routine';
@@ -46,21 +47,20 @@ async function playHistory(
     address: '88 Quay St, Port Alder, TX',
     phone: '(361) 555-0100',
     replyToEmail: 'hello@harborshine.example',
-    weekStartsOn: 1,
     paymentTermsDays: 7,
     paymentInstructions: 'Checks are payable to Harbor Shine Cleaning.',
   });
 
-  const cast: Cast = { stage, timeZone, today, owner, crew: [], customerIds: [] };
+  const cast: Cast = { stage, timeZone, today, owner, crew: [], customerIds: [], finished: [] };
   for (const person of DEMO_CREW) {
     const { id } = await owner.call(memberEndpoints.create, person);
     const cleaner = await signIn(person.email);
     await cleaner.call(accountEndpoints.join, { inviteCode: business.inviteCode!, name: person.name });
     cast.crew.push({ ...cleaner, id });
   }
-  for (const [index, { name, street }] of DEMO_CUSTOMERS.entries()) {
+  for (const [index, { name, street, billing, byPost }] of DEMO_CUSTOMERS.entries()) {
     const contact = {
-      email: `${fold(name).replace(/ /g, '.')}@example.com`,
+      email: byPost ? null : `${fold(name).replace(/ /g, '.')}@example.com`,
       phone: `(361) 555-01${10 + index}`,
     };
     const { id } = await owner.call(customerEndpoints.create, {
@@ -68,6 +68,7 @@ async function playHistory(
       ...contact,
       address: `${street}, Port Alder`,
     });
+    if (billing) await owner.call(customerEndpoints.update, { id, billing });
     cast.customerIds.push(id);
   }
 
@@ -91,6 +92,9 @@ async function playHistory(
 
   await addRoutine(cast, addDays(today, DAYS_BOOKED + 1));
   await bookVisits(cast, { from: addDays(today, -DAYS_OF_HISTORY), to: addDays(today, DAYS_BOOKED) });
+  await runPayroll(cast, addDays(today, -DAYS_OF_HISTORY));
+  turnOnMail(cast, now);
+  leaveLooseEnds(cast, now);
   await stage.play();
   return owner.call(businessEndpoints.update, { name: 'Harbor Shine Cleaning' });
 }

@@ -37,12 +37,20 @@ const MOVE_OUT = {
 
 export const DEMO_SERVICES = [STANDARD, DEEP, OFFICE, MOVE_OUT];
 
+const MONTHLY = { invoicePer: 'month', taxRate: null, termsDays: 30 } as const;
+
 export const DEMO_CUSTOMERS = [
   { name: 'Helen Marsh', street: '16 Driftwood Ave', usual: STANDARD, note: 'Keep the cat indoors.' },
   { name: 'Pier 9 Dental', street: '9 Wharf St, Suite 2', usual: OFFICE, note: 'Reception has the key.' },
   { name: 'Walter Kim', street: '27 Lighthouse Rd', usual: DEEP, note: 'Inside the oven too.' },
   { name: 'Grace Lund', street: '52 Heron Way', usual: STANDARD },
-  { name: 'Tidewater Law', street: '110 Customs St', usual: OFFICE, note: 'Leave papers where they lie.' },
+  {
+    name: 'Tidewater Law',
+    street: '110 Customs St',
+    usual: OFFICE,
+    note: 'Leave papers where they lie.',
+    billing: MONTHLY,
+  },
   { name: 'Rosa Delgado', street: '8 Sandpiper Ct', usual: STANDARD },
   { name: 'Seaview Lofts', street: '400 Marina Blvd', usual: MOVE_OUT },
   { name: 'Omar Haddad', street: '3 Ropewalk Lane', usual: DEEP, note: 'No bleach on the marble.' },
@@ -53,7 +61,7 @@ export const DEMO_CUSTOMERS = [
   { name: 'Sam Porter', street: '19 Cove Rd', usual: STANDARD },
   { name: 'Lena Fischer', street: '34 Tern Hill', usual: DEEP },
   { name: 'Mast Realty', street: '88 Harbor Front', usual: OFFICE },
-  { name: 'Ruth Adler', street: '12 Pilot Close', usual: STANDARD, note: 'Ring twice.' },
+  { name: 'Ruth Adler', street: '12 Pilot Close', usual: STANDARD, note: 'Ring twice.', byPost: true },
   { name: 'Víctor Sousa', street: '46 Breakwater Dr', usual: STANDARD },
   { name: 'Gull Daycare', street: '2 School Lane', usual: OFFICE, note: 'Unscented products only.' },
   { name: 'Ben Ortiz', street: '95 Slipway St', usual: STANDARD },

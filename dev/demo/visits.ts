@@ -24,6 +24,8 @@ export interface Cast {
   owner: Actor;
   crew: (Actor & { id: string })[];
   customerIds: string[];
+  /** The visits that have been clocked out of so far, in that order. */
+  finished: { job: Job; cleaner: Actor; entryId: string }[];
 }
 
 const START_TIMES = ['08:00', '08:30', '09:00', '08:00', '13:00', '13:30', '14:00', '13:00'];
@@ -40,12 +42,18 @@ function bill({ stage, owner }: Cast, job: Job, day: Day, serial: number): void 
     if (serial % 17 === 3) return;
     const kind = serial % 3 ? 'transfer' : 'cheque';
     stage.at(addMs(job.end, (2 + (serial % 3)) * DAY_MS), () =>
-      owner.call(paymentEndpoints.record, { id, kind }),
+      owner.call(paymentEndpoints.record, { id, kind, amountMinor: serial % 41 === 8 ? 5000 : undefined }),
     );
   });
 }
 
-function work({ stage }: Cast, cleaner: Actor, job: Job, serial: number, forgetsClock: boolean): void {
+function work(
+  { stage, finished }: Cast,
+  cleaner: Actor,
+  job: Job,
+  serial: number,
+  forgetsClock: boolean,
+): void {
   stage.at(addMs(job.start, ((serial % 7) - 3) * MINUTE_MS), async () => {
     const entry = await cleaner.call(timeEndpoints.clockIn, { jobId: job.id });
     await cleaner.call(jobEndpoints.update, { id: job.id, status: 'in_progress' });
@@ -56,9 +64,10 @@ function work({ stage }: Cast, cleaner: Actor, job: Job, serial: number, forgets
     }
     const done = addMs(job.end, ((serial % 23) - 14) * MINUTE_MS);
     stage.at(done, () => cleaner.call(jobEndpoints.update, { id: job.id, status: 'completed' }));
-    stage.at(forgetsClock ? addMs(job.start, 17 * HOUR_MS) : done, () =>
-      cleaner.call(timeEndpoints.clockOut, { id: entry.id }),
-    );
+    stage.at(forgetsClock ? addMs(job.start, 17 * HOUR_MS) : done, async () => {
+      await cleaner.call(timeEndpoints.clockOut, { id: entry.id });
+      finished.push({ job, cleaner, entryId: entry.id });
+    });
   });
 }
 
@@ -70,7 +79,7 @@ export async function bookVisits(cast: Cast, days: DayRange): Promise<void> {
     const visits = day === today || weekday % 6 ? START_TIMES.length - (weekday % 3) : weekday / 3;
     for (const [slot, time] of START_TIMES.slice(0, visits).entries()) {
       const serial = count++;
-      const { usual } = DEMO_CUSTOMERS[serial % customerIds.length];
+      const { usual, billing } = DEMO_CUSTOMERS[serial % customerIds.length];
       const cleaner = crew[slot % crew.length];
       const start = instantAt(day, time, timeZone);
       const job = await owner.call(jobEndpoints.create, {
@@ -92,7 +101,8 @@ export async function bookVisits(cast: Cast, days: DayRange): Promise<void> {
         serial,
         slot === 5 && weekday === 2 && day >= addDays(today, -8) && day < addDays(today, -1),
       );
-      bill(cast, job, day, serial);
+      // The last days are left for Invoice visits, and so is a monthly customer.
+      if (!billing && day < addDays(today, -1)) bill(cast, job, day, serial);
     }
   }
 }
