@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { ActionChip, Notice, RoundButton, TextBox, TextField } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { ActionChip, FormSheet, Notice, RoundButton, TextBox, TextField } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { useTable } from '@/hooks/useRecords';
 import { useOnline } from '@/hooks/useSession';

@@ -1,8 +1,17 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button, confirm, DaySheet, EmptyPanel, MoreMenu, Notice, Screen, TotalLine } from '@/components/ui';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
+import {
+  Button,
+  confirm,
+  DaySheet,
+  EmptyPanel,
+  MoreMenu,
+  Notice,
+  Screen,
+  TotalLine,
+  useWhyOffline,
+} from '@/components/ui';
 import { totalOf, visitsOn } from '@/domain/billing/proposals';
 import { plural } from '@/domain/text/words';
 import { useAsked } from '@/hooks/useAsked';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, toast } from '@/components/ui';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
+import { Button, toast, useWhyOffline } from '@/components/ui';
 import { invoiceMessage } from '@/domain/invoices/message';
 import { useAction } from '@/hooks/useAction';
 import { useTable } from '@/hooks/useRecords';

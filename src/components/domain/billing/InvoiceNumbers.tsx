@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { LoadNotice, NumberField, SaveFooter, Screen, Text, toast } from '@/components/ui';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
+import { LoadNotice, NumberField, SaveFooter, Screen, Text, toast, useWhyOffline } from '@/components/ui';
 import { writtenNumber } from '@/domain/invoices/numbers';
 import { useAsked } from '@/hooks/useAsked';
 import { useEditor } from '@/hooks/useEditor';

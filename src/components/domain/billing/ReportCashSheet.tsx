@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ChoiceField, MoneyField, TextField, toast } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { ChoiceField, FormSheet, MoneyField, TextField, toast } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useWorkspace } from '@/hooks/useSession';

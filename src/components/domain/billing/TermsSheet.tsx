@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ChoiceField, FieldRow, NumberField, toast } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { ChoiceField, FieldRow, FormSheet, NumberField, toast } from '@/components/ui';
 import { patchBetween } from '@/domain/records/patch';
 import { useEditor } from '@/hooks/useEditor';
 import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';

@@ -6,6 +6,7 @@ import {
   confirm,
   EmptyPanel,
   LoadNotice,
+  LongCard,
   Notice,
   Pill,
   RoundButton,
@@ -14,9 +15,8 @@ import {
   Screen,
   Section,
   toast,
+  useWhyOffline,
 } from '@/components/ui';
-import { LongCard } from '@/components/ui/LongCard';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { CASH_TO_RECORD } from '@/domain/billing/attention';
 import { cashTotal } from '@/domain/billing/cash';
 import { daysBetween } from '@/domain/calendar/days';

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { LoadNotice, Row, RowCard, Section, Segments } from '@/components/ui';
-import { LongCard } from '@/components/ui/LongCard';
+import { LoadNotice, LongCard, Row, RowCard, Section, Segments } from '@/components/ui';
 import { aroundNow } from '@/domain/customers/visits';
 import { plural } from '@/domain/text/words';
 import { useList } from '@/hooks/useFetched';

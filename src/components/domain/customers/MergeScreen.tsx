@@ -12,8 +12,8 @@ import {
   SelectField,
   Text,
   toast,
+  useWhyOffline,
 } from '@/components/ui';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
 import { duplicateFinder } from '@/domain/customers/duplicates';
 import { mergedFields } from '@/domain/customers/merge';
 import { sameAddress } from '@/domain/places/addresses';

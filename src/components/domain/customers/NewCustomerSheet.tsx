@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { FormSheet } from '@/components/ui';
 import type { Customer } from '@contracts/customers';
 import { CustomerFields } from './CustomerFields';
 import { useCustomerEditor } from './useCustomerEditor';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Row, Section } from '@/components/ui';
-import { LongCard } from '@/components/ui/LongCard';
+import { LongCard, Row, Section } from '@/components/ui';
 import { plural } from '@/domain/text/words';
 import { useDesk } from '@/hooks/useDesk';
 import { NEED_KINDS, type NeedKind, NEEDS, needTitle } from './needs';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Section, Text } from '@/components/ui';
-import { LongCard } from '@/components/ui/LongCard';
+import { LongCard, Section, Text } from '@/components/ui';
 import type { Ink } from '@/theme/tones';
 import type { ImportReport, RowMessage } from '@contracts/imports';
 

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Sheet, Text } from '@/components/ui';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
+import { Button, Card, Sheet, Text, useWhyOffline } from '@/components/ui';
 import { invoiceMessage } from '@/domain/invoices/message';
 import { payUrl } from '@/domain/invoices/sending';
 import { useAction } from '@/hooks/useAction';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Notice, toast } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { FormSheet, Notice, toast } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { useToday } from '@/hooks/useNow';
 import { useFormat, useWorkspace } from '@/hooks/useSession';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { toast } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { FormSheet, toast } from '@/components/ui';
 import { oldestFirst, owedOn, sharesOf } from '@/domain/payments/spread';
 import { plural } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, Text, TextField } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
+import { ChoiceField, FormSheet, Text, TextField, useWhyOffline } from '@/components/ui';
 import { BOOKS } from '@/domain/exports/invoices';
 import { useEditor } from '@/hooks/useEditor';
 import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';

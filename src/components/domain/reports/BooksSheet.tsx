@@ -1,8 +1,18 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { Button, Icon, Notice, Row, RowCard, Section, Segments, Sheet, Text } from '@/components/ui';
-import { LongCard } from '@/components/ui/LongCard';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
+import {
+  Button,
+  Icon,
+  LongCard,
+  Notice,
+  Row,
+  RowCard,
+  Section,
+  Segments,
+  Sheet,
+  Text,
+  useWhyOffline,
+} from '@/components/ui';
 import type { DayRange } from '@/domain/calendar/days';
 import { BOOKS } from '@/domain/exports/invoices';
 import { inChunks } from '@/domain/lists';

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { confirm, Icon, type IconName, Row, RowCard, Section } from '@/components/ui';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
+import { confirm, Icon, type IconName, Row, RowCard, Section, useWhyOffline } from '@/components/ui';
 import type { DayRange } from '@/domain/calendar/days';
 import { BOOKS } from '@/domain/exports/invoices';
 import { type Action, useAction } from '@/hooks/useAction';

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Button, ChoiceChip, ChoiceRow, Screen, SearchBox } from '@/components/ui';
-import { useWhyOffline } from '@/components/ui/useWhyOffline';
+import { Button, ChoiceChip, ChoiceRow, Screen, SearchBox, useWhyOffline } from '@/components/ui';
 import { monthOf } from '@/domain/calendar/days';
 import { fold } from '@/domain/text/search';
 import { monthsAround, type Period } from '@/domain/time/periods';

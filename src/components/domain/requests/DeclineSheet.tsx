@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, TextField, toast } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { FormSheet, Text, TextField, toast } from '@/components/ui';
 import { isWanted } from '@/domain/messages/topics';
 import { useEditor } from '@/hooks/useEditor';
 import { useTable } from '@/hooks/useRecords';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Notice, Pill, type Status, Text } from '@/components/ui';
-import { LongCard } from '@/components/ui/LongCard';
+import { LongCard, Notice, Pill, type Status, Text } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';
 import { sum } from '@/domain/money/amounts';

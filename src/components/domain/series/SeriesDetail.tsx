@@ -1,8 +1,18 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button, Fact, LoadNotice, Pill, RoundButton, RowCard, Screen, Section, Text } from '@/components/ui';
-import { LongCard } from '@/components/ui/LongCard';
+import {
+  Button,
+  Fact,
+  LoadNotice,
+  LongCard,
+  Pill,
+  RoundButton,
+  RowCard,
+  Screen,
+  Section,
+  Text,
+} from '@/components/ui';
 import { customerName } from '@/domain/customers/names';
 import { lengthInWords } from '@/domain/jobs/times';
 import { repeatOn } from '@/domain/series/rules';

@@ -1,7 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Text, TextField, toast } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { FormSheet, Text, TextField, toast } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { goBack } from '@/utils/goBack';
 

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Row, Section } from '@/components/ui';
-import { LongCard } from '@/components/ui/LongCard';
+import { LongCard, Row, Section } from '@/components/ui';
 import { FLAG_WORDS } from '@/domain/time/flags';
 import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';

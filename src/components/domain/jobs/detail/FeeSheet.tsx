@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { MoneyField } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { FormSheet, MoneyField } from '@/components/ui';
 import { patchBetween } from '@/domain/records/patch';
 import { useEditor } from '@/hooks/useEditor';
 import { useWorkspace } from '@/hooks/useSession';
