@@ -16,4 +16,5 @@ export async function addRecords(business) {
 export const addressOf = (route, records) =>
   route
     .replace(/([\w-]+)\/\[id\]/, (_, name) => `${name}/${records[name].id}`)
+    .replace('[customerId]', () => records.customers.id)
     .replace('[kind]', 'unassigned');

@@ -40,6 +40,7 @@ export function Confirmation({ business: { country, phone, slug } }: { business:
           <Fact id="sent-service" icon="sparkles" label="Service" />
           <Fact id="sent-date" icon="calendar" label="Preferred date" />
           <Fact id="sent-address" icon="home" label="Address" />
+          <Fact id="sent-photos" icon="camera" label="Attached" />
           <Fact id="sent-contact" icon="person" label="We will reach you at" />
         </div>
       </section>

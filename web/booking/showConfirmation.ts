@@ -12,7 +12,7 @@ export function showConfirmation(fields: Fields, photoCount: number, earlier: bo
     email,
     phone,
     address = '',
-    serviceType,
+    serviceType = '',
     preferredDate = null,
     timeWindow = '',
   } = fields;
@@ -24,9 +24,10 @@ export function showConfirmation(fields: Fields, photoCount: number, earlier: bo
     timeZone: 'UTC',
   });
   const facts = {
-    service: joined([serviceType, photoCount && plural(photoCount, 'photo')], ' · '),
+    service: serviceType,
     date: preferredTime({ preferredDate, timeWindow }, (day) => days.format(Date.parse(day))),
     address,
+    photos: photoCount ? plural(photoCount, 'photo') : '',
     contact: joined([phone, email], '\n'),
   };
   for (const [fact, value] of Object.entries(facts)) {

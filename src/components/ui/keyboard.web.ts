@@ -1,4 +1,5 @@
 /** What a browser does for pages and its own controls, and react-native-web leaves undone. */
+import './focusRing.css';
 import { useNavigation } from 'expo-router';
 import { type RefObject, useEffect, useRef } from 'react';
 

@@ -1,6 +1,6 @@
 export const admin = [
   ['/places/[id]', 'Access notes'],
-  ['/places/new', 'New address'],
+  ['/places/new?customerId=[customerId]', 'Save address'],
   ['/settings/services/[id]', 'Checklist'],
   ['/settings/services/new', 'By the hour'],
   ['/office-notes', 'Mark as read'],

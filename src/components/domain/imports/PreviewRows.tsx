@@ -44,7 +44,7 @@ export function PreviewRows({ subject, report, children }: PreviewRowsProps): Re
             title,
             share,
             cell: ({ cells }: PreviewRow) => (
-              <Text variant={index === 0 ? 'label' : 'small'} numberOfLines={2}>
+              <Text variant={index === 0 ? 'label' : 'small'} className="max-w-full">
                 {cells[index]}
               </Text>
             ),

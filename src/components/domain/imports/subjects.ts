@@ -29,7 +29,7 @@ export const SUBJECTS: Record<ImportSubject, Wording> = {
       'From your own sheet':
         'Head the columns Name, Email, Phone, Address and Notes. Only the name is needed.',
     },
-    headings: { Name: 3, Phone: 2.5, Email: 4.6, Address: 4, 'Office notes': 3, 'Crew notes': 3 },
+    headings: { Name: 3, Phone: 3.1, Email: 4.6, Address: 4, 'Office notes': 3, 'Crew notes': 3 },
     undoing:
       'Its customers are deleted, except those who have been changed or have a job, schedule or invoice.',
     result: { label: 'See customers', href: '/customers' },

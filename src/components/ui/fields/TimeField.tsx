@@ -52,7 +52,7 @@ export function TimeField<Values extends FieldValues>(props: TextFieldProps<Valu
         <Sheet title={props.label} onClose={() => setChoosing(false)}>
           <ChoiceRow label="Times">
             {HALF_HOURS.map((time) => (
-              <View key={time} className="grow basis-[30%]">
+              <View key={time} className="min-w-22 grow basis-[30%]">
                 <ChoiceChip
                   label={format.clockTime(time)}
                   selected={time === field.value}
