@@ -12,7 +12,7 @@ export default function ProposeTimesRoute(): ReactNode {
     return <Redirect href={`/timesheets/${entryId ?? `new?memberId=${memberId}`}`} />;
   if (!entryId) return <ProposalForm />;
   return (
-    <WithRecord kind="timeEntries" id={entryId} title="Propose times" back="/hours">
+    <WithRecord kind="timeEntries" id={entryId} title="Correct your hours" back="/hours">
       {(entry) => <ProposalForm entry={entry} />}
     </WithRecord>
   );

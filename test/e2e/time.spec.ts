@@ -86,7 +86,7 @@ test('a cleaner who forgot to clock out proposes the right time, and an admin ap
   const { owner, ana, at, entries } = await newCrew(server);
   await ana.post('/time-entries/clock-in', { at: at('09:00', 7) });
   const page = await open('/app/clock', { as: ana });
-  await button(page, 'Propose the right times').click();
+  await button(page, 'Say when you finished').click();
   await field(page, 'Clock out').fill('1 pm');
   await field(page, 'What happened?').fill('My phone died');
   await button(page, 'Send for approval').click();

@@ -3,12 +3,12 @@ import type { Absence } from '@contracts/crew';
 import type { Job } from '@contracts/jobs';
 import type { Instant } from '@contracts/stored';
 import type { TimeEntry } from '@contracts/time';
-import { addMs, dayOf, HOUR_MS, MINUTE_MS } from '../calendar/days';
+import { addMs, MINUTE_MS } from '../calendar/days';
 import { customerName } from '../customers/names';
-import { isOpen } from '../jobs/status';
 import type { Tables } from '../records/memory';
 import type { Occasion } from '../records/operation';
 import { formatFor } from '../text/format';
+import { expectedEnd } from '../time/overrun';
 import { awayDuring } from './absences';
 
 export const LEAD_MINUTES = [15, 30, 60];
@@ -17,8 +17,6 @@ export const USUAL_LEAD_MINUTES = 30;
 /** With the nudges, under the 64 that iOS keeps. */
 const MOST_VISITS = 60;
 const NUDGES_AFTER_MINUTES = [30, 120, 360];
-const USUAL_SHIFT_MS = 8 * HOUR_MS;
-const LONGEST_SHIFT_MS = 12 * HOUR_MS;
 
 export interface Reminder {
   at: Instant;
@@ -37,30 +35,8 @@ interface Work {
   running?: TimeEntry;
 }
 
-/** The end of the job that the clock is on; without one, of the day's last visit; without those, of a usual shift. */
-function expectedEnd({ jobId, clockIn, day }: TimeEntry, jobs: Job[], timeZone: string): Instant {
-  const job = jobs.find(({ id }) => id === jobId);
-  if (job) {
-    // One that is begun late still takes its whole length.
-    const planned =
-      clockIn > job.start ? addMs(clockIn, Date.parse(job.end) - Date.parse(job.start)) : job.end;
-    const closedEarly = !isOpen(job) && clockIn < job.updatedAt && job.updatedAt < planned;
-    return closedEarly ? job.updatedAt : planned;
-  }
-  const ends = jobs
-    .filter(
-      ({ status, start, end }) => status !== 'cancelled' && end > clockIn && dayOf(start, timeZone) <= day,
-    )
-    .map(({ end }) => end);
-  return ends.sort().at(-1) ?? addMs(clockIn, USUAL_SHIFT_MS);
-}
-
 function clockOutNudges(running: TimeEntry, jobs: Job[], { business }: Occasion): Reminder[] {
-  // A job of several days is not worked in one go.
-  const [end] = [
-    expectedEnd(running, jobs, business.timeZone),
-    addMs(running.clockIn, LONGEST_SHIFT_MS),
-  ].sort();
+  const end = expectedEnd(running, jobs, business.timeZone);
   return NUDGES_AFTER_MINUTES.map((minutes) => ({
     at: addMs(end, minutes * MINUTE_MS),
     title: 'Still working?',

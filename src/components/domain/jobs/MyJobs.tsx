@@ -9,16 +9,20 @@ import { lengthInWords } from '@/domain/jobs/times';
 import { sum } from '@/domain/money/amounts';
 import { runQuery } from '@/domain/records/query';
 import { firstName } from '@/domain/text/words';
+import { runningBreak } from '@/domain/time/breaks';
 import { minutesBetween, minutesSoFar } from '@/domain/time/wages';
 import { useList } from '@/hooks/useFetched';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useBusiness, useFormat, useMe, useWorkspace } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
+import type { TimeEntry } from '@contracts/time';
 import { ReminderOffer } from '../crew/ReminderControls';
 import { MyTimeOff, NewsPill, NewsSummary } from '../crew/ScheduleNews';
 import { useScheduleNews } from '../crew/useScheduleNews';
 import { AccountButton } from '../frame/AccountButton';
+import { EndBreakButton } from '../time/EndBreakButton';
+import { ForgottenClockNotice } from '../time/ForgottenClockNotice';
 import { useOpenEntry } from '../time/useOpenEntry';
 import { DayHero } from './DayHero';
 import { JobAgenda } from './JobAgenda';
@@ -26,6 +30,12 @@ import { JobCard } from './JobCard';
 import { OnMyWay } from './OnMyWay';
 import { useMyJobsToday } from './useMyJobsToday';
 import { WorkButtons } from './WorkButtons';
+
+function clockInWords(running?: TimeEntry): string {
+  if (!running) return 'Not clocked in';
+  if (runningBreak(running)) return 'On a break';
+  return running.travel ? 'Travelling, on the clock' : 'On the clock';
+}
 
 function MyDay(): ReactNode {
   const me = useMe();
@@ -35,7 +45,6 @@ function MyDay(): ReactNode {
   const entries = useRecords('timeEntries', { memberId: me.id, day: useToday() });
   const greeting = greetingAt(clockTimeOf(now, useBusiness().timeZone));
   const worked = format.hours(sum(entries.map((entry) => minutesSoFar(entry, now))));
-  const clock = !running ? 'Not clocked in' : running.travel ? 'Travelling, on the clock' : 'On the clock';
   return (
     <DayHero
       title={`${greeting}, ${firstName(me.name)}`}
@@ -45,7 +54,7 @@ function MyDay(): ReactNode {
           <Text variant="labelFigure" ink="white">
             {worked}
           </Text>
-          {` h worked today · ${clock}`}
+          {` h worked today · ${clockInWords(running)}`}
         </>
       }
     />
@@ -116,6 +125,8 @@ export function MyJobs(): ReactNode {
         header={
           <>
             <MyDay />
+            <ForgottenClockNotice />
+            <EndBreakButton />
             <NewsSummary news={news} />
             <MyTimeOff />
             {jobs.length > 0 && <ReminderOffer />}

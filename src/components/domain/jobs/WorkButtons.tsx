@@ -3,11 +3,14 @@ import { Button, confirm, toast } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { tasksLeft } from '@/domain/jobs/checklist';
 import { plural } from '@/domain/text/words';
+import { runningBreak } from '@/domain/time/breaks';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
-import { useBusiness, useFormat } from '@/hooks/useSession';
+import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import { outlastDoubleTap } from '../time/doubleTap';
+import { useForgottenClock } from '../time/useForgottenClock';
+import { useOpenEntry } from '../time/useOpenEntry';
 import { useWorkSteps } from './useWorkSteps';
 
 /** Start, Complete, and what goes with them on the clock. With `quiet`, none is the screen's main button. */
@@ -16,6 +19,11 @@ export function WorkButtons({ job, quiet }: { job: Job; quiet?: boolean }): Reac
   const day = dayOf(job.start, useBusiness().timeZone);
   const early = useToday() < day && job.status === 'scheduled';
   const left = tasksLeft(job);
+  const running = useOpenEntry();
+  const forgotten = useForgottenClock();
+  const movesClock = job.assigneeIds.includes(useWorkspace().memberId) || running?.jobId === job.id;
+  // On a break, the main thing to do is to end it.
+  const leads = !quiet && !(running && runningBreak(running));
 
   const startEarly = {
     title: 'Start this job early?',
@@ -29,6 +37,7 @@ export function WorkButtons({ job, quiet }: { job: Job; quiet?: boolean }): Reac
   };
 
   const take = useAction(async (run: () => Promise<unknown>, outcome: string, completes?: boolean) => {
+    if (movesClock && forgotten && !(await forgotten.workedThrough())) return;
     const question = early ? startEarly : completes && left.length > 0 && leaveTasks;
     if (question && !(await confirm({ ...question, harmless: true }))) return;
     await outlastDoubleTap(run().then(() => toast.done(outcome)));
@@ -37,7 +46,7 @@ export function WorkButtons({ job, quiet }: { job: Job; quiet?: boolean }): Reac
   return useWorkSteps(job).map(([label, icon, run, outcome, completes], index) => (
     <Button
       key={index}
-      kind={index > 0 ? 'plain' : quiet ? 'secondary' : 'primary'}
+      kind={index > 0 ? 'plain' : leads ? 'primary' : 'secondary'}
       label={label}
       icon={index > 0 ? undefined : icon}
       busy={take.busy}

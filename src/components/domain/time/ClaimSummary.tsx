@@ -21,7 +21,7 @@ export function ClaimSummary({ claim }: { claim: TimeClaim }): ReactNode {
   return (
     <View className="gap-1 py-3">
       <View>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong">
           {format.relativeDay(day, today)} · {nameOf(claim)}
         </Text>
         <TimesLine worked={claim} statuses={[status]} />

@@ -10,6 +10,7 @@ import { isRefusal } from '@contracts/refusal';
 import { WorkButtons } from '../jobs/WorkButtons';
 import { outlastDoubleTap } from './doubleTap';
 import { taskFrom, taskValue, useTaskOptions } from './tasks';
+import { useForgottenClock } from './useForgottenClock';
 import { useJobClock } from './useJobClock';
 
 interface ClockControlsProps {
@@ -28,6 +29,7 @@ interface Attempt {
 
 export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
   const { running, ...clock } = useJobClock();
+  const forgotten = useForgottenClock();
   const { payroll } = useBusiness();
   const onBreak = running && runningBreak(running);
   const options = useTaskOptions(jobs, running);
@@ -48,6 +50,10 @@ export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
   });
   const clockIn = (): Promise<void> => run(() => clock.clockIn(taskFrom(chosen)));
 
+  async function endEntry(action: () => Promise<void>): Promise<void> {
+    if (!forgotten || (await forgotten.workedThrough())) await run(action);
+  }
+
   return (
     <>
       {onBreak && (
@@ -66,7 +72,7 @@ export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
           icon="stop-circle-outline"
           label="Clock out"
           busy={busy}
-          onPress={() => run(clock.clockOut)}
+          onPress={() => endEntry(clock.clockOut)}
         />
       ) : (
         <Button large icon="play-circle-outline" label="Clock in" busy={busy} onPress={clockIn} />
@@ -97,7 +103,7 @@ export function ClockControls({ jobs, next }: ClockControlsProps): ReactNode {
           icon="swap-horizontal"
           label="Move the clock to this"
           busy={busy}
-          onPress={() => run(() => clock.switchTo(taskFrom(chosen)))}
+          onPress={() => endEntry(() => clock.switchTo(taskFrom(chosen)))}
         />
       )}
     </>

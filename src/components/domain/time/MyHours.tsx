@@ -55,7 +55,7 @@ function FinishedEntry({
     <Pressable role="button" onPress={() => correct(entry)} className="gap-1.5 py-3 active:opacity-60">
       <View>
         <View className="flex-row justify-between gap-3">
-          <Text variant="strong" numberOfLines={2} className="flex-1">
+          <Text variant="strong" className="flex-1">
             {title}
           </Text>
           <Text variant="figure">{format.hours(entry.minutes)} h</Text>
@@ -165,7 +165,7 @@ export function MyHours(): ReactNode {
             ))}
           </RowCard>
           <Text variant="small" ink="grey" className="px-0.5">
-            Is an entry wrong? Open it to propose the right times.
+            Is an entry wrong? Open it to correct the times.
           </Text>
         </Section>
       )}

@@ -6,6 +6,7 @@ import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';
 import { goBack } from '@/utils/goBack';
 import type { TimeEntry } from '@contracts/time';
+import { useForgottenClock } from './useForgottenClock';
 import { useJobClock } from './useJobClock';
 import { WorkedFields } from './WorkedFields';
 import { blankValues, valuesOf, workedFrom } from './workedValues';
@@ -18,9 +19,13 @@ export function ProposalForm({ entry }: { entry?: TimeEntry }): ReactNode {
   const clock = useJobClock();
   const [original] = useState(entry);
   const stillRuns = entry?.clockOut === null;
+  const forgotten = useForgottenClock() && stillRuns;
 
   const form = useEditor({
-    initial: { ...(original ? valuesOf(original, timeZone) : blankValues(today)), reason: '' },
+    initial: {
+      ...(original ? valuesOf(original, timeZone) : blankValues(today)),
+      reason: forgotten ? 'I forgot to clock out.' : '',
+    },
     async save({ reason, ...values }) {
       const worked = workedFrom(values, original, timeZone);
       const clockOut = worked.clockOut ?? undefined;
@@ -29,16 +34,20 @@ export function ProposalForm({ entry }: { entry?: TimeEntry }): ReactNode {
       if (stillRuns && clockOut) await clock.clockOut();
     },
     done() {
-      toast.done('Times proposed');
+      toast.done('The office will check your times');
       goBack('/hours');
     },
   });
 
   return (
-    <Screen title="Propose times" back="/hours" footer={<SaveFooter form={form} label="Send for approval" />}>
+    <Screen
+      title={entry ? 'Correct your hours' : 'Add hours'}
+      back="/hours"
+      footer={<SaveFooter form={form} label="Send for approval" />}
+    >
       <Notice
         tone="blue"
-        title="They count once an admin approves them"
+        title="They count once the office approves them"
         detail={stillRuns ? 'Giving a clock-out also stops your clock.' : undefined}
       />
       <WorkedFields

@@ -10,6 +10,7 @@ import { useFormat, useWorkspace } from '@/hooks/useSession';
 import { useMyJobsToday } from '../jobs/useMyJobsToday';
 import { ClockControls } from './ClockControls';
 import { ClockFace } from './ClockFace';
+import { ForgottenClockNotice } from './ForgottenClockNotice';
 import { TodaysEntries } from './TodaysEntries';
 import { useOpenEntry } from './useOpenEntry';
 
@@ -32,15 +33,7 @@ export function TimeClock(): ReactNode {
   return (
     <Screen title="Clock" subtitle={format.day(today)}>
       <ClockFace running={running} job={current} />
-      {running?.flags.includes('long') && (
-        <Notice tone="amber" title="Forgot to clock out?" detail="This has been running for over 16 hours.">
-          <Button
-            kind="secondary"
-            label="Propose the right times"
-            onPress={() => router.push(`/propose-times?entryId=${running.id}`)}
-          />
-        </Notice>
-      )}
+      <ForgottenClockNotice />
       <ClockControls jobs={jobs} next={next} />
       {kept.length > 0 && (
         <Notice

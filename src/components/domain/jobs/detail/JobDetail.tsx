@@ -14,6 +14,7 @@ import { RefusedNotice } from '../../outbox/Unsent';
 import { AccessNotes } from '../../places/AccessNotes';
 import { VisitRepeats } from '../../series/VisitRepeats';
 import { ClockedInLine } from '../../time/ClockedInLine';
+import { EndBreakButton } from '../../time/EndBreakButton';
 import { JobHours } from '../../time/JobHours';
 import { useOpenEntry } from '../../time/useOpenEntry';
 import { OnMyWay } from '../OnMyWay';
@@ -52,6 +53,7 @@ export function JobDetail({ job }: { job: Job }): ReactNode {
         (isOpen(job) || running || billable) && (
           <>
             <ClockedInLine />
+            <EndBreakButton />
             <WorkButtons job={job} quiet={billable} />
             {billable && (
               <Button icon="receipt-outline" label="Create invoice" onPress={() => createInvoiceFor(job)} />
@@ -62,8 +64,8 @@ export function JobDetail({ job }: { job: Job }): ReactNode {
     >
       <RefusedNotice id={job.id} />
       <JobFacts job={job} customer={customer} />
-      <OnMyWay job={job} />
       <AccessNotes job={job} />
+      <OnMyWay job={job} />
       {job.notes ? (
         <Section title="Notes">
           <Card>

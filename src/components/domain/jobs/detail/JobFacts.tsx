@@ -38,7 +38,7 @@ export function JobFacts({ job, customer }: { job: Job; customer?: Customer }): 
       </View>
       {address ? <AddressFact address={address} /> : null}
       {customer?.phone ? <PhoneFact phone={customer.phone} label="Customer’s phone" /> : null}
-      <Fact label="Work" value={serviceType && serviceType !== title ? `${title} · ${serviceType}` : title} />
+      {serviceType && serviceType !== title ? <Fact label="Service" value={serviceType} /> : null}
     </RowCard>
   );
 }
