@@ -32,6 +32,10 @@ function layOut(piece: unknown, values: unknown[]): string {
 /** SQL without parameters, laid out once instead of at each query. */
 export const rendered = (parts: SQL[]): SQL => sql.raw(layOut(sql.join(parts, sql`, `), []));
 
+/** PostgreSQL takes an unknown list to be ten long, so for a list of one it would plan again each time. */
+export const isAmong = (values: unknown[]): SQL =>
+  values.length === 1 ? sql`= ${values[0]}` : sql`= any(${sql.param(values)})`;
+
 const names = new Map<string, string>();
 
 /**
@@ -41,7 +45,7 @@ const names = new Map<string, string>();
 export async function prepared<Row = unknown>(db: Db, statement: SQL): Promise<Row[]> {
   const values: unknown[] = [];
   const text = layOut(statement, values);
-  if (!names.has(text)) names.set(text, `crewlark_${names.size}`);
+  if (!names.has(text)) names.set(text, `statement_${names.size}`);
   return (await db.$client.query({ name: names.get(text), text, values, types })).rows;
 }
 

@@ -9,13 +9,18 @@ const sessions = new WeakMap<pg.PoolClient, Db>();
 const unanswered = new WeakMap<Db, Promise<unknown>[]>();
 
 /** Inside a transaction, goes on without a statement's answer. If it fails, the transaction fails with its error. */
-export function leaveRunning(db: Db, answer: Promise<unknown>): void {
+export function leaveRunning(db: Db, send: () => Promise<unknown>): void {
+  // It leaves in one packet with whatever follows before the next wait.
+  const { stream } = (db.$client as pg.PoolClient & pg.Client).connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  const answer = send();
   answer.catch(() => {});
   unanswered.get(db)!.push(answer);
 }
 
 /** For a statement whose rows are not needed. Later ones see what it has done. */
-export const sendAhead = (db: Db, statement: SQL): void => leaveRunning(db, prepared(db, statement));
+export const sendAhead = (db: Db, statement: SQL): void => leaveRunning(db, () => prepared(db, statement));
 
 export const allAnswered = (db: Db): Promise<unknown> => Promise.all(unanswered.get(db)!);
 
@@ -26,10 +31,10 @@ export async function within<T>(pool: pg.Pool, begin: string, work: (db: Db) => 
   unanswered.set(db, []);
   let broken = false;
   try {
-    leaveRunning(db, client.query(begin));
+    leaveRunning(db, () => client.query(begin));
     const result = await work(db);
     // After a statement that has failed, PostgreSQL takes this for a rollback.
-    leaveRunning(db, client.query('commit'));
+    leaveRunning(db, () => client.query('commit'));
     await allAnswered(db);
     return result;
   } catch (error) {

@@ -5,8 +5,9 @@ import { KIND_RULES } from '@/domain/kinds';
 import { alreadyExists } from '@/domain/records/steps';
 import { byKind, type Kind, type RecordOf } from '@contracts/kinds';
 import { prepared } from '../db/database';
+import { rendered } from '../db/statements';
 import { saveAttachments } from '../features/media/attachments';
-import { FIELDS, rendered } from './select';
+import { FIELDS } from './select';
 import { columnOf, STORAGE, type Versions, type WriteScope } from './storage';
 import { restampSeenThrough } from './visible';
 

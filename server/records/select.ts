@@ -2,22 +2,37 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { conditionsOf, type Operator, type Order, type Query, type Where } from '@/domain/records/query';
 import { byKind, type Kind, KINDS, type RecordOf } from '@contracts/kinds';
-import { dialect, prepared } from '../db/database';
+import { isAmong, plannedAfresh, prepared, rendered } from '../db/statements';
 import { columnOf, type Scope, STORAGE } from './storage';
 
 export const FIELDS = byKind((kind) => Object.keys(KINDS[kind].schema.shape));
 
-/** SQL without parameters, laid out once instead of at each query. */
-export const rendered = (parts: SQL[]): SQL => sql.raw(dialect.sqlToQuery(sql.join(parts, sql`, `)).sql);
-
 const SELECTION = byKind((kind) =>
-  rendered(FIELDS[kind].map((field) => sql`${columnOf(kind, field)} as ${sql.identifier(field)}`)),
+  rendered(
+    FIELDS[kind].map((field) => {
+      const column = columnOf(kind, field);
+      // The driver reads an array a letter at a time, and JSON natively.
+      return sql`${column.dataType === 'array' ? sql`to_json(${column})` : column} as ${sql.identifier(field)}`;
+    }),
+  ),
 );
+
+/** A whole record as one column, or null, for a query that joins several. The driver is slow to set up each column. */
+export const AS_JSON = byKind((kind) => {
+  const pairs = FIELDS[kind].map((field) => {
+    const column = columnOf(kind, field);
+    const isInstant = column.getSQLType().startsWith('timestamp');
+    return sql`'${sql.raw(field)}', ${isInstant ? sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : column}`;
+  });
+  return rendered([
+    sql`case when ${columnOf(kind, 'id')} is not null then json_build_object(${rendered(pairs)}) end`,
+  ]);
+});
 
 const COMPARISONS: Record<Operator, (operand: unknown) => SQL> = {
   is: (operand) => (operand === null ? sql`is null` : sql`= ${operand}`),
   not: (operand) => (operand === null ? sql`is not null` : sql`is distinct from ${sql.param(operand)}`),
-  in: (operand) => sql`= any(${sql.param(operand)})`,
+  in: (operand) => isAmong(operand as unknown[]),
   has: (operand) => sql`@> ${sql.param([operand])}`,
   gt: (operand) => sql`> ${operand}`,
   gte: (operand) => sql`>= ${operand}`,
@@ -35,12 +50,16 @@ export const anyOf = (conditions: SQL[]): SQL => sql`(${sql.join([sql`false`, ..
 
 export const notDeleted = (kind: Kind): SQL => sql`${STORAGE[kind].table.deletedAt} is null`;
 
+const containing = (term: string): string => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+
 export interface Selection<K extends Kind> {
   conditions: SQL[];
   order?: Order<K>;
   /** Continues after the row with this value in the order's field, and this id. */
   after?: [value: unknown, id: string];
   limit?: number;
+  /** Words that the record's search text must all hold. */
+  terms?: string[];
   /** One more column to read. */
   extra?: SQL;
 }
@@ -48,11 +67,12 @@ export interface Selection<K extends Kind> {
 export function select<K extends Kind, Extra = unknown>(
   { db, businessId }: Scope,
   kind: K,
-  { conditions, order, after, limit, extra }: Selection<K>,
+  { conditions, order, after, limit, terms = [], extra }: Selection<K>,
 ): Promise<(RecordOf<K> & Extra)[]> {
   const { table } = STORAGE[kind];
   const query = sql`select ${SELECTION[kind]}${extra && sql`, ${extra}`} from ${table}
     where ${table.businessId} = ${businessId} and ${allOf(conditions)}`;
+  for (const term of terms) query.append(sql` and ${columnOf(kind, 'searchText')} like ${containing(term)}`);
   if (order) {
     const column = columnOf(kind, order.by);
     const [beyond, direction] = order.descending ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`];
@@ -60,15 +80,17 @@ export function select<K extends Kind, Extra = unknown>(
     query.append(sql` order by ${column} ${direction}, ${table.id} ${direction}`);
   }
   if (limit !== undefined) query.append(sql` limit ${limit}`);
-  return prepared(db, query);
+  return (terms.length > 0 ? plannedAfresh : prepared)(db, query);
 }
 
-export const findRecords = <K extends Kind>(
+export async function findRecords<K extends Kind>(
   scope: Scope,
   kind: K,
   { where, ...rest }: Query<K>,
-): Promise<RecordOf<K>[]> =>
-  select(scope, kind, { conditions: [notDeleted(kind), ...toConditions(kind, where)], ...rest });
+): Promise<RecordOf<K>[]> {
+  if (Object.values(where).some((test) => test?.in?.length === 0)) return [];
+  return select(scope, kind, { conditions: [notDeleted(kind), ...toConditions(kind, where)], ...rest });
+}
 
 export async function getRecord<K extends Kind>(
   scope: Scope,

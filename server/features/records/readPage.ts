@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { sightOf } from '@/domain/access/roles';
 import { KIND_RULES, listing } from '@/domain/kinds';
@@ -13,12 +12,9 @@ import { isTombstone } from '@contracts/stored';
 import type { Db } from '../../db/database';
 import { decodeCursor, encodeCursor } from '../../http/cursor';
 import { toConditions } from '../../records/select';
-import { columnOf } from '../../records/storage';
 import { readChanges, readVisible } from '../../records/visible';
 
 const positionSchema = z.tuple([z.string(), field.id]);
-
-const containing = (term: string): string => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 
 export async function readPage<K extends Kind>(
   db: Db,
@@ -33,14 +29,12 @@ export async function readPage<K extends Kind>(
   const conditions = toConditions(kind, { ...where, updatedAt: { gt: updatedSince } });
   // The stored search text holds every field, so a role that sees only some searches what it is shown.
   const searchesShown = search && sightOf(kind, viewer.actor.role)?.fields;
-  if (search && !searchesShown) {
-    conditions.push(
-      sql`${columnOf(kind, 'searchText')} like all(${sql.param(searchTerms(search).map(containing))})`,
-    );
-  }
+  // What it is shown is part of that text, which narrows the rows down. But a tombstone would betray a hidden match.
+  const terms = search && !(searchesShown && updatedSince) ? searchTerms(search) : [];
 
   let rows: RowOf<K>[] = await (updatedSince ? readChanges : readVisible)(db, viewer, kind, {
     conditions,
+    terms,
     order,
     after: after ? decodeCursor(positionSchema, after, 'after') : undefined,
     limit: searchesShown ? undefined : limit + 1,
