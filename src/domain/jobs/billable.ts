@@ -16,28 +16,34 @@ function described(title: string, remark: string): string {
 const bookedMinutes = ({ start, end, assigneeIds }: Job): number =>
   Math.ceil((Date.parse(end) - Date.parse(start)) / MINUTE_MS) * Math.max(assigneeIds.length, 1);
 
+export type Priced = Pick<Job, 'status' | 'hourly' | 'priceMinor' | 'cancellationFeeMinor'>;
+
+/** A visit's price, its fee if it was cancelled, or these minutes by the hour. */
+export function chargeFor(
+  { status, hourly, priceMinor = 0, cancellationFeeMinor = 0 }: Priced,
+  minutes: number,
+): Pick<InvoiceLine, 'qty' | 'unitPriceMinor'> {
+  if (status === 'cancelled') return { qty: 1, unitPriceMinor: cancellationFeeMinor };
+  if (!hourly) return { qty: 1, unitPriceMinor: priceMinor };
+  // Three decimals cannot say 50 minutes in hours, and 0.833 of 30.00 would be a cent short.
+  return minutes % 3 === 0
+    ? { qty: minutes / 60, unitPriceMinor: priceMinor }
+    : { qty: 1, unitPriceMinor: wageFor(minutes, priceMinor) };
+}
+
 /**
- * A job's line on an invoice: its price, its fee if it was cancelled, or by the hour all that its crew clocked.
- * If nobody clocked, the booked time stands in and the line says so. Entries of other jobs are passed over.
+ * A job's line on an invoice. By the hour it bills all that its crew clocked; if nobody clocked, the booked time
+ * stands in and the line says so. Entries of other jobs are passed over.
  */
 export function billableLine(job: Job, entries: Pick<TimeEntry, 'jobId' | 'minutes'>[]): InvoiceLine {
-  const { title, priceMinor = 0, cancellationFeeMinor = 0 } = job;
-  if (job.status === 'cancelled') {
-    return {
-      description: described(title, 'cancellation fee'),
-      qty: 1,
-      unitPriceMinor: cancellationFeeMinor,
-    };
-  }
-  if (!job.hourly) return { description: title, qty: 1, unitPriceMinor: priceMinor };
-
+  const { title } = job;
+  if (job.status === 'cancelled')
+    return { description: described(title, 'cancellation fee'), ...chargeFor(job, 0) };
+  if (!job.hourly) return { description: title, ...chargeFor(job, 0) };
   const clocked = entries.reduce((sum, { jobId, minutes }) => (jobId === job.id ? sum + minutes : sum), 0);
   const minutes = clocked || bookedMinutes(job);
   return {
     description: described(title, `${lengthInWords(minutes)} ${clocked ? 'worked' : 'booked'}`),
-    // Three decimals cannot say 50 minutes in hours, and 0.833 of 30.00 would be a cent short.
-    ...(minutes % 3 === 0
-      ? { qty: minutes / 60, unitPriceMinor: priceMinor }
-      : { qty: 1, unitPriceMinor: wageFor(minutes, priceMinor) }),
+    ...chargeFor(job, minutes),
   };
 }

@@ -1,6 +1,10 @@
 /** Whether a customer's price carries the wages that their visits cost. */
 import type { AnyFigures, WageFigures } from '@contracts/reports';
-import { scaleAmount } from '../money/amounts';
+import type { TimeTotals } from '@contracts/time';
+import { lineAmount } from '../invoices/totals';
+import { chargeFor, type Priced } from '../jobs/billable';
+import { scaleAmount, sum } from '../money/amounts';
+import { totalsOf } from '../time/wages';
 
 /** Past this share, little of the price is left for travel, supplies, insurance and the office. */
 export const UNDERPRICED_PERCENT = 60;
@@ -16,7 +20,18 @@ export const ratiosOf = ({
   minutes,
   priceMinor,
   wageMinor,
-}: WageFigures): Pick<WageFigures, 'hourlyPriceMinor' | 'wagePercent'> => ({
+}: TimeTotals & Pick<WageFigures, 'priceMinor'>): Pick<WageFigures, 'hourlyPriceMinor' | 'wagePercent'> => ({
   hourlyPriceMinor: minutes > 0 ? scaleAmount(priceMinor, 60, minutes) : null,
   wagePercent: priceMinor > 0 ? scaleAmount(wageMinor, 100, priceMinor) : null,
 });
+
+/** A visit, with all that was clocked on it. */
+export type ClockedVisit = Priced & TimeTotals & { unbillable: boolean };
+
+/** A price with no hours against it would make its customer look cheap to serve, so it is left out. */
+export function wageFiguresOf(visits: ClockedVisit[]): WageFigures {
+  const clocked = visits.filter(({ minutes }) => minutes > 0);
+  const prices = clocked.map((visit) => (visit.unbillable ? 0 : lineAmount(chargeFor(visit, visit.minutes))));
+  const sums = { ...totalsOf(clocked), priceMinor: sum(prices) };
+  return { visits: clocked.length, unclocked: visits.length - clocked.length, ...sums, ...ratiosOf(sums) };
+}
