@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { signedInStorage } from '@dev/signedInStorage';
 import { newSurroundings, spawnServer } from '@dev/surroundings';
 import { callersOf } from '../support/callers';
+import { newDevice } from './devices';
 
 export { expect };
 export const PHONE = { width: 360, height: 780 };
@@ -23,29 +24,33 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  /** `open(path, {as: person})` is a page on a device of its own, a phone by default. An uncaught error fails the test. */
-  async open({ browser, server }, provide) {
-    const contexts = [];
+  wipedDevices: [({ browser: _ }, provide) => provide([]), { scope: 'worker' }],
+
+  /**
+   * `open(path, {as: person})` is a page on a device of its own, a phone by default. Without a person, or with
+   * further options, even its cache is empty. An uncaught error fails the test.
+   */
+  async open({ browser, server, wipedDevices }, provide) {
+    const devices = [];
     const errors = [];
-    await provide(async (path, { as: person, ...options } = {}) => {
-      const origins = person ? [{ origin: server.url, localStorage: await signedInStorage(person) }] : [];
-      const context = await browser.newContext({
-        baseURL: server.url,
-        viewport: PHONE,
-        // Far from the business's zone, which is the one that must show.
-        timezoneId: 'Asia/Tokyo',
-        serviceWorkers: 'block',
-        storageState: { cookies: [], origins },
-        ...options,
-      });
-      contexts.push(context);
+    await provide(async (path, { as: person, viewport = PHONE, permissions, ...options } = {}) => {
+      const ordinary = person && Object.keys(options).length === 0;
+      const device = (ordinary && wipedDevices.pop()) || (await newDevice(browser, server.url, options));
+      devices.push([device, ordinary]);
+      const { page } = device;
+      const context = page.context();
       context.on('weberror', (error) => errors.push(error.error().stack));
       context.on('console', (line) => BLOCKED_BY_POLICY.test(line.text()) && errors.push(line.text()));
-      const page = await context.newPage();
+      await page.setViewportSize(viewport);
+      if (permissions) await context.grantPermissions(permissions);
+      if (person) await device.store(await signedInStorage(person));
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const [device, ordinary] of devices) {
+      if (ordinary && device.canBeWiped()) await device.wipe().then(() => wipedDevices.push(device));
+      else await device.close();
+    }
     expect(errors).toEqual([]);
   },
 });
