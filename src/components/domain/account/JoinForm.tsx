@@ -16,7 +16,11 @@ export function JoinForm({ inviteCode = '', onBack }: { inviteCode?: string; onB
       title="Join a team"
       back={onBack}
       heading="Join your team"
-      detail="Your admin finds the invite code in Settings, under Team."
+      detail={
+        inviteCode
+          ? 'Your invite code is filled in. Add the name that your team knows you by.'
+          : 'Ask the office for the invite code.'
+      }
     >
       <TextField
         form={form}

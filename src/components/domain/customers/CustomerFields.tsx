@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button, EmailField, Notice, PhoneField, TextField } from '@/components/ui';
 import { type Duplicate, duplicateFinder } from '@/domain/customers/duplicates';
@@ -19,7 +19,8 @@ interface CustomerFieldsProps {
 export function CustomerFields({ form, ownId, forDuplicate }: CustomerFieldsProps): ReactNode {
   const customers = useTable('customers');
   const { country } = useBusiness();
-  const typed = useWatch({ control: form.control });
+  // The first look through thousands of names holds up neither the form nor a key.
+  const typed = useDeferredValue(useWatch({ control: form.control }), {});
   const findDuplicate = useMemo(() => {
     const others = [...customers.values()].filter(({ id }) => id !== ownId);
     return duplicateFinder(others, country);

@@ -22,7 +22,6 @@ import { LongList } from '@/components/ui/LongList';
 import { addDays, monthOf } from '@/domain/calendar/days';
 import { toggled } from '@/domain/lists';
 import { raisedPrice, raiseSchema } from '@/domain/series/raise';
-import { hasEnded } from '@/domain/series/slots';
 import { plural } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';
 import { useToday } from '@/hooks/useNow';
@@ -79,9 +78,7 @@ export function RaisePrices(): ReactNode {
   const values = useWatch({ control: form.control });
   const raise = raiseSchema.safeParse(values).data;
   const from = field.day.safeParse(values.from).data ?? today;
-  const lines = useSeriesLines(from).filter(
-    ({ id, series }) => !hasEnded(series, from) && id === (seriesId ?? id),
-  );
+  const lines = useSeriesLines(from).filter(({ id }) => id === (seriesId ?? id));
   const found = useSearch(lines, keywordsOf, typed);
   const count = lines.filter(({ id }) => chosen.has(id)).length;
   const allFound = found.every(({ id }) => chosen.has(id));

@@ -15,7 +15,6 @@ import {
   SearchBox,
   Text,
 } from '@/components/ui';
-import { hasEnded } from '@/domain/series/slots';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSearch';
@@ -31,14 +30,13 @@ export function SeriesList(): ReactNode {
   const format = useFormat();
   const today = useToday();
   const crewNames = useCrewNames();
-  const loading = useList('series', {});
-  const all = useSeriesLines(today);
+  const all = useList('series', {});
   const [typed, setTyped] = useState('');
   const [showsEnded, setShowsEnded] = useState(false);
   const [handingOver, setHandingOver] = useState(false);
-  const found = useSearch(all, keywordsOf, typed);
-  const those = (ended: boolean): SeriesLine[] =>
-    found.filter(({ series }) => hasEnded(series, today) === ended);
+  const lines = useSeriesLines(today, showsEnded);
+  const found = useSearch(lines, keywordsOf, typed);
+  const total = all.records.length;
 
   const price = ({ terms }: SeriesLine): ReactNode => (
     <Text variant="labelFigure">{priceInWords(terms, format)}</Text>
@@ -67,7 +65,7 @@ export function SeriesList(): ReactNode {
           <ChoiceChip
             key={String(ended)}
             label={ended ? 'Ended' : 'Current'}
-            count={those(ended).length}
+            count={ended === showsEnded ? lines.length : total - lines.length}
             selected={ended === showsEnded}
             onPress={() => setShowsEnded(ended)}
           />
@@ -101,9 +99,9 @@ export function SeriesList(): ReactNode {
       actions={<AddButton label="New job" onPress={addSeries} />}
     >
       <DataList
-        items={those(showsEnded)}
-        loading={loading}
-        header={all.length > 0 && tools}
+        items={found}
+        loading={all}
+        header={total > 0 && tools}
         columns={columns}
         row={(line) => (
           <Row
@@ -119,7 +117,7 @@ export function SeriesList(): ReactNode {
         )}
         onOpen={({ id }) => router.push(`/series/${id}`)}
         empty={
-          all.length > 0 ? (
+          total > 0 ? (
             <EmptyPanel
               icon="search-outline"
               title="None here"
