@@ -7,7 +7,6 @@ import type { Changes } from './changes';
 import type { Intake } from './intake';
 import type { Parts } from './parts';
 import { persistentTask, type Task } from './persistentTask';
-import { isWorkedTime } from './sentHours';
 
 export function createSender(
   { api, outbox, tabs, closed }: Parts,
@@ -19,8 +18,8 @@ export function createSender(
   async function deliver(change: Change): Promise<boolean> {
     const { endpoint, kind } = operationOf(change);
     try {
-      if (isWorkedTime(change)) await changes.sentHours.send(change);
-      else await api.call(endpoint, change.input, { idempotencyKey: change.id });
+      const epoch = await changes.sentHours.epoch();
+      await api.call(endpoint, change.input, { idempotencyKey: change.id, epoch });
     } catch (error) {
       if (isRefusal(error, 'stale_cursor')) {
         await receive();
@@ -35,6 +34,7 @@ export function createSender(
       }
       outbox.setState({ kept: { ...change, refused: problem } });
     }
+    await changes.sentHours.keep(change);
     await changes.note(change.id, { delivered: true, refused: undefined });
     return true;
   }
