@@ -48,7 +48,7 @@ const HOW: Record<string, string | undefined> = {
   [billingEndpoints.batch.route]: 'In a batch of invoices',
   [billingEndpoints.recordCash.route]: 'From money that the crew reported',
   [invoiceEndpoints.duplicate.route]: 'As a copy of another invoice',
-  [paymentEndpoints.spread.route]: 'As part of one sum for several invoices',
+  [paymentEndpoints.spread.route]: 'From one sum for all that the customer owed',
   findLostPayments: 'Found at Stripe after a restore',
   [fileImportEndpoints.schedules.route]: 'From an imported file',
   [fileImportEndpoints.invoices.route]: 'From an imported file',

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { LongList, Rule, Text } from '@/components/ui';
+import { Rule, Text } from '@/components/ui';
+import { LongList } from '@/components/ui/LongList';
 import type { DayRange } from '@/domain/calendar/days';
 import type { Timesheet } from '@/domain/time/timesheets';
 import type { TimeClaim } from '@contracts/time';
