@@ -27,10 +27,8 @@ export const mediaFeature: Feature = {
     serve(mediaEndpoints.download, 'business:use', async ({ key, size = 'full' }, call) => {
       const found = await needVisibleUpload(services.database.db, call, key);
       const content = await openUpload(services.media, found, size);
-      // Whatever else an upload may be read as, it never runs as a page of ours.
       call.reply
         .type(found.mimeType)
-        .header('Content-Security-Policy', "default-src 'none'; sandbox")
         .header(
           'Content-Disposition',
           isPhoto(found.mimeType) ? 'inline' : `attachment; filename="${key}.pdf"`,
