@@ -45,7 +45,7 @@ export async function fullBusiness(server) {
     await addRecords?.({ server, owner, colleague, customerId, job, invoice });
 
   /** Calls a route with this business's records in its path. */
-  async function call(caller, { method, path, body, query = 'from=2027-01-01&to=2027-12-31' }) {
+  async function call(caller, { method, path, body }) {
     const [list, rest] = path.split('/{id}');
     const id =
       rest === undefined || list.startsWith('/public')
@@ -55,7 +55,7 @@ export async function fullBusiness(server) {
     const values = { id, key, slug: owner.business.slug, token: invoice.publicToken };
     const filled = (text) => text.replace(/\{(\w+)\}/g, (_, name) => values[name]);
     const answer = await (method === 'GET'
-      ? caller.send(method, `${filled(path)}?${query}`)
+      ? caller.send(method, `${filled(path)}?from=2027-01-01&to=2027-12-31`)
       : caller.send(method, filled(path), filled(JSON.stringify(body))));
     return {
       status: answer.status,
