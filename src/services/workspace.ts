@@ -17,6 +17,7 @@ import { refusal } from '@contracts/refusal';
 import { type CallOptions, Unreachable } from './api/api';
 import { watchedApi } from './api/watchedApi';
 import { type Changes, createChanges } from './sync/changes';
+import { dropExpiredNotes } from './sync/expiredNotes';
 import { createHistory, type FetchPage } from './sync/history';
 import { createIntake } from './sync/intake';
 import { keepListening } from './sync/listener';
@@ -84,6 +85,8 @@ export async function openWorkspace(
   await intake.restore();
   await load();
   keepListening(parts, intake, receive);
+  const fetchPage = createHistory(parts, intake);
+  dropExpiredNotes(parts, intake, fetchPage);
   records.subscribe(({ tables }) => {
     given.onIdentity({
       member: tables.members.get(member.id)!,
@@ -140,7 +143,7 @@ export async function openWorkspace(
       await receive();
       return answer;
     },
-    fetchPage: createHistory(parts, intake),
+    fetchPage,
     sync,
     close() {
       closing.abort();
