@@ -1,5 +1,6 @@
 /** What makes the demo's weeks repeat: its services, the notes for the crew, and a few series. */
-import { addDays } from '@/domain/calendar/days';
+import { addDays, daysIn } from '@/domain/calendar/days';
+import { weekdayOf } from '@/domain/series/repeat';
 import { placeEndpoints } from '@contracts/places';
 import { seriesEndpoints } from '@contracts/series';
 import { serviceEndpoints } from '@contracts/services';
@@ -11,6 +12,9 @@ export async function addRoutine({ owner, crew, customerIds }: Cast, seriesFrom:
   for (const { serviceType: name, minutes: durationMinutes, ...service } of DEMO_SERVICES) {
     await owner.call(serviceEndpoints.create, { ...service, name, durationMinutes });
   }
+  const weekdays = daysIn({ from: seriesFrom, to: addDays(seriesFrom, 6) }).filter(
+    (day) => weekdayOf(day) % 6,
+  );
   for (const [index, { usual, note }] of DEMO_CUSTOMERS.entries()) {
     if (!note) continue;
     await owner.call(placeEndpoints.update, { id: customerIds[index], crewNotes: note });
@@ -19,7 +23,7 @@ export async function addRoutine({ owner, crew, customerIds }: Cast, seriesFrom:
       customerId: customerIds[index],
       title: usual.serviceType,
       assigneeIds: [crew[index % crew.length].id],
-      firstDate: addDays(seriesFrom, index % 7),
+      firstDate: weekdays[index % weekdays.length],
       startTime: index % 2 ? '13:00' : '09:00',
       durationMinutes: usual.minutes,
       repeat: { every: 1 + (index % 2), unit: 'week' },

@@ -4,15 +4,17 @@ import { EmptyPanel, LoadNotice, Row, Screen, Segments } from '@/components/ui';
 import { LongList } from '@/components/ui/LongList';
 import { useList } from '@/hooks/useFetched';
 import type { OfficeNote } from '@contracts/officeNotes';
+import { useTaskName } from '../time/tasks';
 import { NoteCard } from './NoteCard';
 
 const VIEWS = { unread: 'Unread', all: 'All' };
 
 function VisitRow({ note: { jobId, about } }: { note: OfficeNote }): ReactNode {
+  const nameOf = useTaskName();
   return (
     <Row
       icon="briefcase-outline"
-      title={about || 'The job'}
+      title={about || nameOf({ jobId, travel: false })}
       detail={jobId ? null : 'It has been deleted'}
       onPress={jobId ? () => router.push(`/jobs/${jobId}`) : undefined}
     />
