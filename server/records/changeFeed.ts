@@ -1,14 +1,16 @@
 /** Tells every process that a business has changed. It is only a hint: devices also ask again by themselves. */
-import { EventEmitter, once } from 'node:events';
+import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { type Database, prepared } from '../db/database';
 import { NOTICE_CHANNEL } from '../lifeline';
+import type { Audience } from './audience';
 
 export interface ChangeFeed {
   /** Call it after the commit. Inside a transaction, NOTIFY makes all businesses' commits queue. */
-  announce(businessId: string): void;
-  /** True at the business's next change; false if `signal` aborts first. */
+  announce(businessId: string, audience?: Audience): void;
+  /** Tells of each change to the business, until the function that it gives is called. */
+  watch(businessId: string, hear: (audience: Audience) => void): () => void;
   next(businessId: string, signal: AbortSignal): Promise<boolean>;
   /** Ends every wait. */
   close(): void;
@@ -17,28 +19,36 @@ export interface ChangeFeed {
 export function openChangeFeed({ lifeline, db }: Database, log: FastifyBaseLogger): ChangeFeed {
   const waiting = new EventEmitter().setMaxListeners(0);
   const wakeAll = (): void =>
-    waiting
-      .eventNames()
-      .filter((name) => name !== 'error')
-      .forEach((businessId) => waiting.emit(businessId));
+    waiting.eventNames().forEach((businessId) => waiting.emit(businessId, 'everyone'));
   const warn = ({ message, code }: NodeJS.ErrnoException): void =>
     log.warn(`The database cannot be reached: ${message || code}`);
   let closed = false;
 
   lifeline.events
-    .on('notice', (businessId) => waiting.emit(businessId))
+    .on('notice', (notice) => {
+      const [businessId, ...named] = notice.split(',');
+      waiting.emit(businessId, named[0] === 'everyone' ? 'everyone' : named);
+    })
     .on('connected', wakeAll)
     .on('lost', warn);
 
   return {
-    announce: (businessId) =>
-      void prepared(db, sql`select pg_notify(${NOTICE_CHANNEL}, ${businessId})`).catch(warn),
-    next: async (businessId, signal) =>
-      !closed &&
-      once(waiting, businessId, { signal }).then(
-        () => true,
-        () => false,
+    announce: (businessId, audience = 'everyone') =>
+      void prepared(db, sql`select pg_notify(${NOTICE_CHANNEL}, ${[businessId, audience].join()})`).catch(
+        warn,
       ),
+    watch(businessId, hear) {
+      if (closed) hear('everyone');
+      waiting.on(businessId, hear);
+      return () => waiting.off(businessId, hear);
+    },
+    next: (businessId, signal) =>
+      new Promise((resolve) => {
+        if (closed) return resolve(false);
+        const hear = (): void => resolve(true);
+        waiting.once(businessId, hear);
+        signal.addEventListener('abort', () => (waiting.off(businessId, hear), resolve(false)));
+      }),
     close() {
       closed = true;
       wakeAll();
