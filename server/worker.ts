@@ -3,9 +3,9 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { Logger, run, type TaskList, type WorkerEvents } from 'graphile-worker';
-import { isRefusal } from '@contracts/refusal';
 import { prepared } from './db/database';
 import { causeOf } from './log';
+import { getRecord } from './records/select';
 import type { Feature, Services } from './services';
 
 const RESTART_MS = 500;
@@ -24,14 +24,21 @@ const freeAbandonedJobs = ({ database }: Services): Promise<unknown> =>
       having count(*) > 0`,
   );
 
+async function businessIsGone(
+  { database: { db } }: Services,
+  { businessId }: { businessId?: string },
+): Promise<boolean> {
+  return businessId !== undefined && !(await getRecord({ db, businessId }, 'businesses', businessId));
+}
+
 function taskListOf(features: Feature[], services: Services): TaskList {
   const list: TaskList = {};
   for (const [name, task] of features.flatMap((feature) => Object.entries(feature.tasks?.(services) ?? {}))) {
     list[name] = (payload, job) =>
-      task(payload as never, job).catch((error: Error) => {
-        const businessIsGone = 'businessId' in (payload as object) && isRefusal(error, 'not_found');
+      task(payload as never, job).catch(async (error: Error) => {
+        if (await businessIsGone(services, payload as object)) return;
         // The error's message is stored with the job.
-        if (!businessIsGone) throw causeOf(error);
+        throw causeOf(error);
       });
   }
   return list;

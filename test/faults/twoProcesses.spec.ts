@@ -67,7 +67,7 @@ test('two processes that start at once on an empty database and one bucket act a
     const [mistaken, deleting] = atBoth(await servers[0].newOwner());
     await Promise.all([1, 2].map(() => upload(mistaken, samplePhoto())));
     expect(bucket.objects.size).toBe(5);
-    await deleting.delete('/business');
+    await deleting.delete('/business', { name: owner.business.name });
     await expect.poll(() => bucket.objects.size).toBe(1);
 
     bucket.readOnly = true;
