@@ -122,7 +122,7 @@ test('an entry that was corrected and then removed still shows the times first c
     'Ana Reyes: Started a break at 9:00 AM',
     'Ana Reyes: Ended the break at 9:30 AM',
     'Ana Reyes: Clocked out on Mon, Feb 8, 11:00 AM; It comes to 2.50 h and $50.00',
-    'Dana Whitfield: Changed the clock-in from Mon, Feb 8, 8:00 AM to Mon, Feb 8, 8:30 AM; It went from 2.50 h and $50.00 to 2.00 h and $40.00; Reason: Came late',
+    'Dana Whitfield: Changed the clock-in from 8:00 AM to 8:30 AM; It went from 2.50 h and $50.00 to 2.00 h and $40.00; Reason: Came late',
     'Ana Reyes: Proposed Mon, Feb 8, 8:00 – 11:00 AM; Reason: I did not',
     'Dana Whitfield: Declined the claim for Mon, Feb 8, 8:00 – 11:00 AM',
     'Dana Whitfield: Removed it, when it read Mon, Feb 8, 8:30 – 11:00 AM; Reason: Entered twice',

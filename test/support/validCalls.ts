@@ -67,6 +67,8 @@ const fieldValues = ({ owner, shared, text }) => ({
 const csvOf = (...rows) =>
   importForm(rows.map((row) => row.map((cell) => `"${cell.replaceAll('"', '""')}"`)).join('\n'));
 
+const knownName = async (make) => (await make('/customers', { name: `Helen ${randomUUID()}` })).name;
+
 async function sent({ make, owner }) {
   const invoice = await make('/invoices');
   await owner.post(`/invoices/${invoice.id}/payment-link`);
@@ -213,18 +215,18 @@ const ARRANGED = {
     input: { preview: 'false' },
     file: csvOf(['Name', 'Address', 'Notes'], [text(), text(), text()]),
   }),
-  'POST /imports/schedules': ({ text }) => ({
+  'POST /imports/schedules': async ({ text, make }) => ({
     input: { preview: 'false' },
     file: csvOf(
       ['Customer', 'Service', 'First date', 'Start time', 'Duration', 'Repeats'],
-      [text(), text(), day(2), '9:00', '2 hours', 'monthly'],
+      [await knownName(make), text(), day(2), '9:00', '2 hours', 'monthly'],
     ),
   }),
-  'POST /imports/invoices': ({ text }) => ({
+  'POST /imports/invoices': async ({ text, make }) => ({
     input: { preview: 'false' },
     file: csvOf(
       ['Invoice', 'Customer', 'Date', 'Due date', 'Total'],
-      [text(), text(), day(-3), day(20), '120'],
+      [text(), await knownName(make), day(-3), day(20), '120'],
     ),
   }),
 };
@@ -294,6 +296,7 @@ export async function validCalls(server, routes, typed) {
   async function succeed(name, fields = {}) {
     const { status, body } = await (await prepare(name, fields)).send();
     assert.ok(status < 300, `${name} answered ${status}, so validCalls.ts must arrange it: ${body.message}`);
+    assert.deepEqual(body.problems ?? [], [], `${name} left rows out.`);
     return body;
   }
 

@@ -19,6 +19,11 @@ interface ClaimFacts extends Pick<TimeClaim, 'source' | 'reason' | 'status' | 'd
 
 const momentIn = (instant: Instant, { dayAt, time }: Words): string => `${dayAt(instant)}, ${time(instant)}`;
 
+const moveIn = (was: Instant, now: Instant, words: Words): string =>
+  words.dayAt(was) === words.dayAt(now)
+    ? `from ${words.time(was)} to ${words.time(now)}`
+    : `from ${momentIn(was, words)} to ${momentIn(now, words)}`;
+
 const timesIn = ({ clockIn, clockOut }: Times, words: Words): string =>
   clockOut
     ? `${words.dayAt(clockIn)}, ${words.timeRange(clockIn, clockOut)}`
@@ -77,12 +82,10 @@ export const entryChronicle: Chronicle<'timeEntries', EntryFacts> = {
     ];
   },
   changed: {
-    clockIn: (was, now, words) => [
-      `Changed the clock-in from ${momentIn(was, words)} to ${momentIn(now, words)}`,
-    ],
+    clockIn: (was, now, words) => [`Changed the clock-in ${moveIn(was, now, words)}`],
     clockOut(was, now, words, { edit }) {
       if (!now) return ['Set it running again'];
-      if (was) return [`Changed the clock-out from ${momentIn(was, words)} to ${momentIn(now, words)}`];
+      if (was) return [`Changed the clock-out ${moveIn(was, now, words)}`];
       return [`${edit ? 'Set the clock-out to' : 'Clocked out on'} ${momentIn(now, words)}`];
     },
     breaks: breaksChange,
