@@ -95,10 +95,12 @@ export function MyJobs(): ReactNode {
     assigneeIds: { has: memberId },
     end: { lte: startOfDay(today, timeZone) },
   });
-  const jobs = useMemo(
-    () => runQuery<'jobs'>([...unfinished, ...coming.records], { where: {}, order: { by: 'start' } }),
-    [unfinished, coming.records],
-  );
+  const jobs = useMemo(() => {
+    const all = runQuery<'jobs'>([...unfinished, ...coming.records], { where: {}, order: { by: 'start' } });
+    // What is done goes to the end of its day, so that the next job stays in sight.
+    const done = ({ id, status }: Job): boolean => status === 'completed' && id !== running?.jobId;
+    return [...all.filter((job) => !done(job)), ...all.filter(done)];
+  }, [unfinished, coming.records, running?.jobId]);
   const next =
     jobs.find(({ id }) => id === running?.jobId) ??
     coming.records.find(({ status }) => status === 'in_progress') ??

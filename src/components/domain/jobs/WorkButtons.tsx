@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
-import { outlastDoubleTap } from '../time/doubleTap';
+import { outlastDoubleTap, useJustTapped } from '../time/doubleTap';
 import { useForgottenClock } from '../time/useForgottenClock';
 import { useOpenEntry } from '../time/useOpenEntry';
 import { useWorkSteps } from './useWorkSteps';
@@ -21,6 +21,7 @@ export function WorkButtons({ job, quiet }: { job: Job; quiet?: boolean }): Reac
   const left = tasksLeft(job);
   const running = useOpenEntry();
   const forgotten = useForgottenClock();
+  const justTapped = useJustTapped();
   const movesClock = job.assigneeIds.includes(useWorkspace().memberId) || running?.jobId === job.id;
   // On a break, the main thing to do is to end it.
   const leads = !quiet && !(running && runningBreak(running));
@@ -49,7 +50,7 @@ export function WorkButtons({ job, quiet }: { job: Job; quiet?: boolean }): Reac
       kind={index > 0 ? 'plain' : leads ? 'primary' : 'secondary'}
       label={label}
       icon={index > 0 ? undefined : icon}
-      busy={take.busy}
+      busy={take.busy || (justTapped && !quiet)}
       onPress={() => take.run(run, outcome, completes)}
     />
   ));

@@ -31,7 +31,8 @@ const completing = (label: string, run: () => Promise<unknown>, outcome: string)
 export function useWorkSteps(job: Job): WorkStep[] {
   const inCrew = job.assigneeIds.includes(useWorkspace().memberId);
   const manages = useMay('jobs:manage');
-  const anotherToday = useMyJobsToday().some((other) => other.id !== job.id && isOpen(other));
+  const todays = useMyJobsToday();
+  const anotherToday = todays.some((other) => other.id !== job.id && isOpen(other));
   const { running, start, complete, switchTo, clockOut } = useJobClock();
   const mark = useJobStatus(job);
   const steps: WorkStep[] = [];
@@ -45,6 +46,8 @@ export function useWorkSteps(job: Job): WorkStep[] {
     if (!isOpen(job)) return [];
     if (inCrew) steps.push(['Clock in to this job', 'stopwatch-outline', () => start(job), 'Clocked in']);
     steps.push(completing('Complete job', () => mark('completed'), 'Job completed'));
+    // One that was left open on an earlier day is most likely finished.
+    if (!todays.some(({ id }) => id === job.id)) steps.reverse();
   } else if (isOpen(job)) {
     if (anotherToday)
       steps.push(completing('Complete job and move on', () => complete(job, 'travel'), TRAVELLING));

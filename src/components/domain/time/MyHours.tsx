@@ -44,11 +44,11 @@ const correct = ({ id }: TimeEntry): void => router.push(`/propose-times?entryId
 function FinishedEntry({
   entry,
   title,
-  late,
+  caveat,
 }: {
   entry: TimeEntry;
   title: string;
-  late: boolean;
+  caveat?: string;
 }): ReactNode {
   const format = useFormat();
   return (
@@ -64,9 +64,9 @@ function FinishedEntry({
       </View>
       <PaySum {...entry} />
       <EditTrail entry={entry} />
-      {late && (
+      {caveat && (
         <Text variant="small" ink="amber">
-          It arrived or changed after approval, so a later period pays it as an adjustment.
+          {caveat}
         </Text>
       )}
     </Pressable>
@@ -112,6 +112,12 @@ export function MyHours(): ReactNode {
   const cameLate = (entry: TimeEntry): boolean =>
     period.status === 'approved' &&
     entry.wageMinor !== totalsOf(lines.filter(({ entryId }) => entryId === entry.id)).wageMinor;
+  function caveatOf(entry: TimeEntry): string | undefined {
+    if (waiting.some(({ entryId }) => entryId === entry.id))
+      return 'This changes once the office approves your times.';
+    if (cameLate(entry))
+      return 'It arrived or changed after approval, so a later period pays it as an adjustment.';
+  }
   const titleOf = (entry: TimeEntry): string => `${shortDay(entry.day, format)} · ${nameOf(entry)}`;
 
   return (
@@ -148,7 +154,7 @@ export function MyHours(): ReactNode {
           />
         </RowCard>
       )}
-      <Claims title="Waiting for an admin" claims={waiting} />
+      <Claims title="Waiting for the office" claims={waiting} />
       {lines.length > 0 && (
         <Section title="How it adds up">
           <Card>
@@ -161,7 +167,7 @@ export function MyHours(): ReactNode {
         <Section title="Finished entries" aside={`${format.number(totalsOf(finished).minutes)} min`}>
           <RowCard>
             {finished.map((entry) => (
-              <FinishedEntry key={entry.id} entry={entry} title={titleOf(entry)} late={cameLate(entry)} />
+              <FinishedEntry key={entry.id} entry={entry} title={titleOf(entry)} caveat={caveatOf(entry)} />
             ))}
           </RowCard>
           <Text variant="small" ink="grey" className="px-0.5">

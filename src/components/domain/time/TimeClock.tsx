@@ -39,7 +39,7 @@ export function TimeClock(): ReactNode {
         <Notice
           tone="amber"
           icon="hourglass"
-          title="Some of your time waits for an admin"
+          title="Some of your time waits for the office"
           detail={kept[0].reason}
         >
           <Button kind="secondary" label="See it in My Hours" onPress={() => router.navigate('/hours')} />

@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Button, Card, Notice, Section, Text } from '@/components/ui';
 import { needsCleaner } from '@/domain/jobs/status';
+import { useMe } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
 import { useCrew } from '../CrewLine';
 import { nameOnTeam } from '../wording';
 
 export function JobCrew({ job }: { job: Job }): ReactNode {
   const crew = useCrew(job);
+  const { id, role } = useMe();
   if (needsCleaner(job)) {
     return (
       <Notice tone="amber" icon="person-add" title="Nobody is assigned yet">
@@ -16,7 +18,8 @@ export function JobCrew({ job }: { job: Job }): ReactNode {
       </Notice>
     );
   }
-  if (crew.length === 0) return null;
+  // A cleaner who works alone need not be told so.
+  if (crew.every((member) => role === 'staff' && member.id === id)) return null;
   return (
     <Section title="Crew">
       <Card>

@@ -4,6 +4,7 @@ import { Button, Card, RoundButton, Screen, Section, Text } from '@/components/u
 import { isUnbilled } from '@/domain/billing/unbilled';
 import { customerName } from '@/domain/customers/names';
 import { isOpen } from '@/domain/jobs/status';
+import { runningBreak } from '@/domain/time/breaks';
 import { useOccasion, useTable } from '@/hooks/useRecords';
 import { useMay } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';
@@ -25,6 +26,7 @@ import { JobCrew } from './JobCrew';
 import { JobFacts } from './JobFacts';
 import { JobMenu } from './JobMenu';
 import { JobPhotos } from './JobPhotos';
+import { NextJobButton } from './NextJobButton';
 
 export function JobDetail({ job }: { job: Job }): ReactNode {
   const manages = useMay('jobs:manage');
@@ -55,6 +57,7 @@ export function JobDetail({ job }: { job: Job }): ReactNode {
             <ClockedInLine />
             <EndBreakButton />
             <WorkButtons job={job} quiet={billable} />
+            {!isOpen(job) && !billable && running?.travel && !runningBreak(running) && <NextJobButton />}
             {billable && (
               <Button icon="receipt-outline" label="Create invoice" onPress={() => createInvoiceFor(job)} />
             )}

@@ -34,3 +34,22 @@ test('a night on the clock is not paid unasked when the next job starts, and a b
   await button(page, 'End break').click();
   await expect(text(page, 'Clocked in at')).toBeVisible();
 });
+
+test('a double tap on Complete does not start the job that moves up into its place, and a finished job leads on', async ({
+  server,
+  open,
+}) => {
+  const { owner, at, book } = await middayBusiness(server);
+  const ana = await server.newMember(owner);
+  const assigneeIds = [ana.member.id];
+  await book('Grace Lund', at(0, '11:00'), { assigneeIds });
+  await book('Walter Kim', at(0, '14:00'), { assigneeIds });
+
+  const page = await open('/app', { as: ana });
+  await button(page, 'Start job and clock in').click();
+  await button(page, 'Complete job and move on').dblclick({ delay: 60 });
+  await expect(button(page, /Grace Lund|Walter Kim/)).toHaveText([/Scheduled.*Walter Kim/, /Grace Lund/]);
+  await button(page, /Grace Lund/).click();
+  await button(page, 'Next: Walter Kim').click();
+  await expect(page).toHaveTitle(/Walter Kim/);
+});
