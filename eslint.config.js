@@ -26,6 +26,9 @@ module.exports = defineConfig([
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      // These search every file for class components, which the app has none of.
+      'react/no-direct-mutation-state': 'off',
+      'react/require-render-return': 'off',
     },
   },
   {
@@ -34,6 +37,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      // tsc reports these.
+      '@typescript-eslint/no-redeclare': 'off',
+      'import/no-unresolved': 'off',
+      'react/no-this-in-sfc': 'off',
     },
   },
   {
