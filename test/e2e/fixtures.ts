@@ -30,7 +30,7 @@ export const test = base.extend({
    * `open(path, {as: person})` is a page on a device of its own, a phone by default. Without a person, or with
    * further options, even its cache is empty. An uncaught error fails the test.
    */
-  async open({ browser, server, wipedDevices }, provide) {
+  async open({ browser, server, wipedDevices }, provide, testInfo) {
     const devices = [];
     const errors = [];
     await provide(async (path, { as: person, viewport = PHONE, permissions, ...options } = {}) => {
@@ -48,8 +48,9 @@ export const test = base.extend({
       return page;
     });
     for (const [device, ordinary] of devices) {
-      if (ordinary && device.canBeWiped()) await device.wipe().then(() => wipedDevices.push(device));
-      else await device.close();
+      // Playwright describes a failed test's page as it closes.
+      if (!ordinary || testInfo.status !== 'passed' || !device.canBeWiped()) await device.close();
+      else await device.wipe().then(() => wipedDevices.push(device));
     }
     expect(errors).toEqual([]);
   },
