@@ -46,7 +46,8 @@ export function byService({ db, businessId }: Scope, range: DayRange): Rows {
   const amounts = each((amount) => amount);
   const shares = each(
     (whole) =>
-      sql`(round(${whole} * so_far / subtotal_minor) - round(${whole} * (so_far - amount) / subtotal_minor))::bigint`,
+      sql`case when ${whole} = 0 then 0
+        else (round(${whole} * so_far / subtotal_minor) - round(${whole} * (so_far - amount) / subtotal_minor))::bigint end`,
   );
   return prepared(
     db,
