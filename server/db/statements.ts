@@ -16,7 +16,7 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const spellings = new WeakMap<Table | Column, string>();
 
-/** As `dialect.sqlToQuery`, which tries a dozen classes on each piece and took a fifth of a request's time. */
+/** As `dialect.sqlToQuery`, which tries a dozen classes on each piece, but for the few kinds of piece that we use. */
 function layOut(piece: unknown, values: unknown[]): string {
   if (piece instanceof StringChunk) return piece.value.join('');
   if (piece instanceof SQL)
@@ -36,21 +36,31 @@ export const rendered = (parts: SQL[]): SQL => sql.raw(layOut(sql.join(parts, sq
 export const isAmong = (values: unknown[]): SQL =>
   values.length === 1 ? sql`= ${values[0]}` : sql`= any(${sql.param(values)})`;
 
+/** All that a transaction sends before its next wait leaves in one packet. Sending is a quarter of a server's work. */
+export async function send<Row>({ $client: client }: Db, query: pg.QueryConfig): Promise<Row[]> {
+  if (client instanceof pg.Client) {
+    const { stream } = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+  return (await client.query(query)).rows;
+}
+
 const names = new Map<string, string>();
 
 /**
  * Runs SQL as a statement that each connection parses once, and plans once if it can. Its text must not vary with
  * the data, so pass a list as one `sql.param`.
  */
-export async function prepared<Row = unknown>(db: Db, statement: SQL): Promise<Row[]> {
+export function prepared<Row = unknown>(db: Db, statement: SQL): Promise<Row[]> {
   const values: unknown[] = [];
   const text = layOut(statement, values);
   if (!names.has(text)) names.set(text, `statement_${names.size}`);
-  return (await db.$client.query({ name: names.get(text), text, values, types })).rows;
+  return send(db, { name: names.get(text), text, values, types });
 }
 
 /** For SQL whose best plan depends on its values, as a search's does. */
-export async function plannedAfresh<Row = unknown>(db: Db, statement: SQL): Promise<Row[]> {
+export function plannedAfresh<Row = unknown>(db: Db, statement: SQL): Promise<Row[]> {
   const values: unknown[] = [];
-  return (await db.$client.query({ text: layOut(statement, values), values, types })).rows;
+  return send(db, { text: layOut(statement, values), values, types });
 }

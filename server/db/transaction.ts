@@ -3,24 +3,19 @@ import type { SQL } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import type { Db } from './database';
-import { casing, prepared } from './statements';
+import { casing, prepared, send } from './statements';
 
 const sessions = new WeakMap<pg.PoolClient, Db>();
 const unanswered = new WeakMap<Db, Promise<unknown>[]>();
 
 /** Inside a transaction, goes on without a statement's answer. If it fails, the transaction fails with its error. */
-export function leaveRunning(db: Db, send: () => Promise<unknown>): void {
-  // It leaves in one packet with whatever follows before the next wait.
-  const { stream } = (db.$client as pg.PoolClient & pg.Client).connection;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-  const answer = send();
+export function leaveRunning(db: Db, answer: Promise<unknown>): void {
   answer.catch(() => {});
   unanswered.get(db)!.push(answer);
 }
 
 /** For a statement whose rows are not needed. Later ones see what it has done. */
-export const sendAhead = (db: Db, statement: SQL): void => leaveRunning(db, () => prepared(db, statement));
+export const sendAhead = (db: Db, statement: SQL): void => leaveRunning(db, prepared(db, statement));
 
 export const allAnswered = (db: Db): Promise<unknown> => Promise.all(unanswered.get(db)!);
 
@@ -31,10 +26,10 @@ export async function within<T>(pool: pg.Pool, begin: string, work: (db: Db) => 
   unanswered.set(db, []);
   let broken = false;
   try {
-    leaveRunning(db, () => client.query(begin));
+    leaveRunning(db, send(db, { text: begin }));
     const result = await work(db);
     // After a statement that has failed, PostgreSQL takes this for a rollback.
-    leaveRunning(db, () => client.query('commit'));
+    leaveRunning(db, send(db, { text: 'commit' }));
     await allAnswered(db);
     return result;
   } catch (error) {

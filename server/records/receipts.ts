@@ -1,8 +1,9 @@
 /** Idempotency: a write that is repeated with its key does nothing, and is answered as it was the first time. */
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { Refusal, refusal } from '@contracts/refusal';
 import { prepared } from '../db/database';
-import { type Outcome, receipts } from '../db/tables';
+import { type Outcome, receipts, stamps } from '../db/tables';
+import { sendAhead } from '../db/transaction';
 import type { Scope } from './storage';
 
 export interface Receipt {
@@ -13,46 +14,53 @@ export interface Receipt {
   fingerprint: string;
 }
 
-const rowOf = (businessId: string, { key, userId }: Receipt): SQL =>
-  sql`scope = ${userId ?? businessId} and key = ${key}`;
+interface Used {
+  fingerprint: string;
+  outcome: Outcome;
+}
 
-/** What this key was answered with, if it has been used. A route asks before it calls an outside service. */
-export async function earlierAnswer<T>(
+/** Asked under the business's lock, it also finds a use that began at the same moment. */
+export async function earlierUse(
   { db, businessId }: Scope,
-  receipt: Receipt | undefined,
-): Promise<T | undefined> {
-  if (!receipt) return undefined;
-  const [first] = await prepared<{ fingerprint: string; outcome: Outcome }>(
+  { key, userId }: Receipt,
+): Promise<Used | undefined> {
+  const [used] = await prepared<Used>(
     db,
-    sql`select fingerprint, outcome from ${receipts} where ${rowOf(businessId, receipt)}`,
+    sql`select fingerprint, outcome from ${receipts} where scope = ${userId ?? businessId} and key = ${key}`,
   );
-  if (!first) return undefined;
-  if (first.fingerprint !== receipt.fingerprint) {
+  return used;
+}
+
+export function answerAgain<T>({ fingerprint, outcome: { answer, refused } }: Used, receipt: Receipt): T {
+  if (fingerprint !== receipt.fingerprint) {
     throw refusal('key_reused', 'This Idempotency-Key has been used for a different request.');
   }
-  const { answer, refused } = first.outcome;
   if (refused) throw new Refusal(refused.status, refused.problem);
   return answer as T;
 }
 
-export async function onlyOnce<T>(scope: Scope, receipt: Receipt, work: () => Promise<T>): Promise<T> {
-  const { db, businessId } = scope;
-  const { key, userId, fingerprint } = receipt;
+/** What this key was answered with, if it has been used. A route asks before it calls an outside service. */
+export async function earlierAnswer<T>(scope: Scope, receipt: Receipt | undefined): Promise<T | undefined> {
+  const used = receipt && (await earlierUse(scope, receipt));
+  return used && answerAgain<T>(used, receipt);
+}
 
-  // Claiming first makes a repeat at the same moment wait here until the original has committed.
-  const claimed = await prepared(
-    db,
-    sql`insert into ${receipts} (scope, key, business_id, fingerprint)
-      values (${userId ?? businessId}, ${key}, ${businessId}, ${fingerprint}) on conflict do nothing returning 1`,
-  );
-  if (claimed.length === 0) return (await earlierAnswer(scope, receipt)) as T;
+/** For a write with no business to lock yet: a repeat waits here until the original has ended. */
+export const holdKey = ({ db }: Scope, { key, userId }: Receipt): void =>
+  sendAhead(db, sql`select pg_advisory_xact_lock(hashtext(${userId}), hashtext(${key}))`);
 
-  const answer = await work();
+/** A write that has deleted its business leaves none. */
+export function keepReceipt(
+  { db, businessId }: Scope,
+  { key, userId, fingerprint }: Receipt,
+  answer: unknown,
+): void {
   const outcome: Outcome =
     answer instanceof Refusal ? { refused: { status: answer.status, problem: answer.problem } } : { answer };
-  await prepared(
+  sendAhead(
     db,
-    sql`update ${receipts} set outcome = ${JSON.stringify(outcome)} where ${rowOf(businessId, receipt)}`,
+    sql`insert into ${receipts} (scope, key, business_id, fingerprint, outcome)
+      select ${userId ?? businessId}, ${key}, business_id, ${fingerprint}, ${JSON.stringify(outcome)}
+      from ${stamps} where business_id = ${businessId}`,
   );
-  return answer;
 }

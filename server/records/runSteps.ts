@@ -7,6 +7,7 @@ import type { Kind, RecordOf } from '@contracts/kinds';
 import type { BaseRecord } from '@contracts/stored';
 import { type Database, prepared } from '../db/database';
 import { counters } from '../db/tables';
+import { sendAhead } from '../db/transaction';
 import { needUpload } from '../features/media/read';
 import { saveRecords } from './save';
 import { findRecords, getRecord } from './select';
@@ -15,17 +16,23 @@ import type { Versions, WriteScope, Written } from './storage';
 /** Adds what it writes to `written`. */
 export async function runSteps<T>(scope: WriteScope, steps: Steps<T>, written: Written[]): Promise<T> {
   const { db, businessId, stamp } = scope;
+  /** An operation often asks for a record that it has just been given. Until it writes, none can have changed. */
+  const got = new Map<string, unknown>();
 
   async function save(kind: Kind, versions: Versions<BaseRecord>[]): Promise<void> {
     if (versions.length === 0) return;
+    got.clear();
     await saveRecords(scope, kind, versions as Versions<RecordOf<Kind>>[]);
     for (const pair of versions) written.push({ kind, ...pair } as Written);
   }
 
   async function answer(step: Step): Promise<unknown> {
     switch (step.type) {
-      case 'get':
-        return getRecord(scope, step.kind, step.id);
+      case 'get': {
+        const key = step.kind + step.id;
+        if (!got.has(key)) got.set(key, await getRecord(scope, step.kind, step.id));
+        return got.get(key);
+      }
       case 'find':
         return findRecords(scope, step.kind, step.query);
       case 'insert': {
@@ -65,7 +72,7 @@ export async function runSteps<T>(scope: WriteScope, steps: Steps<T>, written: W
         return value;
       }
       case 'later':
-        return prepared(
+        return sendAhead(
           db,
           sql`select from graphile_worker.add_job(${step.task}, ${JSON.stringify({ ...step.payload, businessId })})`,
         );

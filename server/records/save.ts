@@ -1,11 +1,12 @@
 /** Writes records of any kind, with all that must stay in step with them. */
 import { type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import type { DatabaseError } from 'pg';
 import { KIND_RULES } from '@/domain/kinds';
 import { alreadyExists } from '@/domain/records/steps';
 import { byKind, type Kind, type RecordOf } from '@contracts/kinds';
-import { prepared } from '../db/database';
-import { rendered } from '../db/statements';
+import { isAmong, prepared, rendered } from '../db/statements';
+import { leaveRunning, sendAhead } from '../db/transaction';
 import { saveAttachments } from '../features/media/attachments';
 import { FIELDS } from './select';
 import { columnOf, STORAGE, type Versions, type WriteScope } from './storage';
@@ -41,8 +42,8 @@ export async function saveRecords<K extends Kind>(
   const { columns, values } = LISTS[kind];
 
   if (versions[0].before) {
-    const these = sql`business_id = ${businessId} and ${table.id} = any(${sql.param(versions.map(({ before }) => before!.id))})`;
-    await prepared(
+    const these = sql`business_id = ${businessId} and ${table.id} ${isAmong(versions.map(({ before }) => before!.id))}`;
+    sendAhead(
       db,
       versions[0].after
         ? sql`update ${table} set (${columns}) = (${values}) from ${asRows(kind, versions)}
@@ -50,16 +51,17 @@ export async function saveRecords<K extends Kind>(
         : sql`update ${table} set deleted_at = ${stamp}, updated_at = ${stamp} where ${these}`,
     );
   } else {
-    const inserted = await prepared(
+    const inserted = prepared(
       db,
       sql`insert into ${table} (business_id, id, ${columns})
-        select ${businessId}, given.id, ${values} from ${asRows(kind, versions)}
-        on conflict (business_id, id) do nothing returning 1`,
-    );
-    if (inserted.length < versions.length) throw alreadyExists(kind);
+        select ${businessId}, given.id, ${values} from ${asRows(kind, versions)}`,
+    ).catch((error: DatabaseError) => {
+      throw error.constraint?.endsWith('_pk') ? alreadyExists(kind) : error;
+    });
+    leaveRunning(db, inserted);
   }
 
   for (const { before, after } of versions) await saveAttachments(scope, kind, before, after);
   const reassigned = await saved?.(scope, versions);
-  if (reassigned) await restampSeenThrough(scope, reassigned);
+  if (reassigned) restampSeenThrough(scope, reassigned);
 }

@@ -52,7 +52,7 @@ export interface Storage<K extends Kind> {
   /** Has a column for each field of the record, and `searchText` if the kind can be searched. */
   table: PgTable & Record<keyof RecordOf<K> | keyof typeof recordColumns, AnyPgColumn>;
   /** Keeps other tables in step. */
-  saved?(scope: WriteScope, versions: Versions<RecordOf<K>>[]): Promise<Reassigned | void>;
+  saved?(scope: WriteScope, versions: Versions<RecordOf<K>>[]): Reassigned | void | Promise<void>;
 }
 
 /** Where each kind of record is kept. */

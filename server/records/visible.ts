@@ -6,7 +6,9 @@ import { visitsAtHand } from '@/domain/places/crewNotes';
 import type { Viewer } from '@/domain/records/operation';
 import { notFound } from '@/domain/records/steps';
 import { type Kind, KIND_NAMES, type RecordOf, type RowOf } from '@contracts/kinds';
-import { type Db, prepared } from '../db/database';
+import type { Db } from '../db/database';
+import { isAmong } from '../db/statements';
+import { sendAhead } from '../db/transaction';
 import { jobAssignments } from '../features/jobs/tables';
 import { hasVisit } from '../features/places/crewNotes';
 import { allOf, notDeleted, select, type Selection, toConditions } from './select';
@@ -82,17 +84,15 @@ export async function readChanges<K extends Kind>(
 }
 
 /** Restamps all that is seen through these jobs and customers, so that new viewers get it and former ones lose it. */
-export async function restampSeenThrough(
-  { db, businessId, stamp }: WriteScope,
-  reassigned: Reassigned,
-): Promise<void> {
+export function restampSeenThrough({ db, businessId, stamp }: WriteScope, reassigned: Reassigned): void {
   const updates = KIND_NAMES.flatMap((kind) => {
     const through = sightOf(kind, 'staff')?.through;
-    if (!through) return [];
+    // The jobs themselves have just been written.
+    if (!through || kind === 'jobs' || reassigned[through.assigned].length === 0) return [];
     const { table } = STORAGE[kind];
     return sql`${sql.identifier(`restamped_${kind}`)} as (update ${table} set updated_at = ${stamp}
       where ${table.businessId} = ${businessId} and ${table.updatedAt} <> ${stamp} and ${notDeleted(kind)}
-        and ${columnOf(kind, through.field)} = any(${sql.param(reassigned[through.assigned])}))`;
+        and ${columnOf(kind, through.field)} ${isAmong([...new Set(reassigned[through.assigned])])})`;
   });
-  await prepared(db, sql`with ${sql.join(updates, sql`, `)} select`);
+  sendAhead(db, sql`with ${sql.join(updates, sql`, `)} select`);
 }

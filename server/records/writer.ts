@@ -12,14 +12,16 @@ import type { Instant } from '@contracts/stored';
 import type { Clock } from '../adapters';
 import { type Database, prepared } from '../db/database';
 import { stamps } from '../db/tables';
+import { allAnswered } from '../db/transaction';
 import { type Caller, signedOut } from '../features/accounts/sessions';
 import { afterWrite } from '../features/messages/afterWrite';
 import { logActivity } from './activity';
+import { audienceOf } from './audience';
 import type { ChangeFeed } from './changeFeed';
-import { onlyOnce, type Receipt } from './receipts';
+import { answerAgain, earlierUse, holdKey, keepReceipt, type Receipt } from './receipts';
 import { runSteps } from './runSteps';
 import { getRecord } from './select';
-import type { WriteScope, Written } from './storage';
+import type { Scope, WriteScope, Written } from './storage';
 
 /** What brought a write about. A route's `call` is one. */
 export interface Cause {
@@ -36,6 +38,8 @@ export interface MemberCause extends Cause {
 
 export interface Transaction extends WriteScope {
   run<T>(steps: Steps<T>): Promise<T>;
+  /** Nothing has been written since the caller was looked up, so all that was read since then holds. */
+  undisturbed: boolean;
   /** As it was before the work. The write that creates a business has none. */
   context?: Context;
 }
@@ -50,6 +54,19 @@ export interface Writer {
   inBusiness<T>(businessId: string, cause: Cause, work: Work<T, Context>): Promise<T>;
   /** For the write that creates a business. */
   founding<T>(cause: Cause, work: (tx: Transaction) => Promise<T>): Promise<T>;
+}
+
+type Stamps = Pick<typeof stamps.$inferSelect, 'stamp' | 'previous'>;
+
+async function advanceStamp({ db, businessId }: Scope, now: Instant): Promise<Stamps> {
+  const [advanced] = await prepared<Stamps>(
+    db,
+    sql`insert into ${stamps} (business_id, stamp) values (${businessId}, ${now})
+      on conflict (business_id) do update
+      set previous = ${stamps.stamp}, stamp = greatest(excluded.stamp, ${stamps.stamp} + interval '1 millisecond')
+      returning stamp, previous`,
+  );
+  return advanced;
 }
 
 export function createWriter(
@@ -75,29 +92,38 @@ export function createWriter(
     businessId: string,
     cause: Cause | MemberCause,
     work: (tx: Transaction) => Promise<T | Refusal>,
+    isNew = false,
   ): Promise<T> {
+    const { receipt } = cause;
     const written: Written[] = [];
     const result = await inTurn(businessId, () =>
       database.transaction(async (db) => {
+        const scope = { db, businessId };
+        if (receipt && isNew) holdKey(scope, receipt);
         // The stamp is taken before anything is read: its row lock is what keeps checks true until the commit.
-        const [{ stamp, previous }] = await prepared<{ stamp: Instant; previous: Instant | null }>(
-          db,
-          sql`insert into ${stamps} (business_id, stamp) values (${businessId}, ${clock()})
-            on conflict (business_id) do update
-            set previous = ${stamps.stamp}, stamp = greatest(excluded.stamp, ${stamps.stamp} + interval '1 millisecond')
-            returning stamp, previous`,
-        );
-        const tx: Transaction = { db, businessId, stamp, run: (steps) => runSteps(tx, steps, written) };
+        const [{ stamp, previous }, used] = await Promise.all([
+          advanceStamp(scope, clock()),
+          receipt && earlierUse(scope, receipt),
+          allAnswered(db),
+        ]);
+        const undisturbed = 'actor' in cause && cause.caller?.stamp === previous;
+        const tx: Transaction = {
+          ...scope,
+          stamp,
+          undisturbed,
+          run: (steps) => runSteps(tx, steps, written),
+        };
 
         if ('actor' in cause) {
-          // With no write since the caller was looked up, their member and business need no second reading.
-          const fresh = cause.caller?.stamp === previous ? cause.caller : undefined;
+          const fresh = undisturbed ? cause.caller : undefined;
           if (fresh) tx.context = contextWith(fresh.business!);
           tx.actor = fresh?.member ?? (await getRecord(tx, 'members', cause.actor.id));
           if (!tx.actor?.active) throw signedOut();
           requirePermission(tx.actor, cause.permission);
         }
-        const answer = await (cause.receipt ? onlyOnce(tx, cause.receipt, () => work(tx)) : work(tx));
+        if (used) return answerAgain<T>(used, receipt!);
+        const answer = await work(tx);
+        if (receipt) keepReceipt(tx, receipt, answer);
         if (written.length > 0) {
           await afterWrite(tx, [...written], cause);
           await logActivity(tx, cause.action, written);
@@ -105,7 +131,7 @@ export function createWriter(
         return answer;
       }),
     );
-    if (written.length > 0) changes.announce(businessId);
+    if (written.length > 0) changes.announce(businessId, audienceOf(written));
     if (result instanceof Refusal) throw result;
     return result;
   }
@@ -122,6 +148,6 @@ export function createWriter(
       ),
     inBusiness: (businessId, cause, work) =>
       write(businessId, cause, async (tx) => work(tx, await contextOf(tx))),
-    founding: (cause, work) => write(randomUUID(), cause, work),
+    founding: (cause, work) => write(randomUUID(), cause, work, true),
   };
 }

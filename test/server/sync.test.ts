@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addJob, assertRefused } from '../support/callers';
+import { importFile } from '../support/imports';
 import { serverForTests } from '../support/server';
 
 const server = serverForTests();
@@ -141,4 +143,50 @@ test('a waiting device is told of the next change', async () => {
   );
   await owner.post('/customers', { name: 'Helen' });
   assert.deepEqual(await waiting, { changed: true });
+});
+
+test('a cleaner is woken by what concerns them, and left waiting by the rest', async () => {
+  const owner = await server.newOwner();
+  const [ana, ben] = [await server.newMember(owner), await server.newMember(owner)];
+  const job = await addJob(owner, { assigneeIds: [ana.member.id] });
+
+  async function waitingOf(person) {
+    const waiting = person.get(`/sync/wait?cursor=${(await person.get('/sync')).cursor}`);
+    const stillWaits = async () => assert.equal(await Promise.race([waiting, sleep(100, 'waits')]), 'waits');
+    await person.get('/me');
+    await stillWaits();
+    return { waiting, stillWaits };
+  }
+
+  const concerning = [
+    () => owner.patch(`/customers/${job.customerId}`, { name: 'Helen Price' }),
+    () => owner.post('/absences', { memberId: ana.member.id, from: '2027-03-01', to: '2027-03-02' }),
+    () => owner.patch(`/jobs/${job.id}`, { assigneeIds: [ben.member.id] }),
+  ];
+  for (const [index, change] of concerning.entries()) {
+    const { waiting, stillWaits } = await waitingOf(ana);
+    if (index === 0) {
+      await addJob(owner, { assigneeIds: [ben.member.id] });
+      await ben.post('/time-entries/clock-in');
+      await stillWaits();
+    }
+    await change();
+    // A wait that runs out also says that something has changed, but takes 25 seconds.
+    assert.deepEqual(await Promise.race([waiting, sleep(15_000, 'asleep', { ref: false })]), {
+      changed: true,
+    });
+  }
+});
+
+test('more changes than fit on a page arrive whole, whatever their kinds', async () => {
+  const owner = await server.newOwner();
+  const sync = syncing(owner);
+  await sync();
+  const names = Array.from({ length: 1_100 }, (_, index) => `Customer ${index},${index} Elm Street`);
+  await importFile(owner, 'customers', ['Name,Address', ...names].join('\n'));
+  const { customers, places, imports } = await sync();
+  assert.deepEqual(
+    [customers, places, imports].map((rows) => [rows.length, new Set(idsOf(rows)).size]),
+    [1_100, 1_100, 1].map((count) => [count, count]),
+  );
 });

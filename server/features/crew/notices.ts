@@ -4,14 +4,14 @@ import { queueScheduleMails } from '@/domain/crew/mails';
 import { type ScheduleChange, scheduleChanges } from '@/domain/crew/notices';
 import { crewEndpoints } from '@contracts/crew';
 import type { Job } from '@contracts/jobs';
-import { prepared } from '../../db/database';
+import { sendAhead } from '../../db/transaction';
 import type { WriteScope } from '../../records/storage';
 import type { Cause, Transaction } from '../../records/writer';
 import { scheduleNotices } from './tables';
 
 /** One statement for any number. A change that is no news only brings an earlier notice up to date. */
-async function saveNotices({ db, businessId, stamp }: WriteScope, changes: ScheduleChange[]): Promise<void> {
-  await prepared(
+function saveNotices({ db, businessId, stamp }: WriteScope, changes: ScheduleChange[]): void {
+  sendAhead(
     db,
     sql`insert into ${scheduleNotices} as notice
         (business_id, id, created_at, updated_at, member_id, job_id, latest, seen, opened)
@@ -38,7 +38,7 @@ export async function noteScheduleChanges(
   const context = tx.context!;
   const changes = scheduleChanges(jobs, context.now, tx.actor?.id);
   if (changes.length === 0) return;
-  await saveNotices(tx, changes);
+  saveNotices(tx, changes);
   // Cover sends mails of its own, at once.
   if (action !== crewEndpoints.cover.route) await tx.run(queueScheduleMails(changes, context));
 }

@@ -2,7 +2,8 @@
 import { type SQL, sql } from 'drizzle-orm';
 import equal from 'fast-deep-equal';
 import type { Job } from '@contracts/jobs';
-import { prepared } from '../../db/database';
+import { isAmong } from '../../db/statements';
+import { sendAhead } from '../../db/transaction';
 import type { Reassigned, Versions, WriteScope } from '../../records/storage';
 import { invoicedJobs } from '../invoices/tables';
 import { restampVisited } from '../places/crewNotes';
@@ -23,13 +24,13 @@ const asRows = (jobs: Job[]): SQL => {
 
 const idsOf = (jobs: Job[]): string[] => jobs.map(({ id }) => id);
 
-async function saveAssignments({ db, businessId, stamp }: WriteScope, jobs: Job[]): Promise<void> {
-  await prepared(
+function saveAssignments({ db, businessId, stamp }: WriteScope, jobs: Job[]): void {
+  sendAhead(
     db,
     sql`with wanted as (select id, "customerId", unnest("assigneeIds") from ${asRows(jobs)}),
       ended as (
         update ${jobAssignments} set ended_at = ${stamp}
-        where business_id = ${businessId} and job_id = any(${sql.param(idsOf(jobs))}) and ended_at is null
+        where business_id = ${businessId} and job_id ${isAmong(idsOf(jobs))} and ended_at is null
           and (job_id, customer_id, member_id) not in (table wanted))
       insert into ${jobAssignments} (business_id, job_id, customer_id, member_id)
       select ${businessId}, * from wanted
@@ -37,30 +38,37 @@ async function saveAssignments({ db, businessId, stamp }: WriteScope, jobs: Job[
   );
 }
 
-async function saveInvoiceLinks({ db, businessId }: WriteScope, jobs: Job[]): Promise<void> {
+function saveInvoiceLinks({ db, businessId }: WriteScope, jobs: Job[]): void {
+  const billed = jobs.filter(({ invoiceId }) => invoiceId);
   const freed = idsOf(jobs.filter(({ invoiceId }) => !invoiceId));
-  await prepared(
+  if (freed.length > 0) {
+    sendAhead(
+      db,
+      sql`update ${invoicedJobs} set released = true
+        where business_id = ${businessId} and job_id ${isAmong(freed)} and not released`,
+    );
+  }
+  if (billed.length === 0) return;
+  sendAhead(
     db,
-    sql`with freed as (
-        update ${invoicedJobs} set released = true
-        where business_id = ${businessId} and job_id = any(${sql.param(freed)}) and not released)
-      insert into ${invoicedJobs} (business_id, invoice_id, job_id)
-      select ${businessId}, "invoiceId", id from ${asRows(jobs)} where "invoiceId" is not null
+    sql`insert into ${invoicedJobs} (business_id, invoice_id, job_id)
+      select ${businessId}, "invoiceId", id from ${asRows(billed)}
       on conflict on constraint invoiced_jobs_pk do update set released = false`,
   );
 }
 
-export async function saveJobLinks(scope: WriteScope, versions: Versions<Job>[]): Promise<Reassigned | void> {
+export function saveJobLinks(scope: WriteScope, versions: Versions<Job>[]): Reassigned | void {
   const rebilled = versions.flatMap(({ before, after }) =>
     after && after.invoiceId !== (before?.invoiceId ?? null) ? after : [],
   );
-  if (rebilled.length > 0) await saveInvoiceLinks(scope, rebilled);
-  await restampVisited(scope, versions);
+  if (rebilled.length > 0) saveInvoiceLinks(scope, rebilled);
+  restampVisited(scope, versions);
 
   const recrewed = versions.filter(({ before, after }) => !equal(crewOf(before), crewOf(after)));
   if (recrewed.length === 0) return;
   const jobs = recrewed.map(({ before, after }) => after ?? { ...before!, assigneeIds: [] });
-  await saveAssignments(scope, jobs);
+  saveAssignments(scope, jobs);
   const formerly = recrewed.flatMap(({ before }) => before ?? []);
-  return { jobId: idsOf(jobs), customerId: [...jobs, ...formerly].map(({ customerId }) => customerId) };
+  // Nothing is seen through a new job yet.
+  return { jobId: idsOf(formerly), customerId: [...jobs, ...formerly].map(({ customerId }) => customerId) };
 }

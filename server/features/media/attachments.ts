@@ -1,9 +1,11 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { may } from '@/domain/access/roles';
 import { KIND_RULES } from '@/domain/kinds';
 import { isPhoto } from '@/domain/media/files';
 import type { Kind, RecordOf } from '@contracts/kinds';
 import { refusal } from '@contracts/refusal';
+import { isAmong, prepared } from '../../db/statements';
+import { sendAhead } from '../../db/transaction';
 import type { WriteScope } from '../../records/storage';
 import { attachments, media } from './tables';
 
@@ -21,28 +23,21 @@ export async function saveAttachments<K extends Kind>(
 
   const dropped = had.filter((key) => !has.includes(key));
   if (dropped.length > 0) {
-    await db
-      .delete(attachments)
-      .where(
-        and(
-          eq(attachments.businessId, businessId),
-          inArray(attachments.mediaId, dropped),
-          eq(attachments.kind, kind),
-          eq(attachments.recordId, recordId),
-        ),
-      );
-    await db
-      .update(media)
-      .set({ releasedAt: stamp })
-      .where(and(eq(media.businessId, businessId), inArray(media.id, dropped)));
+    sendAhead(
+      db,
+      sql`with detached as (delete from ${attachments}
+          where business_id = ${businessId} and media_id ${isAmong(dropped)} and kind = ${kind} and record_id = ${recordId})
+        update ${media} set released_at = ${stamp} where business_id = ${businessId} and id ${isAmong(dropped)}`,
+    );
   }
 
   const added = has.filter((key) => !had.includes(key));
   if (added.length === 0) return;
-  const uploads = await db
-    .select()
-    .from(media)
-    .where(and(eq(media.businessId, businessId), inArray(media.id, added)));
+  const uploads = await prepared<{ mimeType: string; uploadedBy: string | null }>(
+    db,
+    sql`select mime_type as "mimeType", uploaded_by as "uploadedBy" from ${media}
+      where business_id = ${businessId} and id ${isAmong(added)}`,
+  );
   const usable =
     actor && may(actor, 'documents:manage')
       ? uploads
@@ -51,5 +46,9 @@ export async function saveAttachments<K extends Kind>(
   if (files.photosOnly && usable.some(({ mimeType }) => !isPhoto(mimeType))) {
     throw refusal('wrong_file_kind', 'Only photos can be added here: JPEG, PNG or HEIC.');
   }
-  await db.insert(attachments).values(added.map((mediaId) => ({ businessId, mediaId, kind, recordId })));
+  sendAhead(
+    db,
+    sql`insert into ${attachments} (business_id, media_id, kind, record_id)
+      select ${businessId}, unnest(${sql.param(added)}::uuid[]), ${kind}, ${recordId}`,
+  );
 }

@@ -4,6 +4,8 @@ import { addMs, dayOf, HOUR_MS, startOfDay } from '@/domain/calendar/days';
 import type { Job } from '@contracts/jobs';
 import type { Instant } from '@contracts/stored';
 import { prepared } from '../../db/database';
+import { isAmong } from '../../db/statements';
+import { sendAhead } from '../../db/transaction';
 import type { Versions, WriteScope } from '../../records/storage';
 import type { Services } from '../../services';
 import { businesses } from '../business/tables';
@@ -20,8 +22,8 @@ export const hasVisit = (condition: SQL): SQL => sql`exists (select from ${jobs}
 
 const withNotes = sql`${places.crewNotes} is not null and ${places.deletedAt} is null`;
 
-const restamp = ({ db, businessId, stamp }: WriteScope, condition: SQL): Promise<unknown> =>
-  prepared(
+const restamp = ({ db, businessId, stamp }: WriteScope, condition: SQL): void =>
+  sendAhead(
     db,
     sql`update ${places} set updated_at = ${stamp} where business_id = ${businessId} and ${withNotes} and ${condition}`,
   );
@@ -30,13 +32,13 @@ const whenAndWhere = ({ start, end, status, placeId }: Job): string =>
   [start, end, status === 'cancelled', placeId].join();
 
 /** For visits that were moved, cancelled or brought back. A change of crew restamps places as it does customers. */
-export async function restampVisited(scope: WriteScope, versions: Versions<Job>[]): Promise<void> {
+export function restampVisited(scope: WriteScope, versions: Versions<Job>[]): void {
   const ids = versions
     .flatMap(({ before, after }) =>
       before && after && whenAndWhere(before) !== whenAndWhere(after) ? [before, after] : [],
     )
     .flatMap(({ placeId }) => placeId ?? []);
-  if (ids.length > 0) await restamp(scope, sql`${places.id} = any(${sql.param(ids)})`);
+  if (ids.length > 0) restamp(scope, sql`${places.id} ${isAmong([...new Set(ids)])}`);
 }
 
 /** Once a business's day has turned, restamps the places whose notes that may have given to someone or taken away. */
@@ -52,7 +54,7 @@ export async function turnCrewNotes({ database, writer, changes, clock }: Servic
   for (const { id, timeZone, oldest } of candidates) {
     const midnight = startOfDay(dayOf(now, timeZone), timeZone);
     if (oldest >= midnight) continue;
-    await writer.inBusiness(id, { action: 'turnCrewNotes' }, (tx) =>
+    await writer.inBusiness(id, { action: 'turnCrewNotes' }, async (tx) =>
       restamp(tx, sql`${places.updatedAt} < ${midnight} and ${visited}`),
     );
     changes.announce(id);

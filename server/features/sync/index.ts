@@ -1,13 +1,14 @@
-import { syncEndpoints, WAIT_SECONDS } from '@contracts/sync';
+import { syncEndpoints } from '@contracts/sync';
 import { router } from '../../http/serve';
 import type { Feature } from '../../services';
-import { isCurrent, latestStamp, positionOf } from './position';
+import { isCurrent, positionOf } from './position';
 import { readSyncPage } from './readSyncPage';
+import { waitForNews } from './wait';
 
 export const syncFeature: Feature = {
   routes(app, services) {
     const serve = router(app, services);
-    const { database, changes } = services;
+    const { database } = services;
 
     serve(syncEndpoints.pull, 'business:use', async ({ cursor }, call) => {
       const position = positionOf(cursor, call);
@@ -17,18 +18,7 @@ export const syncFeature: Feature = {
     });
 
     serve(syncEndpoints.wait, 'business:use', async ({ cursor }, call) => {
-      const position = positionOf(cursor, call);
-      const waited = new AbortController();
-      const timer = setTimeout(() => waited.abort(), WAIT_SECONDS * 1_000);
-      call.reply.raw.once('close', () => {
-        clearTimeout(timer);
-        waited.abort();
-      });
-      // Listening begins before the stamp is read, so that no change falls between the two.
-      const change = changes.next(call.business.id, waited.signal);
-      return {
-        changed: !isCurrent(position, await latestStamp(database.db, call.business.id)) || (await change),
-      };
+      return { changed: await waitForNews(services, call, positionOf(cursor, call)) };
     });
   },
 };

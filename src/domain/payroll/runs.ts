@@ -6,7 +6,7 @@ import { refusal } from '@contracts/refusal';
 import type { Day } from '@contracts/stored';
 import { addDays, dayOf } from '../calendar/days';
 import type { MemberContext } from '../records/operation';
-import { find, insert, insertMany, need, remove, type Steps, update } from '../records/steps';
+import { find, insert, insertMany, need, removeMany, type Steps, update } from '../records/steps';
 import { formatFor } from '../text/format';
 import { payTotalsOf, readPay } from './lines';
 import { firstOpenDay, needPayroll, payPeriodOf, type Payroll } from './periods';
@@ -70,7 +70,7 @@ export function* reopenPeriod(
   const { approvedThrough, startsOn } = needPayroll(business);
   if (run.to !== approvedThrough) throw refusal('wrong_status', 'Reopen the later periods first.');
 
-  for (const payslip of yield* find('payslips', { to: run.to })) yield* remove('payslips', payslip);
+  yield* removeMany('payslips', yield* find('payslips', { to: run.to }));
   yield* update('businesses', business, {
     payroll: { ...business.payroll!, approvedThrough: run.from === startsOn ? null : addDays(run.from, -1) },
   });
