@@ -27,21 +27,28 @@ export function planned<Input>({ database, writer }: Services, planner: Planner<
       const plans = yield* planner(input, context);
       return { plans, preview: yield* previewOf(plans, context, digest) };
     }
-    if (previewOnly) return (await readSteps(database, call, plan({ ...call, newId: randomUUID }))).preview;
+    // Before the business is locked, so that no clock-in waits while hundreds of series are planned.
+    const planning = readSteps(database, call, plan({ ...call, newId: randomUUID }));
+    if (previewOnly) return (await planning).preview;
+    // A repeat is owed its first answer, even if the change can no longer be planned.
+    const ahead = await planning.catch(() => undefined);
 
     const { preview, left } = await writer.asMember(call, async (tx, context) => {
-      const { plans, preview } = await tx.run(plan(context));
+      const stands = ahead && (tx.undisturbed || ahead.plans.length > SERIES_PER_BATCH);
+      const { plans, preview } = stands ? ahead : await tx.run(plan(context));
       if (seen && seen !== preview.fingerprint) {
         throw refusal(
           'conflict',
           'The schedule has changed meanwhile. Check what will change, and confirm again.',
         );
       }
-      await tx.run(carryOut(plans.slice(0, SERIES_PER_BATCH)));
-      return { preview, left: plans.slice(SERIES_PER_BATCH).map(({ series }) => series![0].id) };
+      if (plans.length > SERIES_PER_BATCH) return { preview, left: plans.map(({ series }) => series![0].id) };
+      await tx.run(carryOut(plans));
+      return { preview, left: [] };
     });
 
-    // Each batch has a receipt of its own, so a repeated request finishes what was cut off and redoes nothing.
+    // Each batch is planned again in its turn. It has a receipt of its own, so a repeated request finishes what was
+    // cut off and redoes nothing.
     for (const [index, ids] of inChunks(left, SERIES_PER_BATCH).entries()) {
       const receipt = call.receipt && { ...call.receipt, key: `${call.receipt.key}\n${index}` };
       await writer.asMember({ ...call, receipt }, async (tx, context) =>

@@ -99,7 +99,11 @@ export function* planHandOver(
   const swap = ({ assigneeIds }: Terms): Partial<Terms> => ({
     assigneeIds: [...new Set(assigneeIds.map((id) => (id === memberId ? toMemberId : id)))],
   });
-  const theirs = (yield* find('series', { id: { in: only } })).filter((one) => worksOn(one, memberId, from));
+  const running = [
+    ...(yield* find('series', { id: { in: only }, lastDate: null })),
+    ...(yield* find('series', { id: { in: only }, lastDate: { gte: from } })),
+  ];
+  const theirs = running.filter((one) => worksOn(one, memberId, from));
   return yield* planRevisions(
     theirs.map((before) => ({ before, after: withTerms(before, from, swap), from })),
     context,
