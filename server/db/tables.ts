@@ -54,7 +54,7 @@ export const receipts = pgTable(
     key: text().notNull(),
     businessId: uuid().notNull(),
     fingerprint: text().notNull(),
-    outcome: json().$type<Outcome>(),
+    outcome: json().$type<Outcome>().notNull(),
   },
   (t) => [
     primaryKey({ columns: [t.scope, t.key] }),
@@ -67,7 +67,6 @@ export interface LoggedChange {
   type: 'insert' | 'update' | 'remove';
   kind: Kind;
   id: string;
-  fields?: Record<string, [before: unknown, after: unknown]>;
 }
 
 /** Who changed what: one line a write. */

@@ -1,6 +1,6 @@
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { CashReport } from '@contracts/billing';
-import { link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
+import { byAge, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
 import { customers } from '../customers/tables';
 import { jobs } from '../jobs/tables';
 import { members } from '../members/tables';
@@ -26,5 +26,6 @@ export const cashReports = pgTable(
     link('cash_reports_customer', [t.businessId, t.customerId], customers),
     index('cash_reports_by_status').on(t.businessId, t.status, t.createdAt),
     index('cash_reports_by_job').on(t.businessId, t.jobId),
+    byAge('cash_reports', t),
   ],
 );

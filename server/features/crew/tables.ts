@@ -1,5 +1,5 @@
-import { boolean, date, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { link, recordColumns, recordKeys } from '../../db/columns';
+import { boolean, date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { byAge, link, recordColumns, recordKeys } from '../../db/columns';
 import { jobs } from '../jobs/tables';
 import { members } from '../members/tables';
 
@@ -12,7 +12,11 @@ export const absences = pgTable(
     to: date().notNull(),
     note: text().notNull(),
   },
-  (t) => [...recordKeys('absences', t), link('absences_member', [t.businessId, t.memberId], members)],
+  (t) => [
+    ...recordKeys('absences', t),
+    link('absences_member', [t.businessId, t.memberId], members),
+    index('absences_by_start').on(t.businessId, t.from, t.id),
+  ],
 );
 
 export const scheduleNotices = pgTable(
@@ -30,5 +34,6 @@ export const scheduleNotices = pgTable(
     link('schedule_notices_member', [t.businessId, t.memberId], members),
     link('schedule_notices_job', [t.businessId, t.jobId], jobs),
     uniqueIndex('schedule_notices_one_each').on(t.businessId, t.jobId, t.memberId),
+    byAge('schedule_notices', t),
   ],
 );

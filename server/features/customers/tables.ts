@@ -1,5 +1,5 @@
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { recordColumns, recordKeys } from '../../db/columns';
+import { bySearchText, recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
 
 export const customers = pgTable(
@@ -23,5 +23,6 @@ export const customers = pgTable(
     index('customers_by_name').on(t.businessId, t.name, t.id),
     index('customers_by_email').on(t.businessId, t.email),
     index('customers_by_phone').on(t.businessId, t.phoneKey),
+    bySearchText('customers', t),
   ],
 );

@@ -1,5 +1,5 @@
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { link, recordColumns, recordKeys } from '../../db/columns';
+import { byAge, link, recordColumns, recordKeys } from '../../db/columns';
 import { customers } from '../customers/tables';
 import { jobs } from '../jobs/tables';
 import { members } from '../members/tables';
@@ -23,7 +23,7 @@ export const documents = pgTable(
     link('documents_job', [t.businessId, t.jobId], jobs),
     link('documents_customer', [t.businessId, t.customerId], customers),
     link('documents_member', [t.businessId, t.uploadedBy], members),
-    index('documents_by_age').on(t.businessId, t.createdAt, t.id),
+    byAge('documents', t),
     index('documents_by_job').on(t.businessId, t.jobId),
     index('documents_by_customer').on(t.businessId, t.customerId),
   ],

@@ -11,7 +11,16 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Invoice, InvoiceStatus } from '@contracts/invoices';
-import { instant, link, minorUnits, percentage, recordColumns, recordKeys } from '../../db/columns';
+import {
+  byAge,
+  bySearchText,
+  instant,
+  link,
+  minorUnits,
+  percentage,
+  recordColumns,
+  recordKeys,
+} from '../../db/columns';
 import { customers } from '../customers/tables';
 import { jobs } from '../jobs/tables';
 
@@ -57,7 +66,7 @@ export const invoices = pgTable(
     index('invoices_imported')
       .on(t.businessId, t.number, t.importId)
       .where(sql`import_id is not null`),
-    index('invoices_by_age').on(t.businessId, t.createdAt, t.id),
+    byAge('invoices', t),
     // With the total in it, the paid and void invoices are summed from the index alone.
     index('invoices_by_status').on(t.businessId, t.status, t.createdAt, t.id, t.totalMinor),
     index('invoices_falling_due')
@@ -65,6 +74,7 @@ export const invoices = pgTable(
       .where(sql`status = 'sent'`),
     index('invoices_by_issue').on(t.businessId, t.issueDate),
     index('invoices_by_customer').on(t.businessId, t.customerId, t.createdAt),
+    bySearchText('invoices', t),
   ],
 );
 

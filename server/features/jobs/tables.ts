@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { JobStatus } from '@contracts/jobs';
-import { instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
+import { byAge, instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
 import { customers } from '../customers/tables';
 import { members } from '../members/tables';
 import { places } from '../places/tables';
@@ -60,6 +60,9 @@ export const jobs = pgTable(
       .on(t.businessId, t.seriesId, t.start)
       .where(sql`series_id is not null`),
     index('jobs_by_customer').on(t.businessId, t.customerId, t.start),
+    index('jobs_on_no_invoice')
+      .on(t.businessId, t.status, t.unbillable, t.start, t.cancellationFeeMinor)
+      .where(sql`invoice_id is null`),
   ],
 );
 
@@ -97,5 +100,6 @@ export const officeNotes = pgTable(
     link('office_notes_member', [t.businessId, t.memberId], members),
     link('office_notes_job', [t.businessId, t.jobId], jobs),
     index('office_notes_by_job').on(t.businessId, t.jobId),
+    byAge('office_notes', t),
   ],
 );

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, json, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { PayLine } from '@contracts/payroll';
-import { instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
+import { byAge, instant, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
 import { members } from '../members/tables';
 
@@ -34,12 +34,13 @@ export const payslips = pgTable(
     ...periodColumns,
     payRunId: uuid().notNull(),
     memberId: uuid().notNull(),
-    lines: jsonb().$type<PayLine[]>().notNull(),
+    lines: json().$type<PayLine[]>().notNull(),
   },
   (t) => [
     ...recordKeys('payslips', t),
     link('payslips_run', [t.businessId, t.payRunId], payRuns),
     link('payslips_member', [t.businessId, t.memberId], members),
     index('payslips_by_end').on(t.businessId, t.to),
+    byAge('payslips', t),
   ],
 );

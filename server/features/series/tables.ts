@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
+import { byAge, link, minorUnits, recordColumns, recordKeys } from '../../db/columns';
 import { customers } from '../customers/tables';
 import { places } from '../places/tables';
 import { services } from '../services/tables';
@@ -40,6 +40,8 @@ export const series = pgTable(
     link('series_service', [t.businessId, t.serviceId], services),
     link('series_place', [t.businessId, t.placeId], places),
     index('series_by_customer').on(t.businessId, t.customerId),
+    byAge('series', t),
+    index('series_by_end').on(t.businessId, t.lastDate),
     index('series_unplanned')
       .on(t.unplannedFrom)
       .where(sql`deleted_at is null`),

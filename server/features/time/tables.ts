@@ -41,6 +41,10 @@ export const timeEntries = pgTable(
     index('time_entries_by_start').on(t.businessId, t.clockIn, t.id),
     index('time_entries_by_day').on(t.businessId, t.day),
     index('time_entries_by_member').on(t.businessId, t.memberId, t.clockOut),
+    index('time_entries_by_member_start').on(t.businessId, t.memberId, t.clockIn, t.id),
+    index('time_entries_flagged')
+      .on(t.businessId, t.day)
+      .where(sql`flags is distinct from '{}'`),
     index('time_entries_by_job').on(t.businessId, t.jobId),
     index('time_entries_late')
       .on(t.businessId, t.adjustedOn)
@@ -66,5 +70,6 @@ export const timeClaims = pgTable(
     link('time_claims_entry', [t.businessId, t.entryId], timeEntries),
     link('time_claims_job', [t.businessId, t.jobId], jobs),
     index('time_claims_by_day').on(t.businessId, t.day),
+    index('time_claims_by_start').on(t.businessId, t.clockIn, t.id),
   ],
 );
