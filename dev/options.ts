@@ -7,6 +7,6 @@ import { readSettings } from '@server/settings';
 export const devOptions = (environment: NodeJS.ProcessEnv): AppOptions => ({
   ...optionsFrom(readSettings(environment), path.resolve('.data/build')),
   // With a phone this is plain HTTP on the network, which the settings would refuse.
-  publicUrl: environment.EXPO_PUBLIC_SERVER_URL!,
+  publicUrl: environment.EXPO_PUBLIC_SERVER_OVERRIDE!,
   logLevel: 'warn',
 });
