@@ -48,17 +48,29 @@ function* reclaimNumber(number: string): Steps<string> {
   return number;
 }
 
-/** An empty draft, behind the link that the customer holds. */
-function* startAgain(outline: InvoiceOutline, { payer }: Charge, context: Context): Steps<Invoice> {
-  const { id, taxRate, dueDate, publicToken } = outline;
+function* customerIdOf(
+  { customerId, number }: InvoiceOutline,
+  { payer }: Charge,
+  context: Context,
+): Steps<string> {
   const { country } = context.business;
+  const known = (yield* customerNow(customerId)) ?? (yield* matchCustomer(payer, country));
+  const fields = newCustomer({ name: payer.name || `Customer of ${number}`, email: payer.email }, country);
+  return (known ?? (yield* insert('customers', context.newId(), fields))).id;
+}
+
+/** The backup's draft, whose customer may have been changed since, or an empty one behind the same link. */
+function* draftFor(
+  held: Invoice | undefined,
+  outline: InvoiceOutline,
+  charge: Charge,
+  context: Context,
+): Steps<Invoice> {
+  const customerId = yield* customerIdOf(outline, charge, context);
+  if (held) return yield* update('invoices', held, { customerId });
+  const { id, taxRate, dueDate, publicToken } = outline;
   const number = yield* reclaimNumber(outline.number);
-  const unknown = newCustomer({ name: payer.name || `Customer of ${number}`, email: payer.email }, country);
-  const customer =
-    (yield* customerNow(outline.customerId)) ??
-    (yield* matchCustomer(payer, country)) ??
-    (yield* insert('customers', context.newId(), unknown));
-  const draft = newDraft({ number, customerId: customer.id, lines: [], taxRate, dueDate }, context);
+  const draft = newDraft({ number, customerId, lines: [], taxRate, dueDate }, context);
   return yield* insert('invoices', id, { ...draft, publicToken });
 }
 
@@ -90,7 +102,7 @@ export function* receiveLostCharge(charge: Charge, outline: InvoiceOutline, cont
   if (yield* exists('payments', { providerRef })) return;
 
   const held = yield* get('invoices', outline.id);
-  let invoice = held ?? (yield* startAgain(outline, charge, context));
+  let invoice = held && held.status !== 'draft' ? held : yield* draftFor(held, outline, charge, context);
   const isBehind = invoice.status === 'draft' || invoice.updatedAt < outline.updatedAt;
   if (isBehind && !editRefusal(invoice)) invoice = yield* fillOut(invoice, outline, context);
   yield* closeCheckout(invoice);
