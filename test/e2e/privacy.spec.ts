@@ -5,6 +5,12 @@ import { button, DESK, expect, field, test, text } from './fixtures';
 const row = (page, name) => page.getByRole('button', { name });
 const confirm = (page, action) => button(page.getByRole('dialog'), action).click();
 
+async function deleteAccount(page, { email }) {
+  await button(page, 'Delete account').click();
+  await field(page, 'Your email').fill(email);
+  await confirm(page, 'Delete for good');
+}
+
 test('a cleaner signs out a lost phone, then deletes her account', async ({ server, open }) => {
   const owner = await server.newOwner();
   const cleaner = await server.newMember(owner);
@@ -20,8 +26,7 @@ test('a cleaner signs out a lost phone, then deletes her account', async ({ serv
   await row(page, 'Delete your account').click();
   await expect(text(page, 'Clock out first, so that those hours are paid.')).toBeVisible();
   await (await server.signIn(cleaner.email)).post(`/time-entries/${entry.id}/clock-out`);
-  await field(page, 'Your email').fill(cleaner.email);
-  await button(page, 'Delete account').click();
+  await deleteAccount(page, cleaner);
   await expect(text(page, 'Your account has been deleted')).toBeVisible();
   await expect(field(page, 'Email')).toHaveValue('');
   expect(await owner.get(`/members/${cleaner.member.id}`)).toMatchObject({ name: 'Ana Reyes', email: null });
@@ -44,14 +49,14 @@ test('an admin erases a customer, then deletes the business and her account', as
 
   await button(page, 'Settings').click();
   await row(page, 'Delete this business').click();
-  await expect(button(page, 'Delete business')).toBeDisabled();
-  await field(page, 'Business name').fill('harbor shine cleaning');
   await button(page, 'Delete business').click();
+  await expect(button(page, 'Delete for good')).toBeDisabled();
+  await field(page, 'Business name').fill('harbor shine cleaning');
+  await confirm(page, 'Delete for good');
   await expect(text(page, 'Harbor Shine Cleaning has been deleted')).toBeVisible();
 
   await button(page, 'Account and devices').click();
   await row(page, 'Delete your account').click();
-  await field(page, 'Your email').fill(owner.email);
-  await button(page, 'Delete account').click();
+  await deleteAccount(page, owner);
   await expect(text(page, 'Sign in or get started')).toBeVisible();
 });

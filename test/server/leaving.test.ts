@@ -153,6 +153,19 @@ test('a deleted business leaves no row, file or webhook, though its first purge 
   assert.deepEqual([online.app.status(), cachedKeys(online.device)], ['newcomer', []]);
 });
 
+test('every table that is not known to be shared says which business its rows belong to', async () => {
+  const unowned =
+    await server.query(`select table_name::text from information_schema.columns where table_schema = 'public'
+    group by 1 having not bool_or(column_name = 'business_id') order by 1`);
+  assert.deepEqual(unowned.flatMap(Object.values), [
+    'rate_limits',
+    'sessions',
+    'sign_in_codes',
+    'slugs',
+    'users',
+  ]);
+});
+
 test('each night clears what has expired, and an Idempotency-Key outlives it', async () => {
   const [owner, newcomer, hesitant] = [await server.newOwner(), await server.signIn(), newEmail()];
   await server.stranger().post('/auth/sign-in', { email: hesitant });

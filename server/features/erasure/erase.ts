@@ -8,15 +8,14 @@ import type { Context } from '@/domain/records/operation';
 import { later } from '@/domain/records/steps';
 import { type Kind, KIND_NAMES } from '@contracts/kinds';
 import { refusal } from '@contracts/refusal';
-import { prepared } from '../../db/database';
 import { select, toConditions } from '../../records/select';
 import type { Scope } from '../../records/storage';
 import type { Transaction } from '../../records/writer';
 import type { Services } from '../../services';
 import { eraseFromHistory } from '../history/erase';
-import { activityDetails } from '../history/tables';
 import { deleteUnheldUploads } from '../media/sweep';
 import { media } from '../media/tables';
+import { onceTheirs, redactReasons } from './history';
 import { overwrite } from './overwrite';
 import { needPerson, recordsOf } from './people';
 import { eraseFromReceipts, formerTerms } from './receipts';
@@ -59,21 +58,12 @@ async function eraseMentions(
     const ids = candidates.filter((record) => erase(record) !== record).map(({ id }) => id);
     if (ids.length === 0) continue;
     const conditions = [sql`id = any(${sql.param(ids)})`];
-    await writer.inBusiness(scope.businessId, ERASING_TRACES, async (tx) =>
-      overwrite(tx, kind, await select(tx, kind, { conditions }), erase),
-    );
+    await writer.inBusiness(scope.businessId, ERASING_TRACES, async (tx) => {
+      const records = await select(tx, kind, { conditions });
+      await overwrite(tx, kind, records, erase);
+      await redactReasons(tx, kind, records, redactor);
+    });
   }
-}
-
-/** A job or an invoice that has passed to another customer still has this one's address in its history. */
-async function onceTheirs({ db, businessId }: Scope, { customerIds }: Subject): Promise<string[]> {
-  const moves = customerIds.map((customerId) => JSON.stringify([{ was: { customerId } }]));
-  const rows = await prepared<{ id: string }>(
-    db,
-    sql`select subject_id as id from ${activityDetails}
-      where business_id = ${businessId} and details @> any(${sql.param(moves)}::jsonb[])`,
-  );
-  return rows.map(({ id }) => id);
 }
 
 export async function eraseTraces(

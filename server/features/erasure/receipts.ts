@@ -1,6 +1,6 @@
 /** A receipt keeps the answer to an Idempotency-Key for good, and with it an old version of a record. */
 import { sql } from 'drizzle-orm';
-import { redactorOf, termsIn } from '@/domain/erasure/mentions';
+import { literally, redactorOf, termsIn } from '@/domain/erasure/mentions';
 import { ERASED, ERASURE } from '@/domain/erasure/rules';
 import { eraserOf, type Subject } from '@/domain/erasure/subject';
 import { byKind, type Kind, KIND_NAMES, KINDS, type RecordOf } from '@contracts/kinds';
@@ -14,17 +14,13 @@ interface Row {
   outcome: string;
 }
 
-function receiptsHolding({ db, businessId }: Scope, texts: string[]): Promise<Row[]> {
-  const pattern = [...new Set(texts)]
-    .map((text) =>
-      JSON.stringify(text)
-        .slice(1, -1)
-        .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'),
-    )
-    .join('|');
+function receiptsHolding({ db, businessId }: Scope, texts: string[], jobIds: string[] = []): Promise<Row[]> {
+  const pattern = texts.map((text) => literally(JSON.stringify(text).slice(1, -1))).join('|');
+  // A customer can have too many jobs for one pattern.
   return prepared(
     db,
-    sql`select scope, key, outcome::text from ${receipts} where business_id = ${businessId} and outcome::text ~* ${pattern}`,
+    sql`select scope, key, outcome::text from ${receipts} where business_id = ${businessId}
+      and (outcome::text ~* ${pattern} or left(split_part(outcome::text, '"jobId":"', 2), 36) = any(${sql.param(jobIds)}))`,
   );
 }
 
@@ -61,7 +57,12 @@ export async function eraseFromReceipts(scope: Scope, subject: Subject, terms: s
     return kind ? erasers[kind](value as RecordOf<Kind>) : value;
   }
 
-  const rows = await receiptsHolding(scope, [...Object.values(subject).flat(), ...terms, 'remarks']);
+  const { customerIds, requestIds, jobIds } = subject;
+  const rows = await receiptsHolding(
+    scope,
+    [...customerIds, ...requestIds, ...new Set(terms), 'remarks'],
+    jobIds,
+  );
   const changed = rows.flatMap((row) => {
     const outcome = JSON.stringify(JSON.parse(row.outcome, erase));
     return outcome === row.outcome ? [] : { ...row, outcome };

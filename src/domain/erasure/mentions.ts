@@ -17,10 +17,11 @@ export const termsIn = (record: object): string[] =>
     .map((field): string => record[field as never] ?? '')
     .filter((term) => term.length >= SHORTEST_TERM);
 
+/** As a regular expression, for JavaScript and PostgreSQL alike. */
+export const literally = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+
 export function redactorOf(terms: string[]): Redactor {
-  const longestFirst = [...new Set(terms)]
-    .sort((a, b) => b.length - a.length)
-    .map((term) => term.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
+  const longestFirst = [...new Set(terms)].sort((a, b) => b.length - a.length).map(literally);
   // `[]` matches nothing, which is right if there are no terms.
   const wholeWords = new RegExp(
     `(?<![\\p{L}\\d])(?:${[...longestFirst, '[]'].join('|')})(?![\\p{L}\\d])`,

@@ -48,15 +48,16 @@ export function eraserOf<K extends Kind>(
   const { blank, mentions }: ErasureRule<K> = ERASURE[kind];
   const tests = theirs(kind, subject).map(matcher);
   // Anyone can send a request under any name, and one that was never accepted led to no visit.
-  const mayMention =
-    mentions && (subject.customerIds.length > 0 || kind === 'assistantMessages') && matcher(mentions.where);
+  const searched = subject.customerIds.length > 0 || kind === 'assistantMessages' ? mentions : undefined;
+  const isUnowned = matcher(searched?.where ?? {});
+  const isOthersJob = (jobId: string | null): boolean => jobId !== null && !subject.jobIds.includes(jobId);
 
   return (record) => {
-    // A cleaner's copy may lack the customer.
-    const whole = { customerId: null, ...record };
+    // Not every kind has both, and a cleaner's copy may lack the customer.
+    const whole = { customerId: null, jobId: null, ...record };
     const fields = tests.some((passes) => passes(whole))
       ? blank!(record)
-      : mayMention && mayMention(whole) && mentions.redact(record, redactor);
+      : isUnowned(whole) && !isOthersJob(whole.jobId) && searched?.redact(record, redactor);
     const held = Object.entries(fields || {}).filter(([name]) => name in record);
     const erased = { ...record, ...Object.fromEntries(held) };
     return equal(erased, record) ? record : erased;

@@ -2,12 +2,12 @@ export const admin = [
   ['/account/delete', /^A business needs one/],
   ['/settings/erase', 'Who has asked to be forgotten?'],
   ['/settings/erase/[id]', 'Erase their details'],
-  ['/settings/delete', 'Download everything'],
+  ['/settings/delete', 'Delete for good', 'Delete business'],
 ];
 
 export const staff = [
   ['/account', /^This device/],
-  ['/account/delete', 'Your sign-in, on every device'],
+  ['/account/delete', 'Delete for good', 'Delete account'],
 ];
 
 export const addRecords = ({ job }) => ({ erase: { id: job.customerId } });

@@ -1,11 +1,33 @@
-import type { ReactNode } from 'react';
-import { EmailField, SaveFooter, Screen, toast, useWhyOffline } from '@/components/ui';
+import { type ReactNode, useState } from 'react';
+import { Button, EmailField, FormSheet, Screen, Text, toast, useWhyOffline } from '@/components/ui';
 import type { ScreenProps } from '@/components/ui/Screen';
 import { useEditor } from '@/hooks/useEditor';
 import { useSession } from '@/hooks/useSession';
 import { crewlark } from '@/services/crewlark';
 import { Consequences } from '../privacy/Consequences';
 import { UnsentHours } from './UnsentHours';
+
+function ConfirmSheet({ onClose }: { onClose(): void }): ReactNode {
+  const form = useEditor({
+    initial: { email: '' },
+    guarded: false,
+    save: ({ email }) => crewlark.deleteAccount(email),
+    done: () => toast.done('Your account has been deleted'),
+  });
+  return (
+    <FormSheet
+      title="Delete your account?"
+      onClose={onClose}
+      form={{ ...form, dirty: false }}
+      kind="confirmDestructive"
+      label="Delete for good"
+      whyNot={useWhyOffline()}
+    >
+      <Text ink="muted">This cannot be undone. Type the email that you sign in with to confirm.</Text>
+      <EmailField form={form} name="email" label="Your email" autoComplete="off" />
+    </FormSheet>
+  );
+}
 
 interface DeleteAccountProps extends Pick<ScreenProps, 'back'> {
   /** What a member must do first. */
@@ -17,12 +39,7 @@ interface DeleteAccountProps extends Pick<ScreenProps, 'back'> {
 export function DeleteAccount({ back, whyNot, children }: DeleteAccountProps): ReactNode {
   const { email, business } = useSession().session ?? {};
   const offline = useWhyOffline();
-  const form = useEditor({
-    initial: { email: '' },
-    guarded: false,
-    save: (typed) => crewlark.deleteAccount(typed.email),
-    done: () => toast.done('Your account has been deleted'),
-  });
+  const [confirming, setConfirming] = useState(false);
 
   return (
     <Screen
@@ -30,7 +47,13 @@ export function DeleteAccount({ back, whyNot, children }: DeleteAccountProps): R
       subtitle={email}
       back={back}
       footer={
-        <SaveFooter form={form} kind="confirmDestructive" label="Delete account" whyNot={offline || whyNot} />
+        <Button
+          kind="destructive"
+          icon="trash-outline"
+          label="Delete account"
+          whyNot={offline || whyNot}
+          onPress={() => setConfirming(true)}
+        />
       }
     >
       {children}
@@ -46,15 +69,7 @@ export function DeleteAccount({ back, whyNot, children }: DeleteAccountProps): R
           'Hours that a device has not sent. Sign in on that device to share them',
         ]}
       />
-      {!whyNot && (
-        <EmailField
-          form={form}
-          name="email"
-          label="Your email"
-          hint="Type it to confirm."
-          autoComplete="off"
-        />
-      )}
+      {confirming && <ConfirmSheet onClose={() => setConfirming(false)} />}
     </Screen>
   );
 }

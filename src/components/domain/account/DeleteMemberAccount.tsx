@@ -57,7 +57,7 @@ export function DeleteMemberAccount(): ReactNode {
         : undefined;
 
   return (
-    <DeleteAccount back="/account" whyNot={obstacle?.title}>
+    <DeleteAccount back="/account" whyNot={obstacle && `${obstacle.title}.`}>
       {obstacle && (
         <>
           <Notice tone="amber" title={obstacle.title} detail={obstacle.detail} />

@@ -1,5 +1,15 @@
-import type { ReactNode } from 'react';
-import { Notice, RowCard, SaveFooter, Screen, Section, TextField, useWhyOffline } from '@/components/ui';
+import { type ReactNode, useState } from 'react';
+import {
+  Button,
+  FormSheet,
+  Notice,
+  RowCard,
+  Screen,
+  Section,
+  Text,
+  TextField,
+  useWhyOffline,
+} from '@/components/ui';
 import { namesBusiness } from '@/domain/business/deletion';
 import { UNPAID } from '@/domain/invoices/status';
 import { sum } from '@/domain/money/amounts';
@@ -11,22 +21,46 @@ import { businessEndpoints } from '@contracts/business';
 import { ArchiveRow } from '../reports/ExportList';
 import { Consequences } from './Consequences';
 
-export function DeleteBusiness(): ReactNode {
+function ConfirmSheet({ onClose }: { onClose(): void }): ReactNode {
   const business = useBusiness();
-  const { ask, memberId } = useWorkspace();
-  const { money } = useFormat();
+  const { ask } = useWorkspace();
   const offline = useWhyOffline();
-  const others = useRecords('members', { active: true, id: { not: memberId } }).length;
-  const owed = sum(
-    useRecords('invoices', { status: { in: UNPAID } }).map(({ balanceMinor }) => balanceMinor),
-  );
   // The sync that follows finds the business gone, and leads to the welcome screen.
   const form = useEditor({
     initial: { name: '' },
     guarded: false,
     save: (typed) => ask(businessEndpoints.remove, typed),
   });
-  const named = namesBusiness(form.watch('name'), business);
+  return (
+    <FormSheet
+      title={`Delete ${business.name}?`}
+      onClose={onClose}
+      form={{ ...form, dirty: false }}
+      kind="confirmDestructive"
+      label="Delete for good"
+      whyNot={offline || (!namesBusiness(form.watch('name'), business) && 'First type its name.')}
+    >
+      <Text ink="muted">Everyone on the team loses it at once. Type “{business.name}” to confirm.</Text>
+      <TextField
+        form={form}
+        name="name"
+        label="Business name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+    </FormSheet>
+  );
+}
+
+export function DeleteBusiness(): ReactNode {
+  const business = useBusiness();
+  const { money } = useFormat();
+  const offline = useWhyOffline();
+  const owed = sum(
+    useRecords('invoices', { status: { in: UNPAID } }).map(({ balanceMinor }) => balanceMinor),
+  );
+  const [confirming, setConfirming] = useState(false);
 
   return (
     <Screen
@@ -34,18 +68,19 @@ export function DeleteBusiness(): ReactNode {
       subtitle={business.name}
       back="/settings"
       footer={
-        <SaveFooter
-          form={form}
-          kind="confirmDestructive"
+        <Button
+          kind="destructive"
+          icon="trash-outline"
           label="Delete business"
-          whyNot={offline || (!named && 'First type its name, at the end of this page')}
+          whyNot={offline}
+          onPress={() => setConfirming(true)}
         />
       }
     >
       <Notice
         tone="amber"
         title="This cannot be undone"
-        detail="The law may require you to keep invoices and pay records for years. Download them first."
+        detail="The law may require you to keep invoices and pay records for years. Download them first, and let the download finish."
       />
       <Section title="Keep a copy">
         <RowCard>
@@ -55,9 +90,7 @@ export function DeleteBusiness(): ReactNode {
       <Consequences
         goes={[
           'Every customer, job, invoice, payment, photo and document',
-          others > 0
-            ? `All hours and pay records, also of the ${plural(others, 'other person', 'other people')} on your team`
-            : 'All hours and pay records',
+          'The hours and pay records of your whole team',
           owed > 0
             ? `Your booking link, and the pages of invoices that still ask for ${money(owed)}`
             : 'Your booking link and invoice pages',
@@ -69,15 +102,7 @@ export function DeleteBusiness(): ReactNode {
           'Mail that has been delivered, and files that you have exported',
         ]}
       />
-      <TextField
-        form={form}
-        name="name"
-        label="Business name"
-        hint={`Type “${business.name}” to confirm.`}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoComplete="off"
-      />
+      {confirming && <ConfirmSheet onClose={() => setConfirming(false)} />}
     </Screen>
   );
 }

@@ -64,7 +64,7 @@ function EraseButton({ held: { id, name, counts }, list }: { held: Holdings; lis
       icon="trash-outline"
       label="Erase their details"
       busy={erase.busy}
-      whyNot={offline || (counts.unpaidInvoices > 0 && 'First settle their unpaid invoices')}
+      whyNot={offline || (counts.unpaidInvoices > 0 && 'First settle their unpaid invoices.')}
       onPress={erase.run}
     />
   );

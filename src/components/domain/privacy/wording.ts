@@ -4,7 +4,7 @@ import type { HeldPerson, Holdings } from '@contracts/erasure';
 const STANDINGS = { customer: 'Customer', deleted: 'Deleted or merged', requester: 'Sent a request' };
 
 export const whoTheyAre = ({ standing, email, phone, address }: HeldPerson): string =>
-  [STANDINGS[standing], email ?? phone, address].filter(Boolean).join(' · ');
+  [[STANDINGS[standing], email ?? phone].filter(Boolean).join(' · '), address].filter(Boolean).join('\n');
 
 export function erasureInWords({ standing, counts }: Holdings): Record<'goes' | 'stays', (string | false)[]> {
   const { requests, jobs, files, comingJobs, draftInvoices, issuedInvoices } = counts;
