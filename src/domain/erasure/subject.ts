@@ -90,14 +90,13 @@ export function* closeAffairs(subject: Subject, context: Context): Steps<void> {
   const customerId = { in: subject.customerIds };
   for (const draft of yield* find('invoices', { customerId, status: 'draft' }))
     yield* voidInvoice(draft, context);
-  const series = yield* find('series', { customerId });
-  yield* keepUp(
-    series.map(({ id }) => id),
-    context,
-  );
+  const seriesIds = (yield* find('series', { customerId })).map(({ id }) => id);
   const coming = yield* find('jobs', { customerId, ...comingJobs(context.now) });
+  // A series takes back its own visits as it ends.
+  const single = coming.filter(({ seriesId }) => !seriesIds.includes(seriesId!));
   yield* updateMany(
     'jobs',
-    coming.map((job) => [job, { status: 'cancelled' }]),
+    single.map((job) => [job, { status: 'cancelled' }]),
   );
+  yield* keepUp(seriesIds, context);
 }
