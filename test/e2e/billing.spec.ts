@@ -47,6 +47,43 @@ test('a cleaner reports cash offline, and the admin bills the month and delivers
   await expect(text(page, 'Nothing to deliver')).toBeVisible();
 });
 
+test('old visits are left unbilled, and a batch without email is printed and delivered all at once', async ({
+  server,
+  open,
+}) => {
+  const owner = await server.newOwner();
+  const { customerId } = await pastVisit(owner, { start: '2025-02-03T14:00:00Z' });
+  await Promise.all(Array.from({ length: 5 }, () => pastVisit(owner, { customerId })));
+  const numbers = [1, 2, 3, 4, 5].map((serial) => `INV-000${serial}`);
+  const page = await open('/app/invoices/batch?to=2025-02-01', { as: owner });
+  async function fromMenu(label) {
+    await button(page, 'More actions').click();
+    await button(page, label).click();
+  }
+
+  await fromMenu('Only up to a date');
+  await button(page, 'Feb 28, 2025').click();
+  await expect(text(page, '1 visit · Feb 3, 2025')).toBeVisible();
+  await fromMenu('Don’t bill any of these');
+  await button(page, 'Don’t bill').click();
+  await expect(text(page, 'Nothing to invoice')).toBeVisible();
+  await fromMenu('Show later visits too');
+  await button(page, 'Create and send').click();
+  await button(page, 'Send invoices').click();
+
+  await row(page, '5 not delivered').click();
+  await fromMenu('Print all');
+  await expect(page.frameLocator('iframe').locator('body')).toContainText(
+    new RegExp(numbers.join('.*'), 's'),
+  );
+  await fromMenu('Mark all as delivered');
+  await button(page, 'Mark all delivered').click();
+  await expect(text(page, 'Nothing to deliver')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(text(page, '5 dealt with since')).toBeVisible();
+  expect((await owner.get('/invoices')).items.map(({ number }) => number)).toEqual(numbers.toReversed());
+});
+
 test("the editor takes a customer's terms and the clocked hours, and reported money is recorded before sending", async ({
   server,
   open,

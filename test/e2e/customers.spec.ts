@@ -44,6 +44,8 @@ test('a customer’s screen has their whole history and balance, and deletes the
     end: '2021-03-02T17:00:00Z',
   });
   const job = await addJob(owner, { customerId: customer.id });
+  await addJob(owner, { customerId: customer.id, title: 'Far-off clean', start: '2099-03-02T15:00:00Z' });
+  await addJob(owner, { customerId: customer.id, title: 'Second clean', start: '2021-03-09T15:00:00Z' });
   const lines = [{ description: 'Clean', qty: 1, unitPriceMinor: 10_000 }];
   const invoice = await owner.post('/invoices', {
     customerId: customer.id,
@@ -55,7 +57,7 @@ test('a customer’s screen has their whole history and balance, and deletes the
   await owner.post(`/invoices/${invoice.id}/payments`, { amountMinor: 3_000 });
 
   const page = await open(`/app/customers/${customer.id}`, { as: owner });
-  await expect(text(page, 'First ever clean')).toBeVisible();
+  await expect(text(page, / clean$/)).toHaveText([/^Standard/, /^Far-off/, /^Second/, /^First ever/]);
   await expect(text(page, /^Paid to date\$30\.00$/)).toBeVisible();
   await expect(text(page, '$70.00')).toBeVisible();
   for (const [name, row] of [

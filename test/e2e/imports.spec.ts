@@ -73,7 +73,7 @@ test('two customers are merged, the other found by a phone typed as one run of d
   await page.getByRole('button', { name: /^More/ }).click();
   await button(page, 'Merge with another').click();
   await page.getByRole('button', { name: /^Merge with: / }).click();
-  await page.getByRole('textbox').fill('3615550117');
+  await page.getByRole('searchbox').fill('3615550117');
   await page.getByRole('radio', { name: /Helen Marsh.*Driftwood/ }).click();
   await page.getByRole('radio', { name: 'Helen Marsh', exact: true }).click();
   await button(page, 'Merge customers').click();

@@ -1,4 +1,5 @@
 import { sum } from '@/domain/money/amounts';
+import { deliver } from '@dev/standIns/stripe/webhooks';
 import { samplePhoto, upload } from '../support/files';
 import { sentInvoice } from '../support/invoices';
 import { eventsOf, payableInvoice } from '../support/stripe';
@@ -46,6 +47,15 @@ test('an owner connects Stripe, a customer pays with a test card, and the owner 
 
   await expect(text(app, 'Paid online')).toBeVisible();
   await expect(text(app, /^Sent$/)).toHaveCount(0);
+  const { stripe } = server.standIns;
+  const account = stripe.accountOf(`rk_test_${invoice.publicToken}`);
+  await deliver(account.endpoints[0], eventsOf(stripe.sessionsOf(account).at(-1)).disputed());
+  await button(app, 'Dealt with').click();
+  await button(app, 'Mark dealt with').click();
+  await expect
+    .poll(() => owner.get('/payments'))
+    .toMatchObject({ items: [{ disputed: true, toReview: null }] });
+
   await app.goto(`/app/customers/${invoice.customerId}`);
   await tab(app, 'Invoices').click();
   await expect(app.getByRole('button', { name: /INV-0001.*\$103\.38\s*Paid$/ })).toBeVisible();

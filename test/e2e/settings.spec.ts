@@ -28,7 +28,7 @@ test('the profile, logo, tax and region are saved, and a locked currency says wh
   await button(page, 'Save settings').click();
   await expect(text(page, 'so the currency stays')).toBeVisible();
   await page.getByRole('button', { name: /^Currency/ }).click();
-  await field(page, 'Search').fill('usd');
+  await page.getByRole('searchbox').fill('usd');
   await page.getByRole('radio', { name: 'USD' }).click();
   await button(page, 'Save settings').click();
 
