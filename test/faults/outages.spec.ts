@@ -154,9 +154,12 @@ async function mediaFolderFails(site) {
 test('whatever is down or hangs, the server says so, keeps the rest working, and catches up later', async ({
   newSite,
 }) => {
-  await Promise.all([
+  const stories = [
     test.step('mail, Stripe, the assistant and the bucket', () => newSite().then(outsideServicesFail)),
     test.step('a silent database', () => newSite().then(databaseFallsSilent)),
     test.step('the media folder', () => newSite().then(mediaFolderFails)),
-  ]);
+  ];
+  // If one fails, the others must end before their surroundings are removed.
+  await Promise.allSettled(stories);
+  await Promise.all(stories);
 });
