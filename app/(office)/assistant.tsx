@@ -1,1 +1,3 @@
-export { AssistantScreen as default } from '@/components/domain/assistant/AssistantScreen';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('AssistantScreen');

@@ -1,1 +1,4 @@
-export { Calendar as default } from '@/components/domain/frame/later';
+import { memo } from 'react';
+import { Calendar } from '@/components/domain/frame/later';
+
+export default memo(Calendar);

@@ -1,1 +1,4 @@
-export { Dashboard as default } from '@/components/domain/dashboard/Dashboard';
+import { memo } from 'react';
+import { Dashboard } from '@/components/domain/dashboard/Dashboard';
+
+export default memo(Dashboard);

@@ -1,1 +1,4 @@
-export { MoreScreen as default } from '@/components/domain/frame/MoreScreen';
+import { memo } from 'react';
+import { MoreScreen } from '@/components/domain/frame/MoreScreen';
+
+export default memo(MoreScreen);

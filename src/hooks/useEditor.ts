@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -64,8 +64,11 @@ export function useEditor<Values extends FieldValues, Result>({
     setProblem(undefined);
     try {
       const result = await fixable.remembering({ values, initial }, () => save(values, initial));
-      setInitial(values);
-      form.reset(values);
+      // Most forms now close, and need not be drawn once more first.
+      startTransition(() => {
+        setInitial(values);
+        form.reset(values);
+      });
       leaveFreely();
       done?.(result);
       if (fixable.clashed(values)) toast.failed('Someone else has changed this too. Choose which to keep.');

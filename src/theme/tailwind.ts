@@ -14,8 +14,9 @@ export default {
     fontFamily: typefaces,
     fontSize: {
       ...each<readonly number[]>(typeScale, (sizes) => sizes.map(rem)),
-      // The timer and the tabs' labels already fill a phone's width.
+      // The timer, a hero's amount and the tabs' labels already fill a phone's width.
       tab: typeScale.fine.map(px),
+      giant: typeScale.giant.map(px),
       timer: typeScale.timer.map(px),
     },
     screens: { desk: px(DESK_WIDTH) },

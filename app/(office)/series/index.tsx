@@ -1,1 +1,3 @@
-export { SeriesList as default } from '@/components/domain/series/SeriesList';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('SeriesList');

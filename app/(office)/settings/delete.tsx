@@ -1,1 +1,3 @@
-export { DeleteBusiness as default } from '@/components/domain/privacy/DeleteBusiness';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('DeleteBusiness');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/domain/settings/SettingsScreen';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('SettingsScreen');

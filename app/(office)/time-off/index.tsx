@@ -1,1 +1,3 @@
-export { TimeOffList as default } from '@/components/domain/crew/TimeOffList';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('TimeOffList');

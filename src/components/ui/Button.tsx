@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
+import { useLingering } from '@/hooks/useLingering';
 import { palette } from '@/theme/tokens';
 import type { Ink } from '@/theme/tones';
 import { BrandGradient } from './Gradient';
@@ -16,6 +17,9 @@ const KINDS = {
   confirmDestructive: { box: 'min-h-primary bg-red', ink: 'white' },
   plain: { box: 'min-h-target', ink: 'blue' },
 } satisfies Record<string, { box: string; ink: Ink }>;
+
+/** A spinner that flashes makes a quick action look slow. */
+const SPINNER_AFTER_MS = 600;
 
 export interface ButtonProps {
   label: string;
@@ -40,6 +44,7 @@ export function Button({
   whyNot,
   className,
 }: ButtonProps): ReactNode {
+  const slow = useLingering(Boolean(busy), SPINNER_AFTER_MS);
   const ink = whyNot ? 'grey' : KINDS[kind].ink;
   return (
     <View className={clsx('gap-1', className)}>
@@ -57,7 +62,7 @@ export function Button({
       >
         {kind === 'primary' && !whyNot && <BrandGradient />}
         <View className="flex-row items-center justify-center gap-2">
-          {busy ? (
+          {slow ? (
             <ActivityIndicator color={palette[ink]} aria-hidden />
           ) : (
             icon && <Icon name={icon} ink={ink} size={large ? 'large' : 'medium'} />

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ErasePerson } from '@/components/domain/privacy/ErasePerson';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+const ErasePerson = backOfficeScreen('ErasePerson');
 
 export default function EraseRoute(): ReactNode {
   const { id, from } = useLocalSearchParams<{ id: string; from?: string }>();

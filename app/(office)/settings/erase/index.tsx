@@ -1,1 +1,3 @@
-export { PeopleSearch as default } from '@/components/domain/privacy/PeopleSearch';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('PeopleSearch');

@@ -1,1 +1,3 @@
-export { ServiceList as default } from '@/components/domain/services/ServiceList';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('ServiceList');

@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/components/domain/team/TeamScreen';
+import { backOfficeScreen } from '@/components/domain/frame/later';
+
+export default backOfficeScreen('TeamScreen');

@@ -21,7 +21,7 @@ import { CleanerHead, DayHeads, HEAD_SHARE, UnassignedHead } from './CrewHeads';
 const ROWS_AT_ONCE = 4;
 
 /** A full week has hundreds of tiles, so the rows in sight are drawn first and the others just after. */
-function Deferred({ unless, children }: { unless: boolean; children: ReactNode }): ReactNode {
+function Lagging({ unless, children }: { unless: boolean; children: ReactNode }): ReactNode {
   const deferred = useDeferredValue(children, null);
   return unless ? children : deferred;
 }
@@ -115,9 +115,9 @@ export function CrewWeek({ week, jobs, roomy, onMove, onOpenDay }: CrewWeekProps
                 className="flex-row border-b border-line"
               >
                 <CleanerHead {...row} roomy={roomy} />
-                <Deferred unless={index >= topRow && index < topRow + ROWS_AT_ONCE}>
+                <Lagging unless={index >= topRow && index < topRow + ROWS_AT_ONCE}>
                   {drawCells(row.jobs, row.member)}
-                </Deferred>
+                </Lagging>
               </View>
             ))}
           </Animated.ScrollView>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, DateField, FieldRow, SaveFooter, Sheet, TimeField } from '@/components/ui';
+import { Button, DateField, FieldRow, FormSheet, TimeField } from '@/components/ui';
 import { addMs, clockTimeOf, dayOf, MINUTE_MS } from '@/domain/calendar/days';
 import { instantFrom } from '@/domain/calendar/typed';
 import { startingAt, STEP_MINUTES } from '@/domain/schedule/moves';
@@ -39,12 +39,7 @@ export function MoveSheet({
   });
 
   return (
-    <Sheet
-      title={`Move ${customer}`}
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<SaveFooter form={form} label="Move job" />}
-    >
+    <FormSheet title={`Move ${customer}`} form={form} label="Move job" onClose={onClose}>
       <DateField form={form} name="day" label="Date" />
       <TimeField form={form} name="time" label="Start" hint="The end moves with it." />
       <FieldRow>
@@ -61,6 +56,6 @@ export function MoveSheet({
           className="flex-1"
         />
       </FieldRow>
-    </Sheet>
+    </FormSheet>
   );
 }

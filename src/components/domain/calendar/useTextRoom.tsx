@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Text } from '@/components/ui';
-import { useSize } from '@/components/ui/useSize';
 import { useDesk } from '@/hooks/useDesk';
 import { typeScale } from '@/theme/tokens';
 
@@ -19,13 +18,17 @@ interface TextRoom {
 }
 
 export function useTextRoom(): TextRoom {
-  const [{ height }, measure] = useSize();
-  const line = height || typeScale.fine[1];
+  const [line, setLine] = useState<number>(typeScale.fine[1]);
   return {
     line,
     roomy: useWindowDimensions().width / line >= (useDesk() ? ROOMY_DESK : ROOMY_PHONE),
     gauge: (
-      <Text aria-hidden variant="fine" onLayout={measure} className="absolute opacity-0">
+      <Text
+        aria-hidden
+        variant="fine"
+        onLayout={({ nativeEvent }) => setLine(nativeEvent.layout.height || line)}
+        className="absolute opacity-0"
+      >
         |
       </Text>
     ),

@@ -1,6 +1,7 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, EmptyPanel, Screen } from '@/components/ui';
+import { View } from '@/components/ui/plain';
 
 export function NoSuchScreen(): ReactNode {
   return (
@@ -14,14 +15,16 @@ export function NoSuchScreen(): ReactNode {
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <Screen title="Crewlark">
-      <EmptyPanel
-        icon="alert-circle-outline"
-        title="This screen could not be shown"
-        detail="Everything that you saved is still on this device."
-      >
-        <Button label="Try again" onPress={retry} />
-      </EmptyPanel>
-    </Screen>
+    <View role="main" className="flex-1">
+      <Screen title="Crewlark">
+        <EmptyPanel
+          icon="alert-circle-outline"
+          title="This screen could not be shown"
+          detail="Everything that you saved is still on this device."
+        >
+          <Button label="Try again" onPress={retry} />
+        </EmptyPanel>
+      </Screen>
+    </View>
   );
 }

@@ -10,6 +10,8 @@ export interface Destination {
   label: string;
   icon: PairedIcon;
   detail?: string;
+  /** Other addresses that belong under it. */
+  holds?: string[];
 }
 
 const myJobs: Destination = { href: '/my-jobs', label: 'My Jobs', icon: 'briefcase' };
@@ -28,16 +30,17 @@ export const REQUESTS: Destination = {
   label: 'Requests',
   icon: 'mail-unread',
   detail: 'From your booking link',
+  holds: ['/booking-link'],
 };
 
 /** `tabs` are followed by More, which holds the `groups`. */
 export const DESTINATIONS: Record<Role, { tabs: Destination[]; groups: Destination[][] }> = {
   admin: {
     tabs: [
-      { href: '/', label: 'Home', icon: 'home' },
+      { href: '/', label: 'Home', icon: 'home', holds: ['/needs', '/office-notes'] },
       { href: '/jobs', label: 'Jobs', icon: 'briefcase' },
       calendar,
-      { href: '/invoices', label: 'Invoices', icon: 'receipt' },
+      { href: '/invoices', label: 'Invoices', icon: 'receipt', holds: ['/owed', '/payments'] },
     ],
     groups: [
       [
@@ -54,8 +57,20 @@ export const DESTINATIONS: Record<Role, { tabs: Destination[]; groups: Destinati
         { href: '/payroll', label: 'Payroll', icon: 'cash', detail: 'Approve what the crew is paid' },
         { href: '/documents', label: 'Documents', icon: 'folder', detail: 'Contracts, plans and photos' },
         { href: '/assistant', label: 'Assistant', icon: 'sparkles', detail: 'Summaries and follow-ups' },
-        { href: '/reports', label: 'Reports', icon: 'bar-chart', detail: 'Figures, exports and month’s end' },
-        { href: '/settings', label: 'Settings', icon: 'settings', detail: 'Business, team and payments' },
+        {
+          href: '/reports',
+          label: 'Reports',
+          icon: 'bar-chart',
+          detail: 'Figures, exports and month’s end',
+          holds: ['/close-month'],
+        },
+        {
+          href: '/settings',
+          label: 'Settings',
+          icon: 'settings',
+          detail: 'Business, team and payments',
+          holds: ['/messages', '/imports'],
+        },
       ],
       [{ ...myJobs, icon: 'checkbox', detail: 'Jobs that you are assigned to' }, clock, hours],
     ],
@@ -63,5 +78,5 @@ export const DESTINATIONS: Record<Role, { tabs: Destination[]; groups: Destinati
   staff: { tabs: [myJobs, calendar, clock, hours], groups: [] },
 };
 
-export const isAt = (pathname: string, { href }: Destination): boolean =>
-  pathname === href || pathname.startsWith(`${href}/`);
+export const isAt = (pathname: string, { href, holds = [] }: Destination): boolean =>
+  [href, ...holds].some((path) => pathname === path || pathname.startsWith(`${path}/`));

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { type Tallies, talliesOf } from '@/domain/invoices/tallies';
 import { useRecords } from '@/hooks/useRecords';
@@ -9,6 +9,7 @@ import { type ClosedTotals, invoiceEndpoints } from '@contracts/invoices';
 /** Until the server has answered, the paid and void tallies are not `whole`: they count what this device holds. */
 export function useTallies(): { tallies: Tallies; whole: boolean } {
   const { ask, records } = useWorkspace();
+  const navigation = useNavigation();
   const online = useOnline();
   const held = useRecords('invoices');
   const [counted, setCounted] = useState<ClosedTotals>();
@@ -18,14 +19,15 @@ export function useTallies(): { tallies: Tallies; whole: boolean } {
     [confirmed],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!online || (counted && lastChange <= (counted.upTo ?? ''))) return;
-      const leaving = new AbortController();
-      ask(invoiceEndpoints.closedTotals, {}, { signal: leaving.signal }).then(setCounted, () => {});
-      return () => leaving.abort();
-    }, [ask, online, counted, lastChange]),
-  );
+  useEffect(() => {
+    if (!online || (counted && lastChange <= (counted.upTo ?? ''))) return;
+    const outdated = new AbortController();
+    const count = (): void =>
+      void ask(invoiceEndpoints.closedTotals, {}, { signal: outdated.signal }).then(setCounted, () => {});
+    if (navigation.isFocused()) count();
+    outdated.signal.addEventListener('abort', navigation.addListener('focus', count));
+    return () => outdated.abort();
+  }, [ask, navigation, online, counted, lastChange]);
 
   return { tallies: useMemo(() => talliesOf(held, counted), [held, counted]), whole: Boolean(counted) };
 }

@@ -6,12 +6,12 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, type Status, Text } from '@/components/ui';
 import { plural } from '@/domain/text/words';
+import { useLingering } from '@/hooks/useLingering';
 import { useWorkspace } from '@/hooks/useSession';
 import { newRelease } from '@/services/device/newRelease';
 import { filesToUpload, unsentIn } from '@/stores/outbox';
 import { TINT_CLASS } from '@/theme/tones';
 import { useKeptToast } from './useKeptToast';
-import { useLingering } from './useLingering';
 import { useWhen } from './useReader';
 
 function Strip({

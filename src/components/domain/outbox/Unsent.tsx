@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pill } from '@/components/ui';
+import { useLingering } from '@/hooks/useLingering';
 import { useUnsentChange } from '@/hooks/useRecords';
 import { useOnline } from '@/hooks/useSession';
 import { SENDING_STATUS } from '../statuses';
 import { RefusedCard } from './RefusedCard';
-import { useLingering } from './useLingering';
 
 /** On a record's row: that a change to it was refused, or is waiting. */
 export function UnsentPill({ id }: { id: string }): ReactNode {

@@ -1,7 +1,8 @@
 import type { Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField, FieldRow, MoneyField, SaveFooter, Screen, SelectField, TextField } from '@/components/ui';
+import { Deferred } from '@/components/ui/Deferred';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import { LIMITS } from '@contracts/limits';
@@ -25,12 +26,11 @@ interface JobFormProps {
   newcomer?: string;
 }
 
-export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode {
+function Fields({ form, newcomer }: Pick<JobFormProps, 'form' | 'newcomer'>): ReactNode {
   const format = useFormat();
   const { serviceTypes } = useBusiness();
   const customers = useTable('customers');
   const { times, span } = useTimes(form);
-  const saveButton = useSaveButton(form);
   const followService = useServiceDefaults(form);
   const [customerId, serviceType, hourly] = useWatch({
     control: form.control,
@@ -53,7 +53,7 @@ export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode 
   }
 
   return (
-    <Screen {...screen} footer={<SaveFooter form={form} {...saveButton} />}>
+    <>
       <ReachField form={form} />
       <CustomerField
         form={form}
@@ -96,10 +96,23 @@ export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode 
       <TimeFields form={form} />
       <RepeatFields form={form} />
       <AddressField form={form} />
-      <CrewField form={form} />
-      <TextField form={form} name="notes" label="Notes" aside="The crew sees these" multiline />
-      <JobChecklistField form={form} />
-      <PhotoField form={form} name="attachmentKeys" label="Attachments" most={LIMITS.jobPhotos} />
+      <Deferred>
+        <CrewField form={form} />
+        <TextField form={form} name="notes" label="Notes" aside="The crew sees these" multiline />
+        <JobChecklistField form={form} />
+        <PhotoField form={form} name="attachmentKeys" label="Attachments" most={LIMITS.jobPhotos} />
+      </Deferred>
+    </>
+  );
+}
+
+/** The fields watch their own values, so saving need not draw them again. */
+const JobFields = memo(Fields, (a, b) => a.form.control === b.form.control && a.newcomer === b.newcomer);
+
+export function JobForm({ form, newcomer, ...screen }: JobFormProps): ReactNode {
+  return (
+    <Screen {...screen} footer={<SaveFooter form={form} {...useSaveButton(form)} />}>
+      <JobFields form={form} newcomer={newcomer} />
     </Screen>
   );
 }
