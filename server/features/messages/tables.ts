@@ -22,6 +22,9 @@ export const messages = pgTable(
     ownedByBusiness('messages', t.businessId),
     index('messages_by_age').on(t.businessId, t.createdAt, t.id),
     index('messages_by_recipient').on(t.businessId, t.recipientId, t.kind, t.key),
+    index('messages_by_key')
+      .on(t.businessId, t.key)
+      .where(sql`key is not null`),
     index('messages_by_state').on(t.businessId, t.state, t.sendAt),
     index('messages_falling_due')
       .on(t.sendAt, t.businessId)
