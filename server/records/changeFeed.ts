@@ -11,7 +11,6 @@ export interface ChangeFeed {
   announce(businessId: string, audience?: Audience): void;
   /** Tells of each change to the business, until the function that it gives is called. */
   watch(businessId: string, hear: (audience: Audience) => void): () => void;
-  next(businessId: string, signal: AbortSignal): Promise<boolean>;
   /** Ends every wait. */
   close(): void;
 }
@@ -42,13 +41,6 @@ export function openChangeFeed({ lifeline, db }: Database, log: FastifyBaseLogge
       waiting.on(businessId, hear);
       return () => waiting.off(businessId, hear);
     },
-    next: (businessId, signal) =>
-      new Promise((resolve) => {
-        if (closed) return resolve(false);
-        const hear = (): void => resolve(true);
-        waiting.once(businessId, hear);
-        signal.addEventListener('abort', () => (waiting.off(businessId, hear), resolve(false)));
-      }),
     close() {
       closed = true;
       wakeAll();
