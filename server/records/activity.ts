@@ -1,8 +1,9 @@
 /** The activity log: one line a write, and the details of what it did to each job, invoice and time entry. */
 import { sql } from 'drizzle-orm';
 import { type Detail, detailOf, withoutPersonal } from '@/domain/history/details';
-import { prepared } from '../db/database';
+import { erasureEndpoints } from '@contracts/erasure';
 import { activity, type LoggedChange } from '../db/tables';
+import { sendAhead } from '../db/transaction';
 import { activityDetails } from '../features/history/tables';
 import type { WriteScope, Written } from './storage';
 
@@ -14,7 +15,7 @@ const toLogged = ({ kind, before, after }: Written): LoggedChange => ({
 
 function detailsBySubject(action: string, written: Written[]): Record<string, Detail[]> {
   // What a write erases must not come back as its old values.
-  const erasing = action.endsWith('/erase');
+  const erasing = action === erasureEndpoints.erase.route;
   const details: Record<string, Detail[]> = {};
   for (const { kind, before, after } of written) {
     const kept = detailOf(kind, before, after);
@@ -23,12 +24,12 @@ function detailsBySubject(action: string, written: Written[]): Record<string, De
   return details;
 }
 
-export async function logActivity(
+export function logActivity(
   { db, businessId, stamp, actor }: WriteScope,
   action: string,
   written: Written[],
-): Promise<void> {
-  await prepared(
+): void {
+  sendAhead(
     db,
     sql`with detailed as (
         insert into ${activityDetails} (business_id, subject_id, at, details)

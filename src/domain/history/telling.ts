@@ -2,6 +2,7 @@
 import { billingEndpoints } from '@contracts/billing';
 import { crewEndpoints } from '@contracts/crew';
 import { customerEndpoints } from '@contracts/customers';
+import { erasureEndpoints } from '@contracts/erasure';
 import type { HistoryItem } from '@contracts/history';
 import { fileImportEndpoints, importEndpoints } from '@contracts/imports';
 import { invoiceEndpoints } from '@contracts/invoices';
@@ -43,6 +44,7 @@ const HOW: Record<string, string | undefined> = {
   [customerEndpoints.update.route]: 'By changing the customer',
   [customerEndpoints.merge.route]: 'By merging two customers',
   [customerEndpoints.remove.route]: 'By deleting the customer',
+  [erasureEndpoints.erase.route]: 'By erasing the customer’s details',
   [placeEndpoints.update.route]: 'By changing the customer’s place',
   [memberEndpoints.update.route]: 'By setting a first wage',
   [billingEndpoints.batch.route]: 'In a batch of invoices',
