@@ -52,7 +52,10 @@ async function deleteRows(db: Db, businessId: string): Promise<void> {
     const table = sql.identifier(name);
     const batch = sql`delete from ${table}
       where ctid = any(array(select ctid from ${table} where business_id = ${businessId} limit ${ROWS_AT_ONCE}))`;
-    while ((await db.execute(batch)).rowCount);
+    let batches = 0;
+    while ((await db.execute(batch)).rowCount) batches += 1;
+    // Not every foreign key has an index, so each later row that is deleted would scan these dead ones.
+    if (batches > 1) await db.execute(sql`vacuum (truncate false, index_cleanup on) ${table}`);
   }
 }
 

@@ -1,5 +1,5 @@
 /** Erasing the personal details of a customer, or of someone who only sent a booking request. */
-import { countsOf } from '@/domain/erasure/subject';
+import { COUNTED, countsOf } from '@/domain/erasure/subject';
 import { erasureEndpoints } from '@contracts/erasure';
 import { router } from '../../http/serve';
 import type { Feature } from '../../services';
@@ -24,7 +24,7 @@ export const erasureFeature: Feature = {
       const scope = { db, businessId: business.id };
       const { person, subject } = await needPerson(scope, business, id);
       if (!person.name) throw nobodyHere();
-      return { ...person, counts: countsOf(await recordsOf(scope, subject, 'live'), now) };
+      return { ...person, counts: countsOf(await recordsOf(scope, subject, 'live', COUNTED), now) };
     });
 
     serve(erasureEndpoints.erase, 'customers:manage', async ({ id }, call) => {

@@ -2,6 +2,7 @@
 import { sql } from 'drizzle-orm';
 import { type Contact, phoneKeyOf } from '@/domain/customers/matching';
 import { type RecordsByKind, type Subject, theirs } from '@/domain/erasure/subject';
+import type { Where } from '@/domain/records/query';
 import { searchTerms } from '@/domain/text/search';
 import type { Business } from '@contracts/business';
 import type { Customer } from '@contracts/customers';
@@ -33,14 +34,10 @@ const asPerson = ({
   address: address || null,
 });
 
-const containing = (term: string): string => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
-
 export async function searchPeople(scope: Scope, typed: string): Promise<HeldPerson[]> {
   const selection = {
-    conditions: [
-      sql`name <> ''`,
-      sql`search_text like all(${sql.param(searchTerms(typed).map(containing))})`,
-    ],
+    conditions: [sql`name <> ''`],
+    terms: searchTerms(typed),
     order: { by: 'name' },
     limit: MOST_PEOPLE_FOUND,
   } satisfies Selection<'customers' | 'requests'>;
@@ -58,10 +55,11 @@ export async function searchPeople(scope: Scope, typed: string): Promise<HeldPer
 async function requestsFrom(scope: Scope, contacts: Contact[], country: string): Promise<BookingRequest[]> {
   const emails = contacts.flatMap(({ email }) => email ?? []);
   const phoneKeys = contacts.flatMap(({ phone }) => phoneKeyOf(phone, country) ?? []);
-  const endings = phoneKeys.map((key) => `%${key.slice(-4)}%`);
-  const alike = await select(scope, 'requests', {
-    conditions: [sql`(email = any(${sql.param(emails)}) or search_text like any(${sql.param(endings)}))`],
-  });
+  // The index of the search text narrows them down. A number's last digits are the same in any spelling.
+  const alike: BookingRequest[] = [];
+  for (const term of new Set([...emails, ...phoneKeys.map((key) => key.slice(-5))])) {
+    alike.push(...(await select(scope, 'requests', { conditions: [], terms: [term] })));
+  }
   return alike.filter(
     ({ email, phone }) => emails.includes(email!) || phoneKeys.includes(phoneKeyOf(phone, country)!),
   );
@@ -75,19 +73,17 @@ interface Found {
 }
 
 async function needCustomer(scope: Scope, { country }: Business, id: string): Promise<Found> {
-  const holders = await select<'customers', Standing>(scope, 'customers', {
-    conditions: [sql`(id = ${id} or ${id} = any(merged_ids))`],
-    extra: STANDING,
-  });
+  const read = (where: Where<'customers'>): Promise<(Customer & Standing)[]> =>
+    select(scope, 'customers', { conditions: toConditions('customers', where), extra: STANDING });
+  const [named] = await read({ id });
+  const holders = named?.standing === 'deleted' ? await read({ mergedIds: { has: id } }) : [];
   // After several merges, the last one kept lists all the others.
-  const [kept] = holders.sort((a, b) => b.mergedIds!.length - a.mergedIds!.length);
+  const [kept = named] = holders.sort((a, b) => b.mergedIds!.length - a.mergedIds!.length);
   if (!kept) throw nobodyHere();
 
   const customerIds = [kept.id, ...kept.mergedIds!];
   const linked = [sql`customer_id = any(${sql.param(customerIds)})`];
-  const customers = await select(scope, 'customers', {
-    conditions: toConditions('customers', { id: { in: customerIds } }),
-  });
+  const customers = customerIds.length > 1 ? await read({ id: { in: customerIds } }) : [kept];
   const requests = await select(scope, 'requests', { conditions: linked });
   const unlinked = (await requestsFrom(scope, [...customers, ...requests], country)).filter(
     ({ customerId }) => !customerId,
@@ -117,9 +113,10 @@ export async function recordsOf(
   scope: Scope,
   subject: Subject,
   which: 'live' | 'deletedToo',
+  kinds = KIND_NAMES,
 ): Promise<RecordsByKind> {
   const records = byKind((): object[] => []);
-  for (const kind of KIND_NAMES) {
+  for (const kind of kinds) {
     const ways = theirs<Kind>(kind, subject).map((where) => allOf(toConditions(kind, where)));
     const conditions = [anyOf(ways), ...(which === 'live' ? [notDeleted(kind)] : [])];
     if (ways.length > 0) records[kind] = await select(scope, kind, { conditions });

@@ -1,6 +1,6 @@
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { RequestStatus } from '@contracts/requests';
-import { byAge, link, recordColumns, recordKeys } from '../../db/columns';
+import { byAge, bySearchText, link, recordColumns, recordKeys } from '../../db/columns';
 import { ownedByBusiness } from '../../db/tables';
 import { customers } from '../customers/tables';
 
@@ -28,6 +28,7 @@ export const requests = pgTable(
     ownedByBusiness('requests', t.businessId),
     link('requests_customer', [t.businessId, t.customerId], customers),
     byAge('requests', t),
+    bySearchText('requests', t),
     index('requests_by_status').on(t.businessId, t.status, t.createdAt),
     index('requests_by_customer').on(t.businessId, t.customerId),
   ],

@@ -36,7 +36,9 @@ export function theirs<K extends Kind>(kind: K, { customerIds, requestIds, jobId
       ...(WITH_CUSTOMER.includes(kind) && { customerId: null }),
     },
   ];
-  return ERASURE[kind].blank ? (ways.filter(Boolean) as Where<K>[]) : [];
+  const canMatch = (way: object | false): boolean =>
+    way && Object.values(way).every((test) => test?.in.length !== 0);
+  return ERASURE[kind].blank ? (ways.filter(canMatch) as Where<K>[]) : [];
 }
 
 /** Gives a way to take the person out of a record of this kind. It gives back the same record if they are not in it. */
@@ -66,6 +68,8 @@ export function eraserOf<K extends Kind>(
 
 const comingJobs = (now: Instant): Where<'jobs'> => ({ status: 'scheduled', end: { gt: now } });
 
+export const COUNTED: Kind[] = ['requests', 'jobs', 'invoices', 'documents'];
+
 /** `records` are theirs, and not deleted. */
 export function countsOf(records: RecordsByKind, now: Instant): Holdings['counts'] {
   const count = <K extends Kind>(kind: K, ...ways: Where<K>[]): number =>
@@ -73,7 +77,7 @@ export function countsOf(records: RecordsByKind, now: Instant): Holdings['counts
   return {
     requests: records.requests.length,
     jobs: records.jobs.length,
-    files: new Set(KIND_NAMES.flatMap((kind) => filesOf<Kind>(kind, records[kind]))).size,
+    files: new Set(COUNTED.flatMap((kind) => filesOf<Kind>(kind, records[kind]))).size,
     comingJobs: count('jobs', comingJobs(now)),
     unbilledJobs: count('jobs', ...CHARGEABLE),
     draftInvoices: count('invoices', { status: 'draft' }),
