@@ -23,12 +23,13 @@ const UNWANTED_FEATURES = [
 ];
 
 export default defineConfig({
+  testDir: 'test',
   testMatch: '*.spec.ts',
   fullyParallel: true,
   // The fault tests mostly wait for timeouts, so they run beside the browser's.
   workers: 4,
   projects: [
-    { name: 'faults', testDir: 'test/faults', workers: 2 },
+    { name: 'server', testIgnore: 'test/e2e/**', workers: 2 },
     { name: 'browser', testDir: 'test/e2e', workers: 3 },
   ],
   timeout: 120_000,
