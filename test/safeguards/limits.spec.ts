@@ -15,19 +15,24 @@ function expectRefused({ status, body }, expectedStatus, limit) {
   expect([status, body.message]).toEqual([expectedStatus, expect.stringContaining(limit)]);
 }
 
-/** Announces a gigabyte and sends none of it, so only a server that refuses it unread answers at all. */
-async function announceHuge(server, { token }, path, type = 'multipart/form-data; boundary=b') {
-  const headers = {
-    'Content-Type': type,
-    'Content-Length': 2 ** 30,
-    ...(token && { Authorization: `Bearer ${token}` }),
-  };
-  const call = request(server.url + path, { method: 'POST', headers });
-  call.flushHeaders();
-  const [response] = await once(call, 'response');
-  const answer = { status: response.statusCode, body: await json(response) };
-  call.destroy();
-  return answer;
+const FILE = {
+  type: 'multipart/form-data; boundary=b',
+  start: '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
+};
+
+/**
+ * Two requests that never end, so only a server that stops reading answers at all. One announces a gigabyte and
+ * sends nothing. The other announces nothing, and stops a little past the limit.
+ */
+async function expectRefusedUnread(url, { token }, mostMib, limit, { type, start } = FILE) {
+  for (const length of [{ 'Content-Length': 2 ** 30 }, undefined]) {
+    const headers = { 'Content-Type': type, ...length, ...(token && { Authorization: `Bearer ${token}` }) };
+    const call = request(url, { method: 'POST', headers });
+    call.write(length ? '' : padded(Buffer.from(start), mostMib * MIB + 1_000));
+    const [response] = await once(call, 'response');
+    expectRefused({ status: response.statusCode, body: await json(response) }, 413, limit);
+    call.destroy();
+  }
 }
 
 test('a photo of 10 MiB and a PDF of 25 MiB are taken, and a byte more is refused', async ({ server }) => {
@@ -40,7 +45,7 @@ test('a photo of 10 MiB and a PDF of 25 MiB are taken, and a byte more is refuse
   ]) {
     await caller.post(path, fileForm(padded(file, most * MIB)));
     expectRefused(await caller.send('POST', path, fileForm(padded(file, most * MIB + 1))), 413, `${most} MB`);
-    expectRefused(await announceHuge(server, caller, path), 413, `${most} MB`);
+    await expectRefusedUnread(server.url + path, caller, 25, `${most} MB`);
   }
 });
 
@@ -79,7 +84,7 @@ test('an import of 10 MiB and 50,000 rows is read, and one past either is refuse
     unpacksHuge,
   ])
     expectRefused(await owner.send('POST', path, importForm(content)), 413, '10 MB and 50,000 rows');
-  expectRefused(await announceHuge(server, owner, path), 413, '10 MB and 50,000 rows');
+  await expectRefusedUnread(server.url + path, owner, 10, '10 MB and 50,000 rows');
 });
 
 test('a body, a text, an amount and an invoice are taken at their limit, and past it the refusal names it', async ({
@@ -88,7 +93,10 @@ test('a body, a text, an amount and an invoice are taken at their limit, and pas
   const owner = await server.newOwner();
   const { id: customerId } = await owner.post('/customers', '{"name": "Helen"}'.padEnd(MIB));
   expectRefused(await owner.send('POST', '/customers', '{"name": "Helen"}'.padEnd(MIB + 1)), 413, '1 MiB');
-  expectRefused(await announceHuge(server, owner, '/customers', 'application/json'), 413, '1 MiB');
+  await expectRefusedUnread(`${server.url}/customers`, owner, 1, '1 MiB', {
+    type: 'application/json',
+    start: '{',
+  });
 
   const job = { customerId, title: 'Clean', start: '2027-01-04T14:00:00Z', end: '2027-01-04T15:00:00Z' };
   const line = { description: 'Clean', qty: 1, unitPriceMinor: 1 };
@@ -112,7 +120,7 @@ test('a body, a text, an amount and an invoice are taken at their limit, and pas
   }
 });
 
-test('of far too many codes or public uploads at once, just the hourly limit get through', async ({
+test('of far too many codes, public uploads or bookings at once, just the hourly limit get through', async ({
   server,
 }) => {
   const { slug } = (await server.newOwner()).business;
@@ -122,6 +130,12 @@ test('of far too many codes or public uploads at once, just the hourly limit get
   for (const [most, what, newSubject, call] of [
     [5, 'sign-in codes', newEmail, (email) => askCode(server.stranger(), email)],
     [100, 'sign-in codes from one network', server.stranger, (caller) => askCode(caller, newEmail())],
+    [
+      5,
+      'booking requests',
+      server.stranger,
+      (caller) => caller.send('POST', `/public/${slug}/requests`, { name: 'Nora', email: newEmail() }),
+    ],
     [60, 'photos', server.stranger, (caller) => caller.send('POST', `/media?slug=${slug}`, fileForm(photo))],
   ]) {
     const subject = newSubject();

@@ -163,6 +163,19 @@ test('a change that came from a series, a merge or an import says so', async () 
   ]);
 });
 
+test("once a customer's details are erased, a history keeps who, when and how much, and no typed text", async () => {
+  const { owner, story } = await business();
+  const job = await addJob(owner, { start: '2027-02-02T14:00:00Z' });
+  await owner.patch(`/jobs/${job.id}`, { address: '9 Quay St', checklist: ['Feed Rex'], priceMinor: 9500 });
+  await owner.post(`/people/${job.customerId}/erase`);
+  const lines = await story(`/jobs/${job.id}`);
+  assert.equal(
+    lines[1],
+    'Dana Whitfield: Changed the price from $80.00 to $95.00; Changed the address; Changed the checklist',
+  );
+  assert.doesNotMatch(lines.join(), /Helen|Driftwood|Quay|Rex/);
+});
+
 test('a history comes in pages, newest first, and a later change shifts none of them', async () => {
   const owner = await server.newOwner();
   const path = `/jobs/${(await addJob(owner)).id}`;

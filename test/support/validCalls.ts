@@ -122,6 +122,14 @@ const ARRANGED = {
     caller: await server.signIn(),
     input: { inviteCode: owner.business.inviteCode },
   }),
+  async 'DELETE /me'({ server }) {
+    const caller = await server.signIn();
+    return { caller, input: { email: caller.email } };
+  },
+  async 'DELETE /business'({ server }) {
+    const caller = await server.newOwner();
+    return { caller, input: { name: caller.business.name } };
+  },
   'PUT /business/payments': () => ({ input: { secretKey: newId('rk_test'), webhookSecret: newId('whsec') } }),
   'PUT /business/payroll': () => ({
     input: {

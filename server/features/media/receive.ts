@@ -41,7 +41,12 @@ async function spool(request: FastifyRequest, limit: SizeLimit, file: string): P
   const limits = { fileSize: limit.bytes, files: 1, fields: 10, fieldSize: ENVELOPE_BYTES };
   let part: MultipartFile | undefined;
   try {
-    for await (part of request.files({ limits })) await writeFile(file, part.file, { mode: 0o600 });
+    for await (part of request.files({ limits })) {
+      const content = part.file;
+      // A file that announces no length would otherwise be read to its end before it is refused.
+      content.once('limit', () => content.destroy());
+      await writeFile(file, content, { mode: 0o600 });
+    }
   } catch (error) {
     // A full disk is our fault, and the device must try again.
     if ((error as NodeJS.ErrnoException).syscall) throw error;
