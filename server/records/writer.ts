@@ -126,7 +126,7 @@ export function createWriter(
         if (receipt) keepReceipt(tx, receipt, answer);
         if (written.length > 0) {
           await afterWrite(tx, [...written], cause);
-          await logActivity(tx, cause.action, written);
+          logActivity(tx, cause.action, written);
         }
         return answer;
       }),
