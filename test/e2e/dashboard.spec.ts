@@ -129,6 +129,11 @@ test('Home counts the day, and each thing that needs the owner leads to just tho
   await page.getByRole('button', { name: '2 jobs have no cleaner' }).click();
   const listed = page.getByRole('button', { name: 'Standard clean' });
   await expect(listed).toHaveText([/Ben Ortiz/, /Carla Mendes/]);
-  await owner.patch(`/jobs/${loose.id}`, { assigneeIds });
+  await listed.first().click();
+  await button(page, 'Assign').click();
+  await page.getByRole('checkbox', { name: 'Ana Reyes' }).click();
+  await button(page, 'Save crew').click();
+  await expect.poll(() => owner.get(`/jobs/${loose.id}`)).toMatchObject({ assigneeIds });
+  await page.goBack();
   await expect(listed).toHaveText([/Carla Mendes/]);
 });

@@ -36,7 +36,7 @@ export function CrewField({ form }: { form: JobEditor }): ReactNode {
     const isTheirs = ({ memberId }: { memberId: string }): boolean => memberId === member.id;
     const hindrance = away.some(isTheirs) ? 'away' : overlaps.some(isTheirs) ? 'busy' : undefined;
     return (
-      <View key={member.id} className="min-w-36 grow basis-[40%] desk:grow-0 desk:basis-[32.5%]">
+      <View key={member.id} className="min-w-36 grow basis-[40%] desk:grow-0 desk:basis-54">
         <ChoiceChip
           multiple
           label={nameOnTeam(member)}
