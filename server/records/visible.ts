@@ -31,10 +31,11 @@ function seenBy(kind: Kind, viewer: Viewer, when: 'now' | 'ever'): SQL[] {
   }
   if (sight.through) {
     const { businessId, memberId, endedAt, [sight.through.assigned]: assigned } = jobAssignments;
+    // The offset keeps it one look-up a record. As a join, PostgreSQL may read all years' assignments for each.
     conditions.push(sql`exists (select from ${jobAssignments}
       where ${businessId} = ${table.businessId} and ${memberId} = ${member.id}
         and ${assigned} = ${once ? sql`any(${columnOf(kind, once)})` : columnOf(kind, sight.through.field)}
-        and (${endedAt} is null ${when === 'ever' ? sql`or ${endedAt} > ${table.createdAt}` : undefined}))`);
+        and (${endedAt} is null ${when === 'ever' ? sql`or ${endedAt} > ${table.createdAt}` : undefined}) offset 0)`);
   }
   return conditions;
 }

@@ -7,7 +7,7 @@ import type { Scope } from '../../records/storage';
 import { customers } from '../customers/tables';
 import { jobs } from '../jobs/tables';
 import { services } from '../services/tables';
-import { collections, movements } from './money';
+import { collections, movements, movementsByInvoice } from './money';
 
 type Rows = Promise<Named<BillingFigures>[]>;
 
@@ -31,7 +31,7 @@ export const byCustomer = ({ db, businessId }: Scope, range: DayRange): Rows =>
   prepared(
     db,
     sql`select name, summed.*
-      from (select customer_id as id, ${SUMS} from ${movements(businessId, range)} moved group by 1) summed
+      from (select customer_id as id, ${SUMS} from ${movementsByInvoice(businessId, range)} moved group by 1) summed
       join ${customers} using (id) where business_id = ${businessId} ${LARGEST_FIRST}`,
   );
 
@@ -54,7 +54,7 @@ export function byService({ db, businessId }: Scope, range: DayRange): Rows {
     sql`with moved as (
         select job_id, subtotal_minor, ${amounts},
           case when subtotal_minor > 0 and lines @? '$[*].jobId' then lines end as split
-        from ${movements(businessId, range)} moved
+        from ${movementsByInvoice(businessId, range)} moved
       ), parts as (
         select job_id, ${amounts} from moved where split is null
         union all

@@ -23,18 +23,40 @@ const invoiceOf = (businessId: string): SQL => sql`lateral (
 const receivedIn = (businessId: string, { from, to }: DayRange): SQL =>
   sql`payments.business_id = ${businessId} and payments.received_on between ${from} and ${to}`;
 
+const issuedIn = (businessId: string, { from, to }: DayRange): SQL =>
+  sql`invoices.business_id = ${businessId} and issue_date between ${from} and ${to} and ${isBilled}`;
+
 /** One row for each invoice issued on these days, and one for each payment received on them, with its invoice. */
 export function movements(businessId: string, range: DayRange): SQL {
-  const ofInvoice = sql`invoices.customer_id, job_id, lines, tax_rate, subtotal_minor, tax_minor, total_minor`;
+  const ofInvoice = sql`tax_rate, tax_minor, total_minor`;
   return sql`(
     select ${ofInvoice}, issue_date as day, 1 as issued, total_minor as billed, tax_minor as tax,
       written_off_minor as written_off, 0::bigint as refunded, 0::bigint as collected
     from ${invoices}
-    where business_id = ${businessId} and issue_date between ${range.from} and ${range.to} and ${isBilled}
+    where ${issuedIn(businessId, range)}
     union all
     select ${ofInvoice}, received_on, 0, 0::bigint, 0::bigint, 0::bigint, refunded_minor, ${kept}
     from ${payments}, ${invoiceOf(businessId)}
     where ${receivedIn(businessId, range)} and ${hasArrived} and ${isBilled})`;
+}
+
+/** The same amounts, with one row for each invoice. Only those that were issued earlier need looking up. */
+export function movementsByInvoice(businessId: string, range: DayRange): SQL {
+  const ofInvoice = sql`invoices.customer_id, invoices.job_id, invoices.lines, invoices.subtotal_minor`;
+  return sql`(
+    with matched as (
+      select * from (
+        select id, ${ofInvoice}, total_minor, tax_minor, written_off_minor from ${invoices} where ${issuedIn(businessId, range)}
+      ) issued full join (
+        select invoice_id, sum(refunded_minor)::bigint as refunded, sum(${kept})::bigint as collected
+        from ${payments} where ${receivedIn(businessId, range)} and ${hasArrived} group by invoice_id
+      ) received on id = invoice_id)
+    select ${ofInvoice}, total_minor as billed, tax_minor as tax, written_off_minor as written_off,
+      coalesce(refunded, 0) as refunded, coalesce(collected, 0) as collected
+    from matched invoices where id is not null
+    union all
+    select ${ofInvoice}, 0, 0, 0, refunded, collected
+    from matched, ${invoiceOf(businessId)} where matched.id is null and ${isBilled})`;
 }
 
 /**

@@ -23,10 +23,12 @@ export function shareAMinute(one: Span, other: Span): boolean {
 }
 
 function* overlapping(entry: Span): Steps<TimeEntry[]> {
+  const { start, end } = minutesCovered(entry);
+  const [gte, lt] = [start - REACH_MINUTES, end].map((minute) => new Date(minute * MINUTE_MS).toISOString());
   const others = {
     memberId: entry.memberId,
     id: { not: entry.id },
-    clockIn: { lt: new Date(minutesCovered(entry).end * MINUTE_MS).toISOString() },
+    clockIn: { gte, lt },
   };
   const finished = yield* find('timeEntries', { ...others, clockOut: { gt: entry.clockIn } });
   const running = entry.clockOut ? yield* find('timeEntries', { ...others, clockOut: null }) : [];
