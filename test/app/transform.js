@@ -7,6 +7,8 @@ const babel = createTransformer({ caller: { name: 'metro', bundler: 'jest' } });
 
 /** Flow types, and the calls that Jest lifts above a file's imports. */
 const NEEDS_BABEL = /@flow|jest\.mock\(/;
+/** ES modules and JSX. */
+const NEEDS_ESBUILD = /\b(import|export)\b|<\/|\/>/;
 const PLATFORM = 'process.env.EXPO_OS';
 
 module.exports = {
@@ -17,6 +19,7 @@ module.exports = {
   process(source, path, options) {
     const forPlatform = source.replaceAll(PLATFORM, `'${options.transformerConfig.platform}'`);
     if (NEEDS_BABEL.test(source)) return babel.process(forPlatform, path, options);
+    if (path.endsWith('.js') && !NEEDS_ESBUILD.test(source)) return { code: forPlatform };
     return transformSync(forPlatform, {
       sourcefile: path,
       loader: /\.(tsx?)$/.exec(path)?.[1] ?? 'jsx',

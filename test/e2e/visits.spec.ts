@@ -121,7 +121,7 @@ test('a note that is being typed as its job is deleted still reaches the office'
   await field(page, 'Your note').fill('Nobody was home.');
   const told = page.waitForResponse(
     async (answer) =>
-      answer.url().includes('/sync?') && JSON.stringify((await answer.json()).deleted).includes(id),
+      answer.url().includes('/sync?') && Boolean((await answer.json()).rows.jobs?.[0].deleted),
   );
   await Promise.all([told, owner.delete(`/jobs/${id}`)]);
   await button(page, 'Send to the office').click();
