@@ -67,7 +67,7 @@ test('the CSV opens cleanly in Excel, and formulas stay text', async () => {
   assert.equal(headers.get('content-type'), 'text/csv; charset=utf-8');
   assert.deepEqual(String(body).split('\r\n'), [
     '\uFEFFName,Date,Clock in,Clock out,Minutes,Hours,Hourly rate,Wage,Currency,Job,Customer,Flags,Edited by,Edit reason',
-    `"'=Łucja ""Lu"", Żółć",2027-01-12,2027-01-12 09:00,2027-01-12 11:30,150,2.50,20.00,50.00,USD,'@SUM(A1),Helen Marsh,,Dana Whitfield,"'-flat\n=phone"`,
+    `"'=Łucja ""Lu"", Żółć",2027-01-12,2027-01-12 09:00,2027-01-12 11:30,150,2.50,20.00,50.00,USD,'@SUM(A1),Helen Marsh,,Dana Whitfield,"'-flat\n'=phone"`,
     `"'=Łucja ""Lu"", Żółć",2027-01-12,2027-01-12 23:30,2027-01-13 00:20,50,0.83,20.00,16.67,USD,Travel,,,,`,
     '',
   ]);
