@@ -35,7 +35,9 @@ export const test = base.extend({
     const errors = [];
     await provide(async (path, { as: person, viewport = PHONE, permissions, ...options } = {}) => {
       const ordinary = person && Object.keys(options).length === 0;
-      const device = (ordinary && wipedDevices.pop()) || (await newDevice(browser, server.url, options));
+      const device =
+        (ordinary && wipedDevices.pop()) ||
+        (await newDevice(browser, server.url, { viewport: PHONE, ...options }));
       devices.push([device, ordinary]);
       const { page } = device;
       const context = page.context();
