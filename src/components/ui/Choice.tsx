@@ -85,7 +85,7 @@ export function Segments<Value extends string>({
         >
           <View
             className={clsx(
-              'grow items-center justify-center rounded-full px-2',
+              'grow items-center justify-center rounded-full px-[8px] desk:px-3',
               option === value && 'bg-white',
             )}
           >

@@ -11,6 +11,7 @@ export const admin = [
   ['/jobs', 'Scheduled'],
   ['/jobs/new', 'Deep clean', /^Service type/],
   ['/jobs/[id]', 'Floor plan'],
+  ['/jobs/[id]', /Dana/, 'Reassign'],
   ['/jobs/[id]/edit', 'Today', /in a calendar/],
   ['/calendar', '15', 'Month'],
   ['/calendar', /job/, 'Week'],

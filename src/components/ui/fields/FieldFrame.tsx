@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from '../Text';
@@ -44,6 +44,15 @@ export function useField<Value, Values extends FieldValues>({
   };
 }
 
+interface FieldFrameProps extends FrameProps {
+  error?: string;
+  /** For the control to name the hint or the error by. */
+  noteId?: string;
+  /** Lets the frame take the focus, for a control that offers no way to. */
+  ref?: Ref<View>;
+  children: ReactNode;
+}
+
 export function FieldFrame({
   label,
   aside,
@@ -52,9 +61,10 @@ export function FieldFrame({
   noteId,
   className,
   children,
-}: FrameProps & { error?: string; noteId?: string; children: ReactNode }): ReactNode {
+  ref,
+}: FieldFrameProps): ReactNode {
   return (
-    <View className={clsx('gap-1.5', className)}>
+    <View {...(ref && { ref, tabIndex: -1 as const })} className={clsx('gap-1.5 outline-none', className)}>
       <View className="flex-row items-end justify-between gap-2 px-0.5">
         <Text variant="label" className="shrink">
           {label}

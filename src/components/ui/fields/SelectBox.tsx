@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   placeholder: { color: palette.muted },
   hidden: { display: 'none' },
   page: { flex: 1, backgroundColor: palette.white },
+  asTallAsItsRows: { flex: -1 },
   panel: {
     width: lengths.sheet,
     alignSelf: 'center',
@@ -80,6 +81,8 @@ export function SelectBox({
   const [open, setOpen] = useState(false);
   const [typed, setTyped] = useState('');
   const chosen = options.find((option) => option.value === value);
+  const searchable = Boolean(create) || options.length >= SEARCH_FROM;
+  const height = desk && !searchable && styles.asTallAsItsRows;
   useFocusReturn(open);
 
   const folded = useMemo(
@@ -106,7 +109,7 @@ export function SelectBox({
   const head = (
     <View className="border-b border-line bg-white">
       <SheetHead title={label} onClose={() => setOpen(false)} />
-      {(create || options.length >= SEARCH_FROM) && (
+      {searchable && (
         <SearchBox
           placeholder="Search"
           value={typed}
@@ -171,6 +174,7 @@ export function SelectBox({
         keyboardShouldPersistTaps: 'handled',
         initialNumToRender: 16,
         windowSize: 5,
+        style: [styles.page, height],
         ListHeaderComponent: head,
         stickyHeaderIndices: [0],
       }}
@@ -181,7 +185,7 @@ export function SelectBox({
       style={[styles.box, invalid && styles.invalid, Boolean(compact) && styles.compactBox]}
       zIndex={0}
       textStyle={styles.text}
-      modalContentContainerStyle={[styles.page, desk && styles.panel]}
+      modalContentContainerStyle={[styles.page, desk && styles.panel, height]}
       searchContainerStyle={styles.hidden}
     />
   );

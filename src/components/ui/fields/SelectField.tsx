@@ -11,9 +11,9 @@ type SelectFieldProps<Values extends FieldValues> = FieldProps<Values> &
 
 export function SelectField<Values extends FieldValues>(props: SelectFieldProps<Values>): ReactNode {
   const { label, options, placeholder, create, onChosen } = props;
-  const { value, error, set } = useField<string, Values>(props);
+  const { value, error, set, register } = useField<string, Values>(props);
   return (
-    <FieldFrame {...props} error={error}>
+    <FieldFrame {...props} error={error} ref={register}>
       <SelectBox
         {...{ label, options, placeholder, create, value }}
         invalid={Boolean(error)}
