@@ -1,6 +1,5 @@
 /** One short write shuts everyone out. A task then takes the rest apart, and can begin again at any point. */
 import { eq, sql } from 'drizzle-orm';
-import { later } from '@/domain/records/steps';
 import { faultOf } from '../../adapters/paymentsHttp';
 import { type Db, prepared } from '../../db/database';
 import { stamps } from '../../db/tables';
@@ -16,7 +15,8 @@ import { businesses } from './tables';
 const ROWS_AT_ONCE = 2_000;
 
 interface Remains {
-  businessId: string;
+  /** Not `businessId`, since a task that fails once its business is gone is not tried again. */
+  closedId: string;
   /** Stripe's ids of the payment pages that were open. */
   sessionIds: string[];
 }
@@ -25,7 +25,8 @@ interface Remains {
 export async function closeBusiness(tx: Transaction): Promise<void> {
   const { db, businessId } = tx;
   const sessionIds = (await openCheckouts(tx)).flatMap(({ sessionId }) => sessionId ?? []);
-  await tx.run(later('purgeBusiness', { sessionIds }));
+  const remains: Remains = { closedId: businessId, sessionIds };
+  await prepared(db, sql`select from graphile_worker.add_job('purgeBusiness', ${JSON.stringify(remains)})`);
   await db.update(members).set({ active: false, userId: null }).where(eq(members.businessId, businessId));
   await db.delete(businesses).where(eq(businesses.businessId, businessId));
 }
@@ -34,7 +35,7 @@ export async function closeBusiness(tx: Transaction): Promise<void> {
  * Every table with a `business_id`, read from the catalog so that no new one is forgotten. Each comes before
  * those that it refers to. The stamp goes last of all, and takes the Stripe keys with it.
  */
-const tablesToEmpty = (db: Db): Promise<{ name: string }[]> =>
+const tablesToEmpty = (db: Db): Promise<{ name: string; referrers: string | null }[]> =>
   prepared(
     db,
     sql`with recursive owned (id, depth) as (
@@ -42,26 +43,30 @@ const tablesToEmpty = (db: Db): Promise<{ name: string }[]> =>
         union all
         select conrelid, depth + 1 from pg_constraint join owned on confrelid = id
       ) cycle id set looped using path
-      select relname as name from owned join pg_class on oid = id
+      select relname as name,
+        (select string_agg(conrelid::regclass::text, ', ') from pg_constraint where confrelid = id) as referrers
+      from owned join pg_class on oid = id
       where relkind = 'r' and pg_table_is_visible(oid) and relname not in ('stamps', 'stripe_keys')
-      group by relname order by max(depth) desc`,
+      group by relname, id order by max(depth) desc`,
   );
 
 async function deleteRows(db: Db, businessId: string): Promise<void> {
-  for (const { name } of await tablesToEmpty(db)) {
+  for (const { name, referrers } of await tablesToEmpty(db)) {
     const table = sql.identifier(name);
+    const beyondOneBatch = sql`select from ${table} where business_id = ${businessId} offset ${ROWS_AT_ONCE} limit 1`;
+    // Not every foreign key has an index, so each deleted row would scan the dead ones that referred to it.
+    if (referrers && (await db.execute(beyondOneBatch)).rowCount) {
+      await db.execute(sql`vacuum (analyze, truncate false, index_cleanup on) ${sql.raw(referrers)}`);
+    }
     const batch = sql`delete from ${table}
       where ctid = any(array(select ctid from ${table} where business_id = ${businessId} limit ${ROWS_AT_ONCE}))`;
-    let batches = 0;
-    while ((await db.execute(batch)).rowCount) batches += 1;
-    // Not every foreign key has an index, so each later row that is deleted would scan these dead ones.
-    if (batches > 1) await db.execute(sql`vacuum (truncate false, index_cleanup on) ${table}`);
+    while ((await db.execute(batch)).rowCount);
   }
 }
 
 async function leaveStripe(
   { database: { db }, payments, publicUrl, secret }: Services,
-  { businessId, sessionIds }: Remains,
+  { closedId: businessId, sessionIds }: Remains,
 ): Promise<void> {
   const { secretKey } = await readKeys({ db, businessId }, secret);
   if (!secretKey) return;
@@ -76,7 +81,7 @@ async function leaveStripe(
 
 export async function purgeBusiness(services: Services, remains: Remains): Promise<void> {
   const { db } = services.database;
-  const { businessId } = remains;
+  const businessId = remains.closedId;
   // A service that is away holds up only its own part.
   const parts = [
     leaveStripe(services, remains),
