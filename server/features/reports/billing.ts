@@ -64,11 +64,13 @@ export function byService({ db, businessId }: Scope, range: DayRange): Rows {
             round((line -> 'qty')::numeric * (line -> 'unitPriceMinor')::numeric) amount
         ) lines where split is not null
       ), named as (
-        select coalesce(services.name, nullif(service_type, ''), 'No service') as name, of_job.*
-        from (select job_id, ${each((amount) => sql`sum(${amount})::bigint as ${amount}`)} from parts group by 1) of_job
-        left join lateral (
-          select service_id, service_type from ${jobs} where business_id = ${businessId} and id = job_id limit 1
-        ) job on true
+        select coalesce(services.name, nullif(service_type, ''), 'No service') as name, of_service.*
+        from (
+          select service_id, service_type, ${each((amount) => sql`sum(${amount})::bigint as ${amount}`)}
+          from parts left join lateral (
+            select service_id, service_type from ${jobs} where business_id = ${businessId} and id = job_id limit 1
+          ) job on true group by 1, 2
+        ) of_service
         left join ${services} on services.business_id = ${businessId} and services.id = service_id
       )
       select name as id, name, ${SUMS} from named group by name ${LARGEST_FIRST}`,
