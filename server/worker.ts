@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { Logger, run, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { isRefusal } from '@contracts/refusal';
 import { prepared } from './db/database';
 import { causeOf } from './log';
 import { getRecord } from './records/select';
@@ -36,7 +37,7 @@ function taskListOf(features: Feature[], services: Services): TaskList {
   for (const [name, task] of features.flatMap((feature) => Object.entries(feature.tasks?.(services) ?? {}))) {
     list[name] = (payload, job) =>
       task(payload as never, job).catch(async (error: Error) => {
-        if (await businessIsGone(services, payload as object)) return;
+        if (isRefusal(error, 'not_found') && (await businessIsGone(services, payload as object))) return;
         // The error's message is stored with the job.
         throw causeOf(error);
       });
