@@ -49,11 +49,14 @@ function taskListOf(features: Feature[], services: Services): TaskList {
 async function work(features: Feature[], services: Services, stopped: Promise<unknown>): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
   let name = '';
+  let locking: Promise<unknown> | undefined;
   const cutOff = new Promise((fail) => {
     events.once('pool:listen:error', fail).once('worker:getJob:error', fail);
     events.once('pool:listen:success', ({ client, workerPool }) => {
       name = workerPool.id;
-      client.query('select pg_advisory_lock(hashtextextended($1, 0))', [name]).catch(fail);
+      locking = Promise.resolve()
+        .then(() => client.query('select pg_advisory_lock(hashtextextended($1, 0))', [name]))
+        .catch(fail);
     });
   });
   const runner = await run({
@@ -70,7 +73,11 @@ async function work(features: Feature[], services: Services, stopped: Promise<un
       if (level === 'error' || level === 'warning') services.log.warn(message);
     }),
   });
-  if (await Promise.race([runner.promise, stopped, cutOff])) await runner.stop();
+  if (await Promise.race([runner.promise, stopped, cutOff])) {
+    // The lock follows the runner's LISTEN. Stopped before that has failed, it would release its connection twice.
+    await locking;
+    await runner.stop();
+  }
   // Its lock may live on in the pool, so it hands back by itself any job that it could not mark as ended.
   await prepared(services.database.db, sql`select graphile_worker.force_unlock_workers(array[${name}])`);
 }

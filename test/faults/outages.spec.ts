@@ -112,11 +112,11 @@ async function databaseFallsSilent(site) {
   const { customerId, lines, dueDate } = await addInvoice(owner);
 
   // One write is left holding the business's lock, with others queued behind it.
-  const invoices = await site.holdUp('invoices');
+  const numbering = await site.holdUp('counters');
   const writes = [1, 2, 3].map(() => owner.send('POST', '/invoices', { customerId, lines, dueDate }));
-  await invoices.reached();
+  await numbering.reached();
   line.silence();
-  await invoices.release();
+  await numbering.release();
   const elsewhere = addInvoice(callerOf(other.url, owner.token), { customerId });
   for (const answer of [...writes, owner.send('GET', '/health')])
     await expectUnavailable(answer, 'Crewlark is unavailable');
