@@ -64,7 +64,13 @@ export function DayGrid({ day, blocks, scale, assigneeId, onMove, onAskMove }: D
 
   return (
     <View ref={frameRef} collapsable={false} className="flex-1">
-      <Animated.ScrollView ref={scrollRef} onContentSizeChange={scrollToWork}>
+      <Animated.ScrollView
+        role="region"
+        aria-label="Hours of the day"
+        tabIndex={0}
+        ref={scrollRef}
+        onContentSizeChange={scrollToWork}
+      >
         <View className="flex-row">
           <View aria-hidden style={{ width: rulerWidth(scale) }}>
             {hours.map((hour) => (

@@ -19,7 +19,7 @@ interface CustomerFieldProps<Values extends FieldValues> extends Omit<FieldProps
 export function CustomerField<Values extends FieldValues>(props: CustomerFieldProps<Values>): ReactNode {
   const { optional, emptyLabel = 'No customer', onChosen } = props;
   const frame = { ...props, label: 'Customer' };
-  const { value, error, set } = useField<string, Values>(frame);
+  const { value, error, set, register } = useField<string, Values>(frame);
   const customers = useTable('customers');
   const [newName, setNewName] = useState<string>();
   const known = useCustomerOptions();
@@ -34,7 +34,7 @@ export function CustomerField<Values extends FieldValues>(props: CustomerFieldPr
   }
 
   return (
-    <FieldFrame {...frame} error={error}>
+    <FieldFrame {...frame} error={error} ref={register}>
       <SelectBox
         label={frame.label}
         options={options}
