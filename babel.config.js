@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Jest runs CommonJS only.
-  env: { test: { plugins: ['dynamic-import-node'] } },
-};
+module.exports = { presets: ['babel-preset-expo'] };
