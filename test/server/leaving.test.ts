@@ -82,6 +82,7 @@ test('deleting an account takes its email from every business, which keeps the n
   await cleaner.post(`/time-entries/${entry.id}/clock-out`);
   assertRefused(await cleaner.send('DELETE', '/me', { email: owner.email }), 400);
   await cleaner.delete('/me', { email: email.toUpperCase() }, { 'Idempotency-Key': 'leave' });
+  await server.tasksDone();
 
   assertRefused(await cleaner.send('GET', '/me'), 401);
   assert.deepEqual(await tracesOf(server, email), {});

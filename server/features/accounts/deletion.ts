@@ -2,6 +2,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { leaveForGood, requireFreeToLeave } from '@/domain/members/leaving';
 import type { Person } from '@/domain/members/joining';
+import { later } from '@/domain/records/steps';
 import type { Db } from '../../db/database';
 import { receipts } from '../../db/tables';
 import type { PersonCall } from '../../http/serve';
@@ -20,9 +21,17 @@ async function forgetEmail(tx: Transaction, memberId: string, email: string): Pr
   await overwrite(tx, 'messages', mails, (sent) =>
     sent.mail ? { ...sent, mail: { ...sent.mail, to: '' } } : sent,
   );
+  await tx.run(later('eraseEmail', { memberId, email }));
+}
+
+/** Old answers to the admins hold the member's record. Searching them is too slow for a write. */
+export async function eraseEmail(
+  db: Db,
+  { businessId, memberId, email }: Record<'businessId' | 'memberId' | 'email', string>,
+): Promise<void> {
   const quoted = JSON.stringify(email);
-  await tx.db.execute(sql`update ${receipts} set outcome = replace(outcome::text, ${quoted}, '""')::json
-    where business_id = ${tx.businessId} and strpos(outcome::text, ${quoted}) > 0 and strpos(outcome::text, ${memberId}) > 0`);
+  await db.execute(sql`update ${receipts} set outcome = replace(outcome::text, ${quoted}, '""')::json
+    where business_id = ${businessId} and strpos(outcome::text, ${quoted}) > 0 and strpos(outcome::text, ${memberId}) > 0`);
 }
 
 /** Their sessions go with them. */

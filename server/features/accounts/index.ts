@@ -15,7 +15,7 @@ import type { Feature } from '../../services';
 import { claimSlug } from '../business/slugs';
 import { businesses } from '../business/tables';
 import { members } from '../members/tables';
-import { deleteAccount } from './deletion';
+import { deleteAccount, eraseEmail } from './deletion';
 import { serveSessions } from './sessionRoutes';
 import { browserName, type Caller, callerFinder, endSession, startSession } from './sessions';
 import { mailCode, spendCode } from './signInCodes';
@@ -101,4 +101,5 @@ export const accountsFeature: Feature = {
       });
     });
   },
+  tasks: ({ database }) => ({ eraseEmail: (payload) => eraseEmail(database.db, payload) }),
 };

@@ -9,7 +9,7 @@ import { removeUploads } from '../media/sweep';
 import { places } from '../places/tables';
 
 /** What these have yet to delete must go, however long a service stays away. */
-const NEVER_GIVEN_UP = ['eraseTraces', 'purgeBusiness', 'removeUploads'];
+const NEVER_GIVEN_UP = ['eraseEmail', 'eraseTraces', 'purgeBusiness', 'removeUploads'];
 
 /** The queue keeps a task for good after its last try. */
 async function clearDeadTasks(db: Db): Promise<void> {

@@ -13,7 +13,6 @@ import {
 import { namesBusiness } from '@/domain/business/deletion';
 import { UNPAID } from '@/domain/invoices/status';
 import { sum } from '@/domain/money/amounts';
-import { plural } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';
 import { useRecords } from '@/hooks/useRecords';
 import { useBusiness, useFormat, useWorkspace } from '@/hooks/useSession';
