@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import Bowser from 'bowser';
-import { and, eq, getTableColumns, gt, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 import { addMs, DAY_MS, MINUTE_MS } from '@/domain/calendar/days';
 import type { Person } from '@/domain/members/joining';
 import type { Identity } from '@contracts/accounts';
@@ -9,6 +9,7 @@ import type { SignedInDevice } from '@contracts/sessions';
 import type { Instant } from '@contracts/stored';
 import { type Db, prepared } from '../../db/database';
 import { stamps } from '../../db/tables';
+import { AS_JSON } from '../../records/select';
 import { businesses } from '../business/tables';
 import { members } from '../members/tables';
 import { sessions, users } from './tables';
@@ -91,32 +92,19 @@ export async function endUnusedSessions(db: Db, now: Instant): Promise<void> {
 
 /** Every request asks this, so it is one prepared query. */
 export function callerFinder(db: Db): (token: string, now: Instant) => Promise<Caller | undefined> {
-  const { deletedAt: _memberDeleted, ...member } = getTableColumns(members);
-  const { deletedAt: _businessDeleted, ...business } = getTableColumns(businesses);
-  const { tokenHash, usedAt, userId } = sessions;
-  const query = db
-    .select({
-      tokenHash,
-      usedAt,
-      userId,
-      email: users.email,
-      member,
-      business,
-      stamp: stamps.stamp,
-      epoch: stamps.epoch,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, userId))
-    .leftJoin(members, and(eq(members.userId, userId), members.active))
-    .leftJoin(businesses, eq(businesses.businessId, members.businessId))
-    .leftJoin(stamps, eq(stamps.businessId, members.businessId))
-    .where(and(eq(tokenHash, sql.placeholder('hash')), gt(usedAt, sql.placeholder('usedAfter'))))
-    .prepare('caller');
-
   return async (token, now) => {
-    const [caller] = await query.execute({ hash: hashOf(token), usedAfter: addMs(now, -UNUSED_MS) });
+    const tokenHash = hashOf(token);
+    const [caller] = await prepared<Caller & { usedAt: Instant }>(
+      db,
+      sql`select token_hash as "tokenHash", used_at as "usedAt", users.id as "userId", users.email, stamp, epoch,
+          ${AS_JSON.members} as member, ${AS_JSON.businesses} as business
+        from ${sessions} join ${users} on users.id = sessions.user_id
+        left join ${members} on members.user_id = users.id and active
+        left join ${businesses} using (business_id) left join ${stamps} using (business_id)
+        where token_hash = ${tokenHash} and used_at > ${addMs(now, -UNUSED_MS)}`,
+    );
     if (caller && caller.usedAt < addMs(now, -NOTE_USE_MS)) {
-      await db.update(sessions).set({ usedAt: now }).where(eq(tokenHash, caller.tokenHash));
+      await db.update(sessions).set({ usedAt: now }).where(eq(sessions.tokenHash, tokenHash));
     }
     return caller;
   };

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { uniqueSlug } from '@/domain/business/codes';
 import type { Business } from '@contracts/business';
 import { refusal } from '@contracts/refusal';
-import type { Db } from '../../db/database';
+import { type Db, prepared } from '../../db/database';
+import { AS_JSON } from '../../records/select';
 import { businesses, slugs } from './tables';
 
 /** Takes `wanted` if nobody has ever had it, and otherwise the name with a random ending. */
@@ -17,7 +18,10 @@ export async function claimSlug(
 }
 
 export async function needBusinessAt(db: Db, slug: string): Promise<Business> {
-  const [business] = await db.select().from(businesses).where(eq(businesses.slug, slug.toLowerCase()));
-  if (!business) throw refusal('not_found', 'This booking link is not active');
-  return business;
+  const [found] = await prepared<{ business: Business }>(
+    db,
+    sql`select ${AS_JSON.businesses} as business from ${businesses} where slug = ${slug.toLowerCase()}`,
+  );
+  if (!found) throw refusal('not_found', 'This booking link is not active');
+  return found.business;
 }
