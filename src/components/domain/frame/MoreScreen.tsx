@@ -43,7 +43,7 @@ export function MoreScreen(): ReactNode {
         <Row
           icon="cloud-upload-outline"
           title="Waiting to send"
-          detail="Changes that the server does not have yet"
+          detail="What you did without a signal"
           onPress={() => router.push('/unsent')}
         />
       </RowCard>
