@@ -19,7 +19,7 @@ import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { crewlark } from '@/services/crewlark';
 import { sessionEndpoints, type SignedInDevice } from '@contracts/sessions';
-import { ServerNotice } from '../privacy/ServerNotice';
+import { AskedNotice } from '../AskedNotice';
 import { useSignedInDevices } from './useSignedInDevices';
 
 const nameOf = ({ device }: SignedInDevice): string => device ?? 'Unknown device';
@@ -71,7 +71,7 @@ export function SignedInDevices(): ReactNode {
 
   return (
     <Section title="Where you are signed in">
-      <ServerNotice of={loading} />
+      <AskedNotice of={loading} />
       {devices.length > 0 && (
         <RowCard>
           {devices.map((one) => (

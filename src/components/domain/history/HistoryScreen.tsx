@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/useNow';
 import { useFormat } from '@/hooks/useSession';
 import type { AnswerOf } from '@contracts/endpoint';
 import { historyEndpoints, type HistoryItem, type HistoryKind } from '@contracts/history';
-import { AskedNotice } from '../reports/AskedNotice';
+import { AskedNotice } from '../AskedNotice';
 
 const PAGE_SIZE = 30;
 

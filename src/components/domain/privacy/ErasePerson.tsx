@@ -8,7 +8,7 @@ import { useTable } from '@/hooks/useRecords';
 import { useWorkspace } from '@/hooks/useSession';
 import { erasureEndpoints, type Holdings } from '@contracts/erasure';
 import { Consequences } from './Consequences';
-import { ServerNotice } from './ServerNotice';
+import { AskedNotice } from '../AskedNotice';
 import { erasureInWords, whoTheyAre } from './wording';
 
 function Cautions({ held: { id, standing, customerId, counts } }: { held: Holdings }): ReactNode {
@@ -89,7 +89,7 @@ export function ErasePerson({ id, list }: { id: string; list: string }): ReactNo
           <Consequences {...erasureInWords(held)} />
         </>
       ) : (
-        <ServerNotice of={asked} />
+        <AskedNotice of={asked} />
       )}
     </Screen>
   );

@@ -3,12 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { Avatar, EmptyPanel, Row, RowCard, Screen, SearchBox } from '@/components/ui';
 import { useAsked } from '@/hooks/useAsked';
 import { erasureEndpoints } from '@contracts/erasure';
-import { ServerNotice } from './ServerNotice';
+import { AskedNotice } from '../AskedNotice';
 import { whoTheyAre } from './wording';
 
 function Matches({ q }: { q: string }): ReactNode {
   const asked = useAsked(erasureEndpoints.search, { q });
-  if (asked.state !== 'ready') return <ServerNotice of={asked} />;
+  if (asked.state !== 'ready') return <AskedNotice of={asked} />;
   const people = asked.answer!.items;
   if (people.length === 0) {
     return (

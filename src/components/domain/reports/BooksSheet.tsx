@@ -28,7 +28,7 @@ import {
   type Remark,
   type Target,
 } from '@contracts/reports';
-import { AskedNotice } from './AskedNotice';
+import { AskedNotice } from '../AskedNotice';
 import { BooksSettings } from './BooksSettings';
 
 function Remarks({

@@ -25,7 +25,7 @@ import { useToday } from '@/hooks/useNow';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import { monthEndEndpoint, type OpenItems } from '@contracts/reports';
 import type { Day } from '@contracts/stored';
-import { AskedNotice } from './AskedNotice';
+import { AskedNotice } from '../AskedNotice';
 import { CLOSING_STEPS } from './closingSteps';
 import { ExportList } from './ExportList';
 

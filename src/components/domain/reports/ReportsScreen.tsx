@@ -12,7 +12,7 @@ import { useSearch } from '@/hooks/useSearch';
 import { useFormat } from '@/hooks/useSession';
 import { REPORT_NAMES, reportEndpoints, type ReportName } from '@contracts/reports';
 import { PeriodPicker } from '../time/PeriodPicker';
-import { AskedNotice } from './AskedNotice';
+import { AskedNotice } from '../AskedNotice';
 import { ReportSummary } from './ReportSummary';
 import { ReportTable } from './ReportTable';
 import { RowSheet } from './RowSheet';
