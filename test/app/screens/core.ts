@@ -53,7 +53,6 @@ export const staff = [
   ['/my-jobs', 'Helen Marsh'],
   ['/jobs/[id]', 'Start job and clock in'],
   ['/calendar', /jobs? on/, 'Day'],
-  ['/clock', 'Clock out', /^Clock in$/],
   ['/hours', 'Pay before tax'],
   ['/propose-times', /Clock.in|Start/],
   ['/unsent', 'Waiting to send'],

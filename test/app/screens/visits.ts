@@ -6,7 +6,11 @@ export const admin = [
   ['/office-notes', 'Mark as read'],
 ];
 
-export const staff = [['/office-notes/new', 'Your note']];
+export const staff = [
+  ['/office-notes/new', 'Your note'],
+  // Last of all, since someone who is clocked in cannot delete their account.
+  ['/clock', 'Clock out', /^Clock in$/],
+];
 
 export async function addRecords({ owner, customer, job }) {
   await owner.change('updateJob', { id: job.id, checklist: ['Inside oven'] });

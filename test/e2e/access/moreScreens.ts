@@ -15,6 +15,7 @@ export const moreScreens = [
   ['/jobs/[id]', 'Keep', 'More actions', 'Delete job'],
   ['/jobs/[id]', 'Photo 1 of 1', 'Photo 1'],
   ['/jobs/[id]', 'Tell the office', /^Report money/],
+  ['/calendar', /(0|No) jobs on/, 'Day', 'Next day'],
   ['/calendar', 'Move job', 'Day', 'Move Helen Marsh'],
   ['/invoices/[id]', 'Duplicate', 'More actions'],
   ['/customers/[id]', 'Save billing', /One invoice a visit/],

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   placeholder: { color: palette.muted },
   hidden: { display: 'none' },
   page: { flex: 1, backgroundColor: palette.white },
-  asTallAsItsRows: { flex: -1 },
+  asTallAsItsRows: { flex: 0, flexGrow: 0, flexShrink: 1, flexBasis: 'auto' },
   panel: {
     width: lengths.sheet,
     alignSelf: 'center',
@@ -130,7 +130,7 @@ export function SelectBox({
         role="radio"
         aria-checked={option === chosen}
         onPress={() => choose(option)}
-        className="min-h-13 flex-row items-center gap-3 px-gutter py-2 hover:bg-soft active:bg-blue-fill web:scroll-mt-36 web:-outline-offset-2"
+        className="min-h-13 flex-row items-center gap-3 px-gutter py-2 hover:bg-soft active:bg-blue-fill web:scroll-mt-36"
       >
         {creates && <Icon name="add" />}
         <View className="flex-1">
