@@ -50,6 +50,7 @@ test('a double tap on Complete does not start the job that moves up into its pla
   await button(page, 'Complete job and move on').dblclick({ delay: 60 });
   await expect(button(page, /Grace Lund|Walter Kim/)).toHaveText([/Scheduled.*Walter Kim/, /Grace Lund/]);
   await button(page, /Grace Lund/).click();
-  await button(page, 'Next: Walter Kim').click();
+  await button(page, 'Next: Walter Kim').dblclick({ delay: 60 });
   await expect(page).toHaveTitle(/Walter Kim/);
+  await expect(button(page, 'Start job')).toBeEnabled();
 });

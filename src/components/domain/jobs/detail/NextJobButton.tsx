@@ -4,8 +4,10 @@ import { Button } from '@/components/ui';
 import { customerName } from '@/domain/customers/names';
 import { isOpen } from '@/domain/jobs/status';
 import { useTable } from '@/hooks/useRecords';
-import { useJustTapped } from '../../time/doubleTap';
+import { outlastDoubleTap, useJustTapped } from '../../time/doubleTap';
 import { useMyJobsToday } from '../useMyJobsToday';
+
+const open = async (id: string): Promise<void> => router.replace(`/jobs/${id}`);
 
 /** From a finished job to the address and the access notes of the day's next. */
 export function NextJobButton(): ReactNode {
@@ -18,7 +20,7 @@ export function NextJobButton(): ReactNode {
       icon="arrow-forward"
       label={`Next: ${customerName(customers.get(next.customerId))}`}
       busy={justTapped}
-      onPress={() => router.replace(`/jobs/${next.id}`)}
+      onPress={() => outlastDoubleTap(open(next.id))}
     />
   );
 }
