@@ -73,7 +73,7 @@ export function ReportTable({ report, rows, empty, ...list }: ReportTableProps):
           }
         />
       )}
-      empty={<>{empty && <EmptyPanel icon="bar-chart-outline" {...empty} />}</>}
+      empty={<View>{empty && <EmptyPanel icon="bar-chart-outline" {...empty} />}</View>}
     />
   );
 }
