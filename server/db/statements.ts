@@ -16,28 +16,39 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const spellings = new WeakMap<Table | Column, string>();
 
+interface LaidOut {
+  /** Of its text. */
+  parts: string[];
+  values: unknown[];
+}
+
+const places: string[] = [];
+
 /** As `dialect.sqlToQuery`, which tries a dozen classes on each piece, but for the few kinds of piece that we use. */
-function layOut(piece: unknown, values: unknown[]): string {
-  if (piece instanceof StringChunk) return piece.value.join('');
-  if (piece instanceof SQL)
-    return piece.queryChunks.reduce<string>((text, next) => text + layOut(next, values), '');
-  if (piece instanceof Name) return dialect.escapeName(piece.value);
-  if (piece instanceof Column || piece instanceof Table) {
+function layOut(piece: unknown, laid: LaidOut = { parts: [], values: [] }): LaidOut {
+  const { parts, values } = laid;
+  if (piece instanceof StringChunk) parts.push(...piece.value);
+  else if (piece instanceof SQL) for (const next of piece.queryChunks) layOut(next, laid);
+  else if (piece instanceof Name) parts.push(dialect.escapeName(piece.value));
+  else if (piece instanceof Column || piece instanceof Table) {
     if (!spellings.has(piece)) spellings.set(piece, dialect.sqlToQuery(sql`${piece}`).sql);
-    return spellings.get(piece)!;
+    parts.push(spellings.get(piece)!);
+  } else if (piece !== undefined) {
+    const place = values.push(piece instanceof Param ? piece.value : piece);
+    parts.push((places[place] ??= `$${place}`));
   }
-  return piece === undefined ? '' : `$${values.push(piece instanceof Param ? piece.value : piece)}`;
+  return laid;
 }
 
 /** SQL without parameters, laid out once instead of at each query. */
-export const rendered = (parts: SQL[]): SQL => sql.raw(layOut(sql.join(parts, sql`, `), []));
+export const rendered = (list: SQL[]): SQL => sql.raw(layOut(sql.join(list, sql`, `)).parts.join(''));
 
 /** PostgreSQL takes an unknown list to be ten long, so for a list of one it would plan again each time. */
 export const isAmong = (values: unknown[]): SQL =>
   values.length === 1 ? sql`= ${values[0]}` : sql`= any(${sql.param(values)})`;
 
-/** All that a transaction sends before its next wait leaves in one packet. Sending is a quarter of a server's work. */
-export async function send<Row>({ $client: client }: Db, query: pg.QueryConfig): Promise<Row[]> {
+/** All that a transaction sends before its next wait leaves in one packet. */
+export async function send<Row>({ $client: client }: Db, query: string | pg.QueryConfig): Promise<Row[]> {
   if (client instanceof pg.Client) {
     const { stream } = client.connection;
     stream.cork();
@@ -46,21 +57,29 @@ export async function send<Row>({ $client: client }: Db, query: pg.QueryConfig):
   return (await client.query(query)).rows;
 }
 
-const names = new Map<string, string>();
+/** The statements so far, found part by part: to join and hash a long text at each query is slow. */
+interface Known {
+  next: Map<string, Known>;
+  named?: { name: string; text: string };
+}
+const known: Known = { next: new Map() };
+let count = 0;
 
 /**
  * Runs SQL as a statement that each connection parses once, and plans once if it can. Its text must not vary with
  * the data, so pass a list as one `sql.param`.
  */
 export function prepared<Row = unknown>(db: Db, statement: SQL): Promise<Row[]> {
-  const values: unknown[] = [];
-  const text = layOut(statement, values);
-  if (!names.has(text)) names.set(text, `statement_${names.size}`);
-  return send(db, { name: names.get(text), text, values, types });
+  const { parts, values } = layOut(statement);
+  let found = known;
+  for (const part of parts)
+    found = found.next.get(part) ?? found.next.set(part, { next: new Map() }).get(part)!;
+  const { name, text } = (found.named ??= { name: `statement_${count++}`, text: parts.join('') });
+  return send(db, { name, text, values, types });
 }
 
 /** For SQL whose best plan depends on its values, as a search's does. */
 export function plannedAfresh<Row = unknown>(db: Db, statement: SQL): Promise<Row[]> {
-  const values: unknown[] = [];
-  return send(db, { text: layOut(statement, values), values, types });
+  const { parts, values } = layOut(statement);
+  return send(db, { text: parts.join(''), values, types });
 }

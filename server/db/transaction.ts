@@ -26,10 +26,10 @@ export async function within<T>(pool: pg.Pool, begin: string, work: (db: Db) => 
   unanswered.set(db, []);
   let broken = false;
   try {
-    leaveRunning(db, send(db, { text: begin }));
+    leaveRunning(db, send(db, begin));
     const result = await work(db);
     // After a statement that has failed, PostgreSQL takes this for a rollback.
-    leaveRunning(db, send(db, { text: 'commit' }));
+    leaveRunning(db, send(db, 'commit'));
     await allAnswered(db);
     return result;
   } catch (error) {
