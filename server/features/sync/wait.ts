@@ -1,7 +1,10 @@
 import { WAIT_SECONDS } from '@contracts/sync';
 import type { MemberCall } from '../../http/serve';
 import type { Services } from '../../services';
+import { pauseBeforeWaking } from './pace';
 import { isCurrent, latestStamp, type Position } from './position';
+
+let waiting = 0;
 
 /**
  * Resolves with whether the business has changed: at once for a change that concerns the caller, and otherwise when
@@ -14,23 +17,28 @@ export function waitForNews(
 ): Promise<boolean> {
   let changed = false;
   let timer: ReturnType<typeof setTimeout>;
+  let waking: typeof timer | undefined;
   let unwatch: () => void;
+  waiting++;
 
   return new Promise<boolean>((resolve, reject) => {
     const answer = (): void => resolve(changed);
     timer = setTimeout(answer, WAIT_SECONDS * 1_000);
     reply.raw.once('close', answer);
+    function wake(): void {
+      changed = true;
+      waking ??= setTimeout(answer, pauseBeforeWaking(waiting));
+    }
     // Watching begins before the stamp is read, so that no change falls between the two.
     unwatch = changes.watch(business.id, (audience) => {
       changed = true;
-      if (actor.role === 'admin' || audience === 'everyone' || audience.includes(actor.id)) answer();
+      if (actor.role === 'admin' || audience === 'everyone' || audience.includes(actor.id)) wake();
     });
-    latestStamp(database.db, business.id).then(
-      (stamp) => isCurrent(position, stamp) || resolve(true),
-      reject,
-    );
+    latestStamp(database.db, business.id).then((stamp) => isCurrent(position, stamp) || wake(), reject);
   }).finally(() => {
+    waiting--;
     clearTimeout(timer);
+    clearTimeout(waking);
     unwatch();
   });
 }
