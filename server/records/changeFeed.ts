@@ -11,6 +11,8 @@ export interface ChangeFeed {
   announce(businessId: string, audience?: Audience): void;
   /** Tells of each change to the business, until the function that it gives is called. */
   watch(businessId: string, hear: (audience: Audience) => void): () => void;
+  /** How many milliseconds ago it last heard of the business, or may have missed doing so. */
+  quietFor(businessId: string): number;
   /** Ends every wait. */
   close(): void;
 }
@@ -21,14 +23,21 @@ export function openChangeFeed({ lifeline, db }: Database, log: FastifyBaseLogge
     waiting.eventNames().forEach((businessId) => waiting.emit(businessId, 'everyone'));
   const warn = ({ message, code }: NodeJS.ErrnoException): void =>
     log.warn(`The database cannot be reached: ${message || code}`);
+  const heardAt = new Map<string, number>();
+  let connectedAt = 0;
   let closed = false;
 
   lifeline.events
     .on('notice', (notice) => {
       const [businessId, ...named] = notice.split(',');
+      heardAt.set(businessId, performance.now());
       waiting.emit(businessId, named[0] === 'everyone' ? 'everyone' : named);
     })
-    .on('connected', wakeAll)
+    .on('connected', () => {
+      heardAt.clear();
+      connectedAt = performance.now();
+      wakeAll();
+    })
     .on('lost', warn);
 
   return {
@@ -41,6 +50,7 @@ export function openChangeFeed({ lifeline, db }: Database, log: FastifyBaseLogge
       waiting.on(businessId, hear);
       return () => waiting.off(businessId, hear);
     },
+    quietFor: (businessId) => performance.now() - (heardAt.get(businessId) ?? connectedAt),
     close() {
       closed = true;
       wakeAll();

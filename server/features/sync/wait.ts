@@ -12,7 +12,7 @@ let waiting = 0;
  */
 export function waitForNews(
   { database, changes }: Services,
-  { business, actor, reply }: MemberCall,
+  { business, actor, caller, reply }: MemberCall,
   position: Position,
 ): Promise<boolean> {
   let changed = false;
@@ -29,12 +29,14 @@ export function waitForNews(
       changed = true;
       waking ??= setTimeout(answer, pauseBeforeWaking(waiting));
     }
-    // Watching begins before the stamp is read, so that no change falls between the two.
     unwatch = changes.watch(business.id, (audience) => {
       changed = true;
       if (actor.role === 'admin' || audience === 'everyone' || audience.includes(actor.id)) wake();
     });
-    latestStamp(database.db, business.id).then((stamp) => isCurrent(position, stamp) || wake(), reject);
+    if (!isCurrent(position, caller.stamp!)) return wake();
+    // A change may have fallen between the caller's look-up and the watch.
+    if (changes.quietFor(business.id) <= reply.elapsedTime)
+      latestStamp(database.db, business.id).then((stamp) => isCurrent(position, stamp) || wake(), reject);
   }).finally(() => {
     waiting--;
     clearTimeout(timer);
