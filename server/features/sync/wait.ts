@@ -27,7 +27,9 @@ export function waitForNews(
     reply.raw.once('close', answer);
     function wake(): void {
       changed = true;
-      waking ??= setTimeout(answer, pauseBeforeWaking(waiting));
+      const pause = pauseBeforeWaking(waiting);
+      if (pause === 0) answer();
+      else waking ??= setTimeout(answer, pause);
     }
     unwatch = changes.watch(business.id, (audience) => {
       changed = true;
