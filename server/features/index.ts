@@ -5,15 +5,16 @@ import { billingFeature } from './billing';
 import { businessFeature } from './business';
 import { clearingFeature } from './clearing';
 import { crewFeature } from './crew';
+import { customersFeature } from './customers';
 import { erasureFeature } from './erasure';
 import { historyFeature } from './history';
 import { importsFeature } from './imports';
 import { invoicesFeature } from './invoices';
-import { jobsFeature } from './jobs';
 import { mediaFeature } from './media';
 import { messagesFeature } from './messages';
 import { paymentsFeature } from './payments';
 import { payrollFeature } from './payroll';
+import { placesFeature } from './places';
 import { recordsFeature } from './records';
 import { reportsFeature } from './reports';
 import { requestsFeature } from './requests';
@@ -31,7 +32,8 @@ export const FEATURES: Feature[] = [
   syncFeature,
   mediaFeature,
   requestsFeature,
-  jobsFeature,
+  customersFeature,
+  placesFeature,
   timeFeature,
   invoicesFeature,
   paymentsFeature,

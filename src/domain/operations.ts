@@ -11,7 +11,7 @@ import { documentOperations } from './documents/operations';
 import { invoiceOperations } from './invoices/operations';
 import { jobOperations } from './jobs/operations';
 import { memberOperations } from './members/operations';
-import { messagesOperations } from './messages/operations';
+import { messageOperations } from './messages/operations';
 import { officeNoteOperations } from './officeNotes/operations';
 import { paymentOperations } from './payments/operations';
 import { payrollOperations } from './payroll/operations';
@@ -34,7 +34,7 @@ export const OPERATIONS = {
   ...paymentOperations,
   ...documentOperations,
   ...crewOperations,
-  ...messagesOperations,
+  ...messageOperations,
   ...billingOperations,
   ...payrollOperations,
 };

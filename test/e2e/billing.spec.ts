@@ -1,9 +1,7 @@
 import { addCustomer, MONTHLY, pastVisit } from '../support/billing';
 import { newEmail } from '../support/callers';
 import { addInvoice, sentInvoice } from '../support/invoices';
-import { button, choose, expect, field, test, text } from './fixtures';
-
-const row = (page, name) => page.getByRole('button', { name });
+import { button, choose, expect, field, row, test, text } from './fixtures';
 
 test('a cleaner reports cash offline, and the admin bills the month and delivers what has no email', async ({
   server,

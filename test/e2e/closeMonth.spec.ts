@@ -5,9 +5,7 @@ import { addJob } from '../support/callers';
 import { samplePath } from '../support/imports';
 import { addInvoice } from '../support/invoices';
 import { rowsOf } from '../support/reports';
-import { button, expect, field, test, text } from './fixtures';
-
-const row = (page, name) => page.getByRole('button', { name });
+import { button, expect, field, row, test, text } from './fixtures';
 
 async function downloaded(page, control) {
   const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);

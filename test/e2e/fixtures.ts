@@ -60,6 +60,8 @@ export const test = base.extend({
 
 /** Screens underneath stay in the page, so these find only what a person can see. */
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const row = (page, name) => page.getByRole('button', { name });
+export const tick = (page, name) => page.getByRole('checkbox', { name });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const text = (page, content) =>
   page.getByText(content).and(page.locator(':visible:not([aria-hidden="true"] *)'));

@@ -1,11 +1,10 @@
 import { addJob } from '../support/callers';
 import { samplePhoto, upload } from '../support/files';
 import { middayBusiness } from '../support/midday';
-import { button, choose, DESK, expect, field, PHONE, test, text } from './fixtures';
+import { button, choose, DESK, expect, field, PHONE, test, text, tick } from './fixtures';
 
 const card = (page, name) => page.getByRole('button', { name });
 const chip = (page, name) => page.getByRole('radio', { name });
-const tick = (page, name) => page.getByRole('checkbox', { name });
 const jobsOf = async (owner) => (await owner.get('/jobs')).items;
 
 async function addPhoto(page) {

@@ -3,9 +3,8 @@ import { addDays } from '@/domain/calendar/days';
 import { newEmail } from '../support/callers';
 import { pdfPages, sentInvoice } from '../support/invoices';
 import { middayBusiness } from '../support/midday';
-import { button, expect, test, text } from './fixtures';
+import { button, expect, row, test, text } from './fixtures';
 
-const row = (page, name) => page.getByRole('button', { name });
 const toggle = (page, name) => page.getByRole('switch', { name });
 
 test('the first-run list shrinks as steps are done or skipped, and then goes away', async ({

@@ -1,8 +1,7 @@
 import { addJob } from '../support/callers';
 import { sentInvoice } from '../support/invoices';
-import { button, DESK, expect, field, test, text } from './fixtures';
+import { button, DESK, expect, field, row, test, text } from './fixtures';
 
-const row = (page, name) => page.getByRole('button', { name });
 const confirm = (page, action) => button(page.getByRole('dialog'), action).click();
 
 async function deleteAccount(page, { email }) {

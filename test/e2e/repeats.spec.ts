@@ -1,8 +1,7 @@
 import { addDays, dayOf, monthOf } from '@/domain/calendar/days';
 import { middayBusiness } from '../support/midday';
-import { button, choose, DESK, expect, field, tab, test, text } from './fixtures';
+import { button, choose, DESK, expect, field, tab, test, text, tick } from './fixtures';
 
-const tick = (page, name) => page.getByRole('checkbox', { name });
 const sheet = (page) => page.getByRole('dialog');
 const weekdayOf = (day) => new Date(day).toUTCString().slice(0, 3);
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addDays, dayOf, instantAt } from '@/domain/calendar/days';
 import { addJob } from '../support/callers';
-import { button, choose, DESK, expect, field, tab, test, text } from './fixtures';
+import { button, choose, DESK, expect, field, row, tab, test, text } from './fixtures';
 
 /** A business in which it is just past noon, so that a morning's work lies behind it whenever this runs. */
 async function newCrew(server) {
@@ -16,8 +16,6 @@ async function newCrew(server) {
     entries: async () => (await owner.get('/time-entries')).items.reverse(),
   };
 }
-
-const row = (page, name) => page.getByRole('button', { name });
 
 test('at 20.00 an hour, 09:00 to 11:30 shows 2.50 h and 50.00, and a second Clock in is refused', async ({
   server,

@@ -1,10 +1,8 @@
 import { addJob } from '../support/callers';
 import { samplePhoto } from '../support/files';
 import { middayBusiness } from '../support/midday';
-import { button, choose, expect, field, test, text } from './fixtures';
+import { button, choose, expect, field, row, test, text, tick } from './fixtures';
 
-const row = (page, name) => page.getByRole('button', { name });
-const tick = (page, name) => page.getByRole('checkbox', { name });
 const stage = (page, name) => page.getByRole('group', { name: `${name} photos` });
 
 test('offline, an owner adds an address with notes and books a service there, which fills in what was not typed', async ({

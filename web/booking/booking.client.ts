@@ -1,8 +1,8 @@
 /** Sends the booking form. The rules are the server's, whose messages go under the fields. */
+import { byId, hide, reveal } from '../shell/dom';
 import './booking.css';
 import type { Problem } from '@contracts/refusal';
 import { post } from './calls';
-import { byId, hide, reveal } from './dom';
 import { type Fields, newKey, readDraft, writeDraft } from './draft';
 import { startPhotos } from './photos';
 import { showConfirmation } from './showConfirmation';

@@ -1,7 +1,7 @@
 /** The form's photos. Each is uploaded as soon as it is chosen, while the customer goes on typing. */
 import { LIMITS } from '@contracts/limits';
+import { byId, hide, reveal } from '../shell/dom';
 import { post } from './calls';
-import { byId, hide, reveal } from './dom';
 import type { SavedPhoto } from './draft';
 import { previewOf } from './preview';
 

@@ -1,6 +1,6 @@
 import { preferredTime } from '@/domain/requests/timeWindows';
 import { firstName, plural } from '@/domain/text/words';
-import { byId, hide } from './dom';
+import { byId, hide } from '../shell/dom';
 import type { Fields } from './draft';
 
 const joined = (parts: unknown[], between: string): string => parts.filter(Boolean).join(between);

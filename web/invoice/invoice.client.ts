@@ -1,5 +1,6 @@
 /** Pay, and the wait for the webhook. The server draws every stage, so a change of stage is a reload. */
 import type { Problem } from '@contracts/refusal';
+import { byId } from '../shell/dom';
 import './invoice.css';
 
 const FIRST_WAIT_MS = 500;
@@ -7,7 +8,6 @@ const LONGEST_WAIT_MS = 5_000;
 const PATIENCE_MS = 30_000;
 const OFFLINE = 'Check your connection, and try again.';
 
-const byId = (id: string): HTMLElement => document.getElementById(id)!;
 const { address, stage } = byId('checkout').dataset as Record<string, string>;
 const payButtons = document.querySelectorAll<HTMLButtonElement>('[data-pay]');
 

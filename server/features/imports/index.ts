@@ -1,6 +1,4 @@
-import { mergeCustomers } from '@/domain/customers/merge';
 import { update } from '@/domain/records/steps';
-import { customerEndpoints } from '@contracts/customers';
 import { fileImportEndpoints, type Import, IMPORT_SUBJECTS, importEndpoints } from '@contracts/imports';
 import { mediaEndpoints } from '@contracts/media';
 import { routeOptions, router } from '../../http/serve';
@@ -36,10 +34,6 @@ export const importsFeature: Feature = {
         const spared = await undoImport(writer, { ...call, receipt: undefined }, scope, record);
         return writer.asMember(call, (tx) => tx.run(update('imports', record, { status: 'undone', spared })));
       }),
-    );
-
-    serve(customerEndpoints.merge, 'customers:manage', (input, call) =>
-      writer.asMember(call, (tx) => tx.run(mergeCustomers(input))),
     );
   },
 };

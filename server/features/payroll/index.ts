@@ -7,10 +7,10 @@ import type { Occasion } from '@/domain/records/operation';
 import { find } from '@/domain/records/steps';
 import { type MemberPay, type PayPeriod, payrollEndpoints } from '@contracts/payroll';
 import type { Day } from '@contracts/stored';
+import { csvAnswer } from '../../http/csvAnswer';
 import { router } from '../../http/serve';
 import { readSteps } from '../../records/runSteps';
 import type { Feature } from '../../services';
-import { csvAnswer } from '../time/csvAnswer';
 
 export const payrollFeature: Feature = {
   routes(app, services) {

@@ -1,9 +1,9 @@
 import { overtimePayroll } from '@/domain/payroll/overtime';
 import { timeEndpoints } from '@contracts/time';
+import { csvAnswer } from '../../http/csvAnswer';
 import { router } from '../../http/serve';
 import { readSteps } from '../../records/runSteps';
 import type { Feature } from '../../services';
-import { csvAnswer } from './csvAnswer';
 import { flagLongEntries } from './longEntries';
 import { readCsv, readTotals, readTotalsWithOvertime } from './timesheets';
 

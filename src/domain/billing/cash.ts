@@ -2,7 +2,7 @@
 import type { CashReport } from '@contracts/billing';
 import type { Invoice } from '@contracts/invoices';
 import { billedJobIds } from '../invoices/billedJob';
-import { isUnpaid, UNPAID } from '../invoices/status';
+import { isUnpaid } from '../invoices/status';
 import { sum } from '../money/amounts';
 import { oldestFirst } from '../payments/spread';
 import type { Where } from '../records/query';
@@ -28,11 +28,6 @@ export const isHeldBy = (
 ): boolean => cashTotal(reports) > totalMinor || reports.some(({ id }) => !confirmedIds.includes(id));
 
 export const RECORD_CASH_FIRST = 'Record or dismiss the money that the crew reported first.';
-
-export const openInvoicesOf = ({ customerId }: CashReport): Where<'invoices'> => ({
-  customerId: { in: customerId ? [customerId] : [] },
-  status: { in: ['draft', ...UNPAID] },
-});
 
 /** What it pays, of the customer's open invoices: its own visit's, even as a draft, and then the oldest. */
 export function payableBy({ jobId }: CashReport, open: Invoice[]): Invoice[] {

@@ -3,10 +3,11 @@ import { refusal } from '@contracts/refusal';
 import { may } from '../access/roles';
 import { dayOf } from '../calendar/days';
 import { issue } from '../invoices/sending';
+import { openInvoicesOf } from '../invoices/status';
 import { receiveSpread } from '../payments/manual';
 import { operation } from '../records/operation';
 import { find, get, insert, need, type Steps, update } from '../records/steps';
-import { openInvoicesOf, payableBy } from './cash';
+import { payableBy } from './cash';
 
 function* needOpenReport(id: string): Steps<CashReport> {
   const report = yield* need('cashReports', id);
@@ -46,7 +47,10 @@ export const billingOperations = {
     label: 'Reported money recorded',
     *run({ id, paymentIds, ...input }, context) {
       const report = yield* needOpenReport(id);
-      const [first, ...others] = payableBy(report, yield* find('invoices', openInvoicesOf(report)));
+      const [first, ...others] = payableBy(
+        report,
+        yield* find('invoices', openInvoicesOf(report.customerId)),
+      );
       if (!first) throw refusal('wrong_status', 'No invoice asks for this money. Invoice the visit first.');
       const { kind, receivedOn, note } = report;
       const amountMinor = input.amountMinor ?? report.amountMinor;

@@ -1,21 +1,14 @@
 import { type Customer, customerEndpoints } from '@contracts/customers';
 import type { InputOf } from '@contracts/endpoint';
 import { refusal } from '@contracts/refusal';
-import { UNPAID } from '../invoices/status';
+import { openInvoicesOf } from '../invoices/status';
 import { keepFirstPlace } from '../places/firstPlace';
 import { type Context, operation } from '../records/operation';
 import { refuseConflict } from '../records/patch';
-import type { Where } from '../records/query';
 import { exists, find, insert, later, need, notFound, remove, type Steps, update } from '../records/steps';
 import { phoneKeyOf } from './matching';
 import { customerNow } from './merged';
 import { newCustomer } from './newCustomer';
-
-/** The invoices that keep a customer from being deleted. */
-export const openInvoicesOf = (customerId: string): Where<'invoices'> => ({
-  customerId,
-  status: { in: ['draft', ...UNPAID] },
-});
 
 export function* addCustomer(
   { id, ...fields }: InputOf<typeof customerEndpoints.create>,

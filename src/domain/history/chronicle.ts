@@ -39,10 +39,6 @@ export interface Chronicle<K extends Kind, Facts> {
 export const without = <T>(values: T[], others: T[]): T[] =>
   values.filter((value) => !others.includes(value));
 
-/** Ana, Ben and Cleo */
-export const listed = (names: string[]): string =>
-  [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-
 export const quoted = (text: string): string => `“${text}”`;
 
 export const textChange =

@@ -1,9 +1,8 @@
 import type { Job, JobStatus } from '@contracts/jobs';
-import { plural } from '../text/words';
+import { listed, plural } from '../text/words';
 import {
   type Chronicle,
   customerChange,
-  listed,
   quoted,
   type Sentences,
   textChange,

@@ -1,8 +1,9 @@
 import equal from 'fast-deep-equal';
 import type { Instant } from '@contracts/stored';
 import type { Break, TimeClaim, TimeEntry, TimeFlag, TimeTotals, Worked } from '@contracts/time';
+import { listed } from '../text/words';
 import { FLAG_WORDS } from '../time/flags';
-import { type Chronicle, jobChange, listed, quoted, type Sentences, without, type Words } from './chronicle';
+import { type Chronicle, jobChange, quoted, type Sentences, without, type Words } from './chronicle';
 
 type Times = Pick<Worked, 'clockIn' | 'clockOut'>;
 

@@ -1,6 +1,7 @@
 import type { Invoice, InvoiceStatus, StatusFilter } from '@contracts/invoices';
 import { type Refusal, refusal } from '@contracts/refusal';
 import type { Day } from '@contracts/stored';
+import type { Where } from '../records/query';
 
 export const UNPAID: readonly InvoiceStatus[] = ['sent', 'overdue'];
 
@@ -21,3 +22,9 @@ const refusalToBe =
 
 export const editRefusal = refusalToBe('changed');
 export const voidRefusal = refusalToBe('voided');
+
+/** Those that can still take money. */
+export const openInvoicesOf = (customerId?: string | null): Where<'invoices'> => ({
+  customerId: { in: customerId ? [customerId] : [] },
+  status: { in: ['draft', ...UNPAID] },
+});

@@ -5,7 +5,7 @@ import { given, later, need, update } from '../records/steps';
 export const wasNotDelivered = ({ state }: Message): boolean => state === 'failed' || state === 'dismissed';
 
 // Two admins may settle the same mail, so one that has moved on meanwhile is left as it is.
-export const messagesOperations = {
+export const messageOperations = {
   updateMessaging: operation(messageEndpoints.settings, {
     kind: 'businesses',
     permission: 'business:manage',

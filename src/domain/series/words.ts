@@ -1,4 +1,5 @@
 import { LAST, type Repeat } from '@contracts/series';
+import { listed } from '../text/words';
 
 export const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
@@ -6,8 +7,6 @@ const NTH: Record<number, string> = { 1: 'first', 2: 'second', 3: 'third', 4: 'f
 
 const ordinal = (day: number): string =>
   `${day}${(Math.floor(day / 10) !== 1 && ['th', 'st', 'nd', 'rd'][day % 10]) || 'th'}`;
-
-const listed = (words: string[]): string => words.join(', ').replace(/, (?!.*, )/, ' and ');
 
 /** "Tuesday", "Mon, Wed and Fri", "the 14th" or "the last Friday", for a completed repeat. */
 export function daysInWords({ weekdays = [], dayOfMonth, nth }: Repeat): string {

@@ -15,3 +15,7 @@ export const initials = (name: string): string =>
 /** The number without its punctuation, and without words or an extension after it. */
 export const dialled = (phone: string): string =>
   /\+?\d[\d\s().\/-]*/.exec(phone)?.[0].replace(/[^\d+]/g, '') ?? '';
+
+/** "Ana, Marcus and Priya". */
+export const listed = (words: string[]): string =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');

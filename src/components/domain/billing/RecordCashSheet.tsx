@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button, MoneyField, Notice, Row, RowCard, SaveFooter, Sheet, Text, toast } from '@/components/ui';
-import { openInvoicesOf, payableBy } from '@/domain/billing/cash';
+import { payableBy } from '@/domain/billing/cash';
 import { isMonthly } from '@/domain/billing/terms';
+import { openInvoicesOf } from '@/domain/invoices/status';
 import { owedOn, sharesOf } from '@/domain/payments/spread';
 import { useAction } from '@/hooks/useAction';
 import { useEditor } from '@/hooks/useEditor';
@@ -71,7 +72,7 @@ export function RecordCashSheet({ report, onClose }: CashSheetProps): ReactNode 
   const { money } = useFormat();
   const { title, detail } = useCashWords()(report);
   const [dismissing, setDismissing] = useState(false);
-  const invoices = payableBy(report, useRecords('invoices', openInvoicesOf(report)));
+  const invoices = payableBy(report, useRecords('invoices', openInvoicesOf(report.customerId)));
   const owed = owedOn(invoices);
   const form = useEditor({
     initial: { amountMinor: Math.min(report.amountMinor, owed) },

@@ -18,7 +18,7 @@ import {
 import { dayOf } from '@/domain/calendar/days';
 import { unpaidOf } from '@/domain/chasing/statement';
 import { owedByCustomer, paidToDate } from '@/domain/customers/balances';
-import { openInvoicesOf } from '@/domain/customers/operations';
+import { openInvoicesOf } from '@/domain/invoices/status';
 import { useAction } from '@/hooks/useAction';
 import { useList } from '@/hooks/useFetched';
 import { useRecords } from '@/hooks/useRecords';

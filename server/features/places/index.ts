@@ -1,7 +1,7 @@
 import type { Feature } from '../../services';
-import { turnCrewNotes } from '../places/crewNotes';
+import { turnCrewNotes } from './crewNotes';
 
-export const jobsFeature: Feature = {
+export const placesFeature: Feature = {
   tasks: (services) => ({ turnCrewNotes: () => turnCrewNotes(services) }),
   // Every zone's midnight falls on a quarter of an hour.
   cron: ['*/15 * * * * turnCrewNotes'],

@@ -1,0 +1,1 @@
+export const admin = [['/assistant', 'Summarise this week']];

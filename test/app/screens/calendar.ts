@@ -1,0 +1,7 @@
+export const admin = [
+  ['/calendar', '15', 'Month'],
+  ['/calendar', /job/, 'Week'],
+  ['/calendar', /jobs? on/, 'Day'],
+];
+
+export const staff = [['/calendar', /jobs? on/, 'Day']];

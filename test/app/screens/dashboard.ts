@@ -1,0 +1,4 @@
+export const admin = [
+  ['/', 'Unpaid invoices'],
+  ['/needs/[kind]', /cleaner|caught up/],
+];
