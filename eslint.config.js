@@ -56,6 +56,21 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**', 'src/components/**'],
+    ignores: ['src/components/ui/plain.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['View'],
+          allowTypeImports: true,
+          message: "The kit's is lighter in a browser.",
+        },
+      ],
+    },
+  },
+  {
     files: ['contracts/**', 'src/domain/**'],
     rules: {
       'no-restricted-imports': [

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { initials } from '@/domain/text/words';
+import { View } from './plain';
 import { Text } from './Text';
 
 const SIZES = {

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { View } from './plain';
 import { Text } from './Text';
 
 const CHIP =

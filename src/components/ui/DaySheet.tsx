@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { addMonths, monthOf, weeksOfMonth } from '@/domain/calendar/days';
 import { useToday } from '@/hooks/useNow';
 import { useBusiness, useFormat } from '@/hooks/useSession';
@@ -8,6 +8,7 @@ import { lengths } from '@/theme/tokens';
 import type { Day } from '@contracts/stored';
 import { Button } from './Button';
 import { PeriodSwitch } from './PeriodSwitch';
+import { View } from './plain';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Mark } from './Mark';
+import { View } from './plain';
 import { Text } from './Text';
 
 interface EmptyPanelProps {

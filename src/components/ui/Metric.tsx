@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { Ink } from '@/theme/tones';
 import { Icon, type IconName } from './Icon';
+import { View } from './plain';
 import { Text } from './Text';
 
 interface MetricProps {

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { RoundButton } from './Button';
 import type { IconName } from './Icon';
+import { View } from './plain';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { RoundButton } from './Button';
+import { View } from './plain';
 import { Text } from './Text';
 
 interface PeriodSwitchProps {

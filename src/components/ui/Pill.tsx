@@ -1,8 +1,8 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { TINT_CLASS, type Tone } from '@/theme/tones';
 import { Icon, type IconName } from './Icon';
+import { View } from './plain';
 import { Text } from './Text';
 
 /** A status is always all three, so that colour never carries it alone. */

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './plain';
 import { Text } from './Text';
 
 interface SectionProps {

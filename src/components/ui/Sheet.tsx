@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, RoundButton } from './Button';
 import { useFocusReturn } from './keyboard';
 import { Notice } from './Notice';
+import { View } from './plain';
 import { Text } from './Text';
 
 interface SheetProps {

@@ -1,8 +1,8 @@
 /** A question in a sheet, since `Alert.alert` does nothing in a browser. */
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
+import { View } from './plain';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 

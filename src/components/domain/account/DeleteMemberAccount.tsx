@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, View } from '@/components/ui';
 import { adminsBeside } from '@/domain/members/leaving';
 import { plural } from '@/domain/text/words';
 import { useRecords } from '@/hooks/useRecords';

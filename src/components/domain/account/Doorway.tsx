@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Mark, Screen, Text } from '@/components/ui';
+import { Mark, Screen, Text, View } from '@/components/ui';
 
 interface DoorwayProps {
   title: string;

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Button, EmptyPanel, LoadNotice, Notice, Screen, Text } from '@/components/ui';
+import { ScrollView } from 'react-native';
+import { Button, EmptyPanel, LoadNotice, Notice, Screen, Text, View } from '@/components/ui';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';
 import { useFormat } from '@/hooks/useSession';

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { ActionChip, FormSheet, Notice, RoundButton, TextBox, TextField } from '@/components/ui';
+import { ActionChip, FormSheet, Notice, RoundButton, TextBox, TextField, View } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { useTable } from '@/hooks/useRecords';
 import { useOnline } from '@/hooks/useSession';

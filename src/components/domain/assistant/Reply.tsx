@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, Card } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Button, Card, View } from '@/components/ui';
 import { copyText, shareText } from '@/services/device/shareText';
 import { ReplyText } from '../frame/later';
 

@@ -1,7 +1,6 @@
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Notice, Row, RowCard, Section, Sheet, SumLine, Text, TickBox } from '@/components/ui';
+import { Button, Notice, Row, RowCard, Section, Sheet, SumLine, Text, TickBox, View } from '@/components/ui';
 import { takesCash } from '@/domain/billing/cash';
 import { isReady } from '@/domain/billing/proposals';
 import { lineAmount } from '@/domain/invoices/totals';

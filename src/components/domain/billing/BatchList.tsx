@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   Card,
   type Column,
@@ -11,6 +10,7 @@ import {
   SearchBox,
   Text,
   TickBox,
+  View,
 } from '@/components/ui';
 import { cashTotal, takesCash } from '@/domain/billing/cash';
 import { isReady, totalOf, visitsOn } from '@/domain/billing/proposals';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   Button,
   confirm,
@@ -11,6 +10,7 @@ import {
   Screen,
   TotalLine,
   useWhyOffline,
+  View,
 } from '@/components/ui';
 import { totalOf, visitsOn } from '@/domain/billing/proposals';
 import { plural } from '@/domain/text/words';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Row, RowCard } from '@/components/ui';
+import { Button, Row, RowCard, View } from '@/components/ui';
 import { CASH_TO_RECORD, NOT_DELIVERED, PAYMENTS_TO_REVIEW } from '@/domain/billing/attention';
 import { plural } from '@/domain/text/words';
 import { useRecords } from '@/hooks/useRecords';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, toast, useWhyOffline } from '@/components/ui';
+import { Button, toast, useWhyOffline, View } from '@/components/ui';
 import { invoiceMessage } from '@/domain/invoices/message';
 import { useAction } from '@/hooks/useAction';
 import { useTable } from '@/hooks/useRecords';

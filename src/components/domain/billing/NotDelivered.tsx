@@ -1,8 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, confirm, EmptyPanel, MoreMenu, Row, RowCard, Screen, Text, toast } from '@/components/ui';
-import { LongList } from '@/components/ui/LongList';
+import {
+  Button,
+  confirm,
+  EmptyPanel,
+  LongList,
+  MoreMenu,
+  Row,
+  RowCard,
+  Screen,
+  Text,
+  toast,
+  View,
+} from '@/components/ui';
 import { CASH_TO_RECORD, NOT_DELIVERED } from '@/domain/billing/attention';
 import { billedJobIds } from '@/domain/invoices/billedJob';
 import { plural } from '@/domain/text/words';

@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '@/components/ui';
-import { LongList } from '@/components/ui/LongList';
-import { View } from '@/components/ui/plain';
+import { Button, LongList, View } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { jobsOn } from '@/domain/schedule/periods';
 import { useBusiness } from '@/hooks/useSession';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Button, PeriodSwitch, RoundButton, Screen, Segments } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Button, PeriodSwitch, RoundButton, Screen, Segments, View } from '@/components/ui';
 import { periodOf, stepBy, type Unit } from '@/domain/schedule/periods';
 import { useDesk } from '@/hooks/useDesk';
 import { useBusiness, useFormat } from '@/hooks/useSession';

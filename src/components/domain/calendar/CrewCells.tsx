@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import { memo, type ReactNode, useMemo } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { View } from '@/components/ui/plain';
+import { View } from '@/components/ui';
 import { awayOn } from '@/domain/crew/absences';
 import { type Cell, isMovable } from '@/domain/schedule/moves';
 import { jobsIn, type Span } from '@/domain/schedule/periods';

@@ -2,8 +2,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { Avatar, IconTile, Text } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Avatar, IconTile, Text, View } from '@/components/ui';
 import type { CrewRow } from '@/domain/schedule/crewRows';
 import { dayNumber } from '@/domain/schedule/periods';
 import { plural } from '@/domain/text/words';

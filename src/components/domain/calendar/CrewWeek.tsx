@@ -1,7 +1,7 @@
 import { type ReactNode, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { View } from '@/components/ui/plain';
+import { View } from '@/components/ui';
 import { type DayRange, daysIn } from '@/domain/calendar/days';
 import { crewRows } from '@/domain/schedule/crewRows';
 import { carried, type Cell } from '@/domain/schedule/moves';

@@ -1,8 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { Icon, type Status, Text } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Icon, type Status, Text, View } from '@/components/ui';
 import { customerName } from '@/domain/customers/names';
 import { dayNumber } from '@/domain/schedule/periods';
 import { firstName } from '@/domain/text/words';

@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { View } from '@/components/ui/plain';
+import { View } from '@/components/ui';
 import { useSize } from '@/components/ui/useSize';
 import { layOutDay } from '@/domain/schedule/dayLayout';
 import { isMovable } from '@/domain/schedule/moves';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { View } from '@/components/ui/plain';
+import { View } from '@/components/ui';
 import { addDays, daysIn, weeksOfMonth } from '@/domain/calendar/days';
 import { DAYS_AHEAD } from '@/domain/schedule/periods';
 import { useDesk } from '@/hooks/useDesk';

@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
-import { Button } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Button, View } from '@/components/ui';
 import { jobsIn, spanOfDay } from '@/domain/schedule/periods';
 import { useBusiness } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';

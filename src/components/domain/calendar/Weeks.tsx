@@ -1,7 +1,6 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Text } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Text, View } from '@/components/ui';
 import { monthOf } from '@/domain/calendar/days';
 import { awayOn } from '@/domain/crew/absences';
 import { jobsOn } from '@/domain/schedule/periods';

@@ -1,7 +1,6 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Hero, Text } from '@/components/ui';
+import { Hero, Text, View } from '@/components/ui';
 import { AGES, type Debt } from '@/domain/chasing/ageing';
 import { plural } from '@/domain/text/words';
 import { useFormat } from '@/hooks/useSession';

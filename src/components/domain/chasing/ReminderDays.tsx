@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { ChoiceChip, ChoiceRow, Text } from '@/components/ui';
+import { ChoiceChip, ChoiceRow, Text, View } from '@/components/ui';
 import { reminderDays } from '@/domain/chasing/reminders';
 import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   Button,
   confirm,
@@ -16,6 +15,7 @@ import {
   Section,
   toast,
   useWhyOffline,
+  View,
 } from '@/components/ui';
 import { CASH_TO_RECORD } from '@/domain/billing/attention';
 import { cashTotal } from '@/domain/billing/cash';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Pressable } from 'react-native';
+import { Icon, Text, View } from '@/components/ui';
 import { awayOn } from '@/domain/crew/absences';
 import { firstName } from '@/domain/text/words';
 import { useRecords, useTable } from '@/hooks/useRecords';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Avatar, Card, IconTile, SelectBox, Text } from '@/components/ui';
+import { Avatar, Card, IconTile, SelectBox, Text, View } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { type Candidate, type Cover, isFree } from '@/domain/crew/cover';
 import { customerName } from '@/domain/customers/names';

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import {
   confirm,
   EmptyPanel,
   LoadNotice,
+  LongList,
   MoreMenu,
   Notice,
   SaveFooter,
   Screen,
   Section,
   toast,
+  View,
 } from '@/components/ui';
-import { LongList } from '@/components/ui/LongList';
 import { daysAway } from '@/domain/crew/absences';
 import { type Choices, type Cover, decided, planCover } from '@/domain/crew/cover';
 import { firstName, plural } from '@/domain/text/words';

@@ -1,8 +1,19 @@
 /** A browser cannot schedule a notification, so there these show nothing. */
 import { type ReactNode, useState } from 'react';
-import { Linking, Platform, View } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Card, ChoiceChip, ChoiceRow, Notice, Row, RowCard, Sheet, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ChoiceChip,
+  ChoiceRow,
+  Notice,
+  Row,
+  RowCard,
+  Sheet,
+  Text,
+  View,
+} from '@/components/ui';
 import { LEAD_MINUTES } from '@/domain/crew/reminders';
 import { lengthInWords } from '@/domain/jobs/times';
 import { useAction } from '@/hooks/useAction';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   AddButton,
   Avatar,
@@ -11,6 +10,7 @@ import {
   Row,
   Screen,
   Segments,
+  View,
 } from '@/components/ui';
 import { daysAway } from '@/domain/crew/absences';
 import { useList } from '@/hooks/useFetched';

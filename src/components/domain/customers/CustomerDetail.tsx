@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import {
   Avatar,
   Button,
@@ -14,6 +13,7 @@ import {
   Screen,
   Text,
   toast,
+  View,
 } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { unpaidOf } from '@/domain/chasing/statement';

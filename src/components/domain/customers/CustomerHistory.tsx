@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { LoadNotice, LongCard, Row, RowCard, Section, Segments } from '@/components/ui';
+import { LoadNotice, LongCard, Row, RowCard, Section, Segments, View } from '@/components/ui';
 import { aroundNow } from '@/domain/customers/visits';
 import { plural } from '@/domain/text/words';
 import { useList } from '@/hooks/useFetched';

@@ -12,8 +12,8 @@ import {
   Screen,
   SearchBox,
   Text,
+  View,
 } from '@/components/ui';
-import { View } from '@/components/ui/plain';
 import { owedByCustomer } from '@/domain/customers/balances';
 import { UNPAID } from '@/domain/invoices/status';
 import { plural } from '@/domain/text/words';

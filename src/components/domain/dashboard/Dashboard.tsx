@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { LoadNotice, RoundButton, Screen } from '@/components/ui';
+import { LoadNotice, RoundButton, Screen, View } from '@/components/ui';
 import { clockTimeOf, dayOf, weekOf } from '@/domain/calendar/days';
 import { dayOutlook, greetingAt } from '@/domain/dashboard/today';
 import { firstName } from '@/domain/text/words';

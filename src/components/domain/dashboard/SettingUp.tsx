@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { type IconName, Row, RowCard, Section, Text } from '@/components/ui';
+import { Pressable } from 'react-native';
+import { type IconName, Row, RowCard, Section, Text, View } from '@/components/ui';
 import { type SetupStep, stepsLeft } from '@/domain/dashboard/setup';
 import { useAction } from '@/hooks/useAction';
 import { useTable } from '@/hooks/useRecords';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { IconTile, Section, Text } from '@/components/ui';
+import { Pressable } from 'react-native';
+import { IconTile, Section, Text, View } from '@/components/ui';
 import { type Destination, DESTINATIONS } from '../frame/destinations';
 
 /** The tabs are in sight anyway, so their shortcuts begin the work that is done there. */

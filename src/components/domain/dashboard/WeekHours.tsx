@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Section, Text } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Section, Text, View } from '@/components/ui';
 import { useSize } from '@/components/ui/useSize';
 import { type DayRange, daysIn } from '@/domain/calendar/days';
 import { totalsOf } from '@/domain/time/wages';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import {
   Avatar,
   Button,
@@ -15,6 +14,7 @@ import {
   Section,
   Text,
   toast,
+  View,
 } from '@/components/ui';
 import { customerName } from '@/domain/customers/names';
 import { fileInWords } from '@/domain/documents/words';

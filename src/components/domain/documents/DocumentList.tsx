@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
-import { View } from 'react-native';
 import {
   AddButton,
   Button,
@@ -10,6 +9,7 @@ import {
   Screen,
   SearchBox,
   Text,
+  View,
 } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Pill, Row } from '@/components/ui';
+import { Pill, Row, View } from '@/components/ui';
 import type { StoredDocument } from '@contracts/documents';
 import { UploadBar } from '../media/UploadBar';
 import { UnsentPill } from '../outbox/Unsent';

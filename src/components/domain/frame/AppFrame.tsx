@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ConfirmHost } from '@/components/ui/confirm';
-import { View } from '@/components/ui/plain';
+import { View } from '@/components/ui';
 import { latestToast } from '@/components/ui/toast';
 import { useDesk } from '@/hooks/useDesk';
 import { Reminders } from '../crew/Reminders';

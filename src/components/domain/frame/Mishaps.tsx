@@ -1,7 +1,6 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmptyPanel, Screen } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Button, EmptyPanel, Screen, View } from '@/components/ui';
 
 export function NoSuchScreen(): ReactNode {
   return (

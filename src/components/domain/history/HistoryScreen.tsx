@@ -1,8 +1,7 @@
 import clsx from 'clsx';
 import type { Href } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Avatar, Button, Card, EmptyPanel, IconTile, Screen, Text } from '@/components/ui';
+import { Avatar, Button, Card, EmptyPanel, IconTile, Screen, Text, View } from '@/components/ui';
 import { useAsked } from '@/hooks/useAsked';
 import { useToday } from '@/hooks/useNow';
 import { useFormat } from '@/hooks/useSession';

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Icon, Row, RowCard, SelectBox, Text } from '@/components/ui';
+import { Icon, Row, RowCard, SelectBox, Text, View } from '@/components/ui';
 import { COLUMN_USES } from '@/domain/imports/uses';
 import type { ImportPreview, ImportSubject } from '@contracts/imports';
 

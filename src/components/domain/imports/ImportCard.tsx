@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Card, confirm, Pill, type Status, Text, toast, useWhyOffline } from '@/components/ui';
+import { Button, Card, confirm, Pill, type Status, Text, toast, useWhyOffline, View } from '@/components/ui';
 import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';

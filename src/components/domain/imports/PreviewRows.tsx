@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { DataList, Fact, Pill, Row, Section, Sheet, Text } from '@/components/ui';
+import { DataList, Fact, Pill, Row, Section, Sheet, Text, View } from '@/components/ui';
 import type { ImportPreview, ImportReport, ImportSubject } from '@contracts/imports';
 import { SUBJECTS } from './subjects';
 

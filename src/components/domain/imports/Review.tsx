@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { Button, Metric, MetricGrid, Notice, Row, RowCard, Screen } from '@/components/ui';
+import { Button, Metric, MetricGrid, Notice, Row, RowCard, Screen, View } from '@/components/ui';
 import { sizeInWords } from '@/domain/media/files';
 import { plural } from '@/domain/text/words';
 import { useFormat, useOnline } from '@/hooks/useSession';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { LongCard, Section, Text } from '@/components/ui';
+import { LongCard, Section, Text, View } from '@/components/ui';
 import type { Ink } from '@/theme/tones';
 import type { ImportReport, RowMessage } from '@contracts/imports';
 

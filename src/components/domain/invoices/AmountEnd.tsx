@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Pill, type Status, Text } from '@/components/ui';
+import { Pill, type Status, Text, View } from '@/components/ui';
 import { useFormat } from '@/hooks/useSession';
 import { UnsentPill } from '../outbox/Unsent';
 

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { Button, Icon, Screen, Text, toast, useWhyOffline } from '@/components/ui';
+import { Button, Icon, Screen, Text, toast, useWhyOffline, View } from '@/components/ui';
 import { cashWith } from '@/domain/billing/cash';
 import { invoiceNumber } from '@/domain/invoices/view';
 import { useAction } from '@/hooks/useAction';

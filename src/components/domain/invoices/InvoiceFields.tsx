@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import {
   DateField,
   FieldRow,
@@ -10,6 +9,7 @@ import {
   Text,
   TextField,
   TotalLine,
+  View,
 } from '@/components/ui';
 import { dueDateFor, taxRateFor } from '@/domain/billing/terms';
 import { customerName } from '@/domain/customers/names';

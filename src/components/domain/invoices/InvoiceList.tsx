@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   AddButton,
   Button,
@@ -13,6 +12,7 @@ import {
   Screen,
   SearchBox,
   Text,
+  View,
 } from '@/components/ui';
 import { invoiceProgress } from '@/domain/invoices/progress';
 import { isUnpaid } from '@/domain/invoices/status';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -13,6 +12,7 @@ import {
   SumLine,
   Text,
   TotalLine,
+  View,
 } from '@/components/ui';
 import { cashWith, RECORD_CASH_FIRST } from '@/domain/billing/cash';
 import { daysBetween } from '@/domain/calendar/days';

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -11,6 +10,7 @@ import {
   Section,
   Text,
   TextField,
+  View,
 } from '@/components/ui';
 import { lineAmount } from '@/domain/invoices/totals';
 import { useDesk } from '@/hooks/useDesk';

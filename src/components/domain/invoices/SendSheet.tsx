@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Sheet, Text, useWhyOffline } from '@/components/ui';
+import { Button, Card, Sheet, Text, useWhyOffline, View } from '@/components/ui';
 import { invoiceMessage } from '@/domain/invoices/message';
 import { payUrl } from '@/domain/invoices/sending';
 import { useAction } from '@/hooks/useAction';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Hero, HeroProgress, Text } from '@/components/ui';
+import { Hero, HeroProgress, Text, View } from '@/components/ui';
 import type { Tallies } from '@/domain/invoices/tallies';
 import { plural } from '@/domain/text/words';
 import { useFormat } from '@/hooks/useSession';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Avatar, Icon, Text } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Avatar, Icon, Text, View } from '@/components/ui';
 import { needsCleaner } from '@/domain/jobs/status';
 import { firstName } from '@/domain/text/words';
 import { useTable } from '@/hooks/useRecords';

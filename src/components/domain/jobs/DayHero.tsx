@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Hero, HeroProgress, Text } from '@/components/ui';
+import { Hero, HeroProgress, Text, View } from '@/components/ui';
 import { plural } from '@/domain/text/words';
 import type { Job } from '@contracts/jobs';
 

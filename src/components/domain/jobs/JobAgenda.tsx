@@ -1,7 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { type Loading, LoadNotice, Section } from '@/components/ui';
-import { LongList } from '@/components/ui/LongList';
-import { View } from '@/components/ui/plain';
+import { type Loading, LoadNotice, LongList, Section, View } from '@/components/ui';
 import { type JobDay, jobsByDay } from '@/domain/jobs/agenda';
 import { plural } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';

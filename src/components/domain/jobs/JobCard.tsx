@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Card, Icon, type IconName, Pill, Text } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Card, Icon, type IconName, Pill, Text, View } from '@/components/ui';
 import { isUnbilled } from '@/domain/billing/unbilled';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';

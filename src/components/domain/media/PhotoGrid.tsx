@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Linking, Platform, Pressable, View } from 'react-native';
-import { Button, Icon, type IconName, Notice } from '@/components/ui';
+import { Linking, Platform, Pressable } from 'react-native';
+import { Button, Icon, type IconName, Notice, View } from '@/components/ui';
 import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';
 import {

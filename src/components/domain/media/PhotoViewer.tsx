@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { ActivityIndicator, Image, Modal, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Notice, RoundButton, Text } from '@/components/ui';
+import { Notice, RoundButton, Text, View } from '@/components/ui';
 import { saveMedia } from '@/services/media';
 import { palette } from '@/theme/tokens';
 import { usePhoto } from './usePhoto';

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui';
+import { Image, StyleSheet } from 'react-native';
+import { Icon, View } from '@/components/ui';
 import { usePhoto } from './usePhoto';
 
 /** A photo cropped to the box that `className` gives it. */

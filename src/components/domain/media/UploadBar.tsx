@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui';
 import { useUpload } from './useUpload';
 
 /** How far a file has got. It shows only while the file is on its way. */

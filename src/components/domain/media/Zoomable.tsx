@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { type GestureResponderEvent, useWindowDimensions, View } from 'react-native';
+import { type GestureResponderEvent, useWindowDimensions } from 'react-native';
+import { View } from '@/components/ui';
 
 const MOST_ZOOM = 5;
 const DOUBLE_TAP = { zoom: 2.5, withinMs: 300, slack: 8 };

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { DataList, Pill, Row, Text } from '@/components/ui';
+import { DataList, Pill, Row, Text, View } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';

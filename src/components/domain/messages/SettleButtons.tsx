@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, toast } from '@/components/ui';
+import { Button, toast, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useWorkspace } from '@/hooks/useSession';
 import type { Message } from '@contracts/messages';

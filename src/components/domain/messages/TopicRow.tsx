@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { Sheet, Text, Toggle } from '@/components/ui';
+import { Pressable } from 'react-native';
+import { Sheet, Text, Toggle, View } from '@/components/ui';
 import { previewOf } from '@/domain/messages/previews';
 import { useAction } from '@/hooks/useAction';
 import { useOccasion } from '@/hooks/useRecords';

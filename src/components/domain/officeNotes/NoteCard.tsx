@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Avatar, Button, Card, Pill, Text } from '@/components/ui';
+import { Avatar, Button, Card, Pill, Text, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';

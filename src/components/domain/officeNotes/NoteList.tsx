@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { EmptyPanel, LoadNotice, Row, Screen, Segments } from '@/components/ui';
-import { LongList } from '@/components/ui/LongList';
+import { EmptyPanel, LoadNotice, LongList, Row, Screen, Segments } from '@/components/ui';
 import { useList } from '@/hooks/useFetched';
 import type { OfficeNote } from '@contracts/officeNotes';
 import { useTaskName } from '../time/tasks';

@@ -1,8 +1,8 @@
 /** Two people have set the same field: both values are shown, and this person chooses. */
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Button, Icon, Text, toast } from '@/components/ui';
+import { Pressable } from 'react-native';
+import { Button, Icon, Text, toast, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useWorkspace } from '@/hooks/useSession';
 import type { Change } from '@/stores/outbox';

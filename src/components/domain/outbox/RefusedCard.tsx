@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Card, Text } from '@/components/ui';
+import { Button, Card, Text, View } from '@/components/ui';
 import { plural } from '@/domain/text/words';
 import { useMe, useWorkspace } from '@/hooks/useSession';
 import { newId } from '@/services/device/newId';

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Button, confirm, toast, TotalLine } from '@/components/ui';
+import { Button, confirm, toast, TotalLine, View } from '@/components/ui';
 import { payTotalsOf } from '@/domain/payroll/lines';
 import { firstOpenDay, type Payroll } from '@/domain/payroll/periods';
 import { plural } from '@/domain/text/words';

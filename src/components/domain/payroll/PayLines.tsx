@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Text, View } from '@/components/ui';
 import { combined } from '@/domain/payroll/lines';
 import type { Format } from '@/domain/text/format';
 import { totalsOf, wageFor } from '@/domain/time/wages';

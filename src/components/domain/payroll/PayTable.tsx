@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Avatar, Button, type Column, DataList, EmptyPanel, Sheet, Text } from '@/components/ui';
+import { Avatar, Button, type Column, DataList, EmptyPanel, Sheet, Text, View } from '@/components/ui';
 import { payTotalsOf } from '@/domain/payroll/lines';
 import { useTable } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Button, EmptyPanel, PeriodSwitch, RoundButton, Screen } from '@/components/ui';
+import { Button, EmptyPanel, PeriodSwitch, RoundButton, Screen, View } from '@/components/ui';
 import { addDays } from '@/domain/calendar/days';
 import { firstOpenDay, payPeriodOf, type Payroll } from '@/domain/payroll/periods';
 import { useDesk } from '@/hooks/useDesk';

@@ -1,8 +1,7 @@
 import clsx from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, RoundButton, Text } from '@/components/ui';
+import { Icon, RoundButton, Text, View } from '@/components/ui';
 import { useMay } from '@/hooks/useSession';
 import { TINT_CLASS } from '@/theme/tones';
 import type { Job } from '@contracts/jobs';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Card, Icon, type IconName, Section, Text } from '@/components/ui';
+import { Card, Icon, type IconName, Section, Text, View } from '@/components/ui';
 import type { Ink } from '@/theme/tones';
 
 /** Those that are `false` are left out. */

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -14,6 +13,7 @@ import {
   Screen,
   Section,
   Text,
+  View,
 } from '@/components/ui';
 import { addMonths, type DayRange, monthOf } from '@/domain/calendar/days';
 import { firstOpenDay } from '@/domain/payroll/periods';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Metric, MetricGrid, Section, Text } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Metric, MetricGrid, Section, Text, View } from '@/components/ui';
 import { useSize } from '@/components/ui/useSize';
 import { FIGURES, LAYOUTS } from '@/domain/reports/layouts';
 import { useFormat } from '@/hooks/useSession';

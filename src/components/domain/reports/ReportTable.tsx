@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { type Column, DataList, EmptyPanel, Pill, Row, Text } from '@/components/ui';
+import { type Column, DataList, EmptyPanel, Pill, Row, Text, View } from '@/components/ui';
 import { FIGURES, LAYOUTS } from '@/domain/reports/layouts';
 import { pricingOf } from '@/domain/reports/pricing';
 import { useFormat } from '@/hooks/useSession';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { Button, ChoiceChip, ChoiceRow, Screen, SearchBox, useWhyOffline } from '@/components/ui';
+import { Button, ChoiceChip, ChoiceRow, Screen, SearchBox, useWhyOffline, View } from '@/components/ui';
 import { monthOf } from '@/domain/calendar/days';
 import { fold } from '@/domain/text/search';
 import { monthsAround, type Period } from '@/domain/time/periods';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   Button,
   type Column,
@@ -12,6 +11,7 @@ import {
   Screen,
   TickBox,
   toast,
+  View,
 } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';

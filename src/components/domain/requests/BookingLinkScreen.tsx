@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { Button, Card, confirm, Screen, Section, Text, toast, useWhyOffline } from '@/components/ui';
+import { Button, Card, confirm, Screen, Section, Text, toast, useWhyOffline, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { serverUrl } from '@/services/device/serverUrl';

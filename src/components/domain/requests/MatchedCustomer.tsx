@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { Avatar, Card, Icon, Row, Section, SelectBox, Text } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Avatar, Card, Icon, Row, Section, SelectBox, Text, View } from '@/components/ui';
 import { owedByCustomer } from '@/domain/customers/balances';
 import { matchCustomer, phoneKeyOf } from '@/domain/customers/matching';
 import { emptyTables, runInMemory } from '@/domain/records/memory';

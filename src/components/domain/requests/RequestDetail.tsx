@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Fact, MoreMenu, Pill, RowCard, Screen, Section, Text } from '@/components/ui';
+import { Button, Card, Fact, MoreMenu, Pill, RowCard, Screen, Section, Text, View } from '@/components/ui';
 import { preferredTime } from '@/domain/requests/timeWindows';
 import { plural } from '@/domain/text/words';
 import { useToday } from '@/hooks/useNow';

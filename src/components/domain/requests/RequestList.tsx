@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   AddButton,
   Button,
@@ -13,6 +12,7 @@ import {
   RoundButton,
   Screen,
   Text,
+  View,
 } from '@/components/ui';
 import { preferredTime } from '@/domain/requests/timeWindows';
 import { plural } from '@/domain/text/words';

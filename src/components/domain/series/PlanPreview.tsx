@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { LongCard, Notice, Pill, type Status, Text } from '@/components/ui';
+import { LongCard, Notice, Pill, type Status, Text, View } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { customerName } from '@/domain/customers/names';
 import { sum } from '@/domain/money/amounts';

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import {
   Button,
   ChoiceField,
   DateField,
   EmptyPanel,
   FieldRow,
+  LongList,
   MoneyField,
   NumberField,
   SaveFooter,
@@ -17,8 +17,8 @@ import {
   TickBox,
   TickField,
   toast,
+  View,
 } from '@/components/ui';
-import { LongList } from '@/components/ui/LongList';
 import { addDays, monthOf } from '@/domain/calendar/days';
 import { toggled } from '@/domain/lists';
 import { raisedPrice, raiseSchema } from '@/domain/series/raise';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { ChoiceChip, ChoiceField, FieldFrame, useField } from '@/components/ui';
+import { ChoiceChip, ChoiceField, FieldFrame, useField, View } from '@/components/ui';
 import { inWeekOrder, nthOf } from '@/domain/series/repeat';
 import { daysInWords, WEEKDAYS } from '@/domain/series/words';
 import { useToday } from '@/hooks/useNow';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   Button,
   Fact,
@@ -12,6 +11,7 @@ import {
   Screen,
   Section,
   Text,
+  View,
 } from '@/components/ui';
 import { customerName } from '@/domain/customers/names';
 import { lengthInWords } from '@/domain/jobs/times';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import {
   AddButton,
   Button,
@@ -14,6 +13,7 @@ import {
   Screen,
   SearchBox,
   Text,
+  View,
 } from '@/components/ui';
 import { useList } from '@/hooks/useFetched';
 import { useToday } from '@/hooks/useNow';

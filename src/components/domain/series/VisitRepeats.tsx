@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Button, confirm, RowCard, Section, Text, toast } from '@/components/ui';
+import { Button, confirm, RowCard, Section, Text, toast, View } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { fieldsInWords } from '@/domain/series/words';
 import { useAction } from '@/hooks/useAction';

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Button, Card, confirm, Notice, Pill, type Status, Text, toast } from '@/components/ui';
+import { Button, Card, confirm, Notice, Pill, type Status, Text, toast, View } from '@/components/ui';
 import { stripeTakes } from '@/domain/payments/stripeAmounts';
 import { useAction } from '@/hooks/useAction';
 import { useBusiness, useOnline, useWorkspace } from '@/hooks/useSession';

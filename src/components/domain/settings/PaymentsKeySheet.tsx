@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Linking, View } from 'react-native';
-import { Button, FormSheet, Text, TextField, toast } from '@/components/ui';
+import { Linking } from 'react-native';
+import { Button, FormSheet, Text, TextField, toast, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useEditor } from '@/hooks/useEditor';
 import { useWorkspace } from '@/hooks/useSession';

@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Card, confirm, Notice, RoundButton, Text, toast, useWhyOffline } from '@/components/ui';
+import {
+  Button,
+  Card,
+  confirm,
+  Notice,
+  RoundButton,
+  Text,
+  toast,
+  useWhyOffline,
+  View,
+} from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useBusiness, useWorkspace } from '@/hooks/useSession';
 import { serverUrl } from '@/services/device/serverUrl';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { AddButton, Avatar, Row, RowCard, Screen, Section, Text } from '@/components/ui';
+import { AddButton, Avatar, Row, RowCard, Screen, Section, Text, View } from '@/components/ui';
 import { plural } from '@/domain/text/words';
 import { useRecords } from '@/hooks/useRecords';
 import { useFormat, useMe } from '@/hooks/useSession';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { View } from 'react-native';
-import { Button, FieldRow, TimeField } from '@/components/ui';
+import { Button, FieldRow, TimeField, View } from '@/components/ui';
 import type { Editor } from '@/hooks/useEditor';
 import { useBusiness } from '@/hooks/useSession';
 import type { WorkedValues } from './workedValues';

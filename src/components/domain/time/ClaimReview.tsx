@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Button, Notice, Row, RowCard, Screen, Section, Text, toast } from '@/components/ui';
+import { Button, Notice, Row, RowCard, Screen, Section, Text, toast, View } from '@/components/ui';
 import { isLocked } from '@/domain/payroll/lock';
 import { firstName } from '@/domain/text/words';
 import { useEditor } from '@/hooks/useEditor';

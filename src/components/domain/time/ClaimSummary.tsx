@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Text, View } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
 import { useTable } from '@/hooks/useRecords';
 import { useFormat } from '@/hooks/useSession';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Hero, HeroProgress, Pill, type Status, Text } from '@/components/ui';
+import { Hero, HeroProgress, Pill, type Status, Text, View } from '@/components/ui';
 import { addMs, MINUTE_MS } from '@/domain/calendar/days';
 import { isStillPaid, runningBreak } from '@/domain/time/breaks';
 import { minutesBetween, minutesSoFar, unpaidMinutes, wageFor } from '@/domain/time/wages';

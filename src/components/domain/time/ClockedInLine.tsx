@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Text, View } from '@/components/ui';
 import { runningBreak } from '@/domain/time/breaks';
 import { useFormat } from '@/hooks/useSession';
 import { Timer } from './Timer';

@@ -1,7 +1,6 @@
 import equal from 'fast-deep-equal';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Text, View } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import {
   Button,
   Card,
@@ -15,6 +15,7 @@ import {
   Screen,
   Section,
   Text,
+  View,
 } from '@/components/ui';
 import { addDays, weekOf } from '@/domain/calendar/days';
 import { payTotalsOf } from '@/domain/payroll/lines';

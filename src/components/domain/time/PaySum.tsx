@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Text, View } from '@/components/ui';
 import { wageFor } from '@/domain/time/wages';
 import { useFormat } from '@/hooks/useSession';
 import type { TimeEntry } from '@contracts/time';

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Button, DaySheet, PeriodSwitch, Segments } from '@/components/ui';
+import { Button, DaySheet, PeriodSwitch, Segments, View } from '@/components/ui';
 import { type DayRange, weekOf } from '@/domain/calendar/days';
 import {
   includesDay,

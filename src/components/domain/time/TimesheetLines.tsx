@@ -2,8 +2,8 @@
 import clsx from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Avatar, Button, Icon, Pill, Text } from '@/components/ui';
+import { Pressable } from 'react-native';
+import { Avatar, Button, Icon, Pill, Text, View } from '@/components/ui';
 import { hoursLines } from '@/domain/payroll/lines';
 import { FLAG_WORDS, needsReview } from '@/domain/time/flags';
 import type { Timesheet } from '@/domain/time/timesheets';

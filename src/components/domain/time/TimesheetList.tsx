@@ -1,8 +1,6 @@
 import clsx from 'clsx';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Rule, Text } from '@/components/ui';
-import { LongList } from '@/components/ui/LongList';
+import { LongList, Rule, Text, View } from '@/components/ui';
 import type { DayRange } from '@/domain/calendar/days';
 import type { Timesheet } from '@/domain/time/timesheets';
 import type { TimeClaim } from '@contracts/time';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { AddButton, Button, confirm, EmptyPanel, LoadNotice, Screen, TotalLine } from '@/components/ui';
+import { ScrollView } from 'react-native';
+import { AddButton, Button, confirm, EmptyPanel, LoadNotice, Screen, TotalLine, View } from '@/components/ui';
 import { type DayRange, weekOf } from '@/domain/calendar/days';
 import { plural } from '@/domain/text/words';
 import { timesheetCsv } from '@/domain/time/csv';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Row, RowCard, Section, Text } from '@/components/ui';
+import { Row, RowCard, Section, Text, View } from '@/components/ui';
 import { sum } from '@/domain/money/amounts';
 import { type Stretch, stretchesOf } from '@/domain/time/breaks';
 import { minutesBetween, minutesSoFar } from '@/domain/time/wages';

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
+import { View } from '../plain';
 import { Text } from '../Text';
 import { FieldFrame, type FieldProps, useField } from './FieldFrame';
 import { edgeClass } from './TextBox';

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode, Ref } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { View } from '../plain';
 import { Text } from '../Text';
 
 export interface FrameProps {

@@ -1,11 +1,12 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 import { fold, searchFor } from '@/domain/text/search';
 import { useDesk } from '@/hooks/useDesk';
 import { corners, lengths, palette, typefaces, typeScale } from '@/theme/tokens';
 import { Icon } from '../Icon';
 import { useFocusReturn } from '../keyboard';
+import { View } from '../plain';
 import { SheetHead } from '../Sheet';
 import { Text } from '../Text';
 import { SearchBox } from './SearchBox';
@@ -65,6 +66,9 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 0 4000px ${palette.scrim}`,
   },
 });
+
+const ArrowDown = (): React.JSX.Element => <Icon name="chevron-down" ink="muted" />;
+const ArrowUp = (): React.JSX.Element => <Icon name="chevron-up" ink="muted" />;
 
 /** One of many, from a list that can be searched. The picker brings no roles for screen readers, so they are added. */
 export function SelectBox({
@@ -172,16 +176,16 @@ export function SelectBox({
       renderListItem={drawOption}
       flatListProps={{
         keyboardShouldPersistTaps: 'handled',
-        initialNumToRender: 16,
-        windowSize: 5,
+        initialNumToRender: 14,
+        windowSize: 3,
         style: [styles.page, height],
         ListHeaderComponent: head,
         stickyHeaderIndices: [0],
       }}
       translation={{ NOTHING_TO_SHOW: 'Nothing matches.' }}
       modalProps={{ transparent: true, presentationStyle: 'overFullScreen', 'aria-label': label }}
-      ArrowDownIconComponent={() => <Icon name="chevron-down" ink="muted" />}
-      ArrowUpIconComponent={() => <Icon name="chevron-up" ink="muted" />}
+      ArrowDownIconComponent={ArrowDown}
+      ArrowUpIconComponent={ArrowUp}
       style={[styles.box, invalid && styles.invalid, Boolean(compact) && styles.compactBox]}
       zIndex={0}
       textStyle={styles.text}

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { palette } from '@/theme/tokens';
+import { View } from '../plain';
 
 export interface TextBoxProps extends TextInputProps {
   /** What a screen reader says. */

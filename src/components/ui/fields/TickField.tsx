@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon } from '../Icon';
+import { View } from '../plain';
 import { Text } from '../Text';
 import { type FieldProps, useField } from './FieldFrame';
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 import type { ClockTime } from '@/domain/calendar/days';
 import { parseClockTime } from '@/domain/calendar/typed';
 import { useFormat } from '@/hooks/useSession';
 import { ChoiceChip, ChoiceRow } from '../Choice';
+import { View } from '../plain';
 import { Sheet } from '../Sheet';
 import { BoxButton } from './BoxButton';
 import { useField } from './FieldFrame';

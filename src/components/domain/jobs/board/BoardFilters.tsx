@@ -1,7 +1,6 @@
 /** The controls that the board has on a phone and on a desk alike. */
 import type { ReactNode } from 'react';
-import { Button, ChoiceChip, ChoiceRow, EmptyPanel, PeriodSwitch, SelectBox } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { Button, ChoiceChip, ChoiceRow, EmptyPanel, PeriodSwitch, SelectBox, View } from '@/components/ui';
 import { daysBetween } from '@/domain/calendar/days';
 import { EVERYONE, stepDates, UNASSIGNED } from '@/domain/jobs/board';
 import { useFormat } from '@/hooks/useSession';

@@ -1,7 +1,15 @@
 import { type ReactNode, useMemo } from 'react';
-import { AddButton, Button, LoadNotice, Pill, Screen, SearchBox, Text } from '@/components/ui';
-import { LongList } from '@/components/ui/LongList';
-import { View } from '@/components/ui/plain';
+import {
+  AddButton,
+  Button,
+  LoadNotice,
+  LongList,
+  Pill,
+  Screen,
+  SearchBox,
+  Text,
+  View,
+} from '@/components/ui';
 import { isOpen } from '@/domain/jobs/status';
 import { plural } from '@/domain/text/words';
 import { type JobStatus, jobStatusSchema } from '@contracts/jobs';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { LoadNotice, Row, RowCard, Section, Text, TickBox } from '@/components/ui';
+import { LoadNotice, Row, RowCard, Section, Text, TickBox, View } from '@/components/ui';
 import { lineAmount } from '@/domain/invoices/totals';
 import { billableLine } from '@/domain/jobs/billable';
 import { isOpen } from '@/domain/jobs/status';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { RowCard, Section, toast } from '@/components/ui';
+import { RowCard, Section, toast, View } from '@/components/ui';
 import { TickBox } from '@/components/ui/fields/TickField';
 import { tasksLeft, tickOf } from '@/domain/jobs/checklist';
 import { firstName } from '@/domain/text/words';

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Avatar, Button, Card, Notice, Section, Text } from '@/components/ui';
+import { Avatar, Button, Card, Notice, Section, Text, View } from '@/components/ui';
 import { isOpen, needsCleaner } from '@/domain/jobs/status';
 import { useMay, useMe } from '@/hooks/useSession';
 import type { Job } from '@contracts/jobs';

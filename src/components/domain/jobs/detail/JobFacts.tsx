@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Fact, Pill, RowCard, Text } from '@/components/ui';
+import { Fact, Pill, RowCard, Text, View } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { lengthInWords } from '@/domain/jobs/times';
 import { minutesBetween } from '@/domain/time/wages';

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Button, confirm, Section } from '@/components/ui';
+import { Button, confirm, Section, View } from '@/components/ui';
 import { mayRemovePhoto } from '@/domain/jobs/photos';
 import { plural } from '@/domain/text/words';
 import { useAction } from '@/hooks/useAction';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ChoiceChip, ChoiceRow, FieldFrame, useField } from '@/components/ui';
-import { View } from '@/components/ui/plain';
+import { ChoiceChip, ChoiceRow, FieldFrame, useField, View } from '@/components/ui';
 import { dayOf } from '@/domain/calendar/days';
 import { overlapsOf } from '@/domain/jobs/overlaps';
 import { useList } from '@/hooks/useFetched';

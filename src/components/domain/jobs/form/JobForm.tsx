@@ -1,8 +1,16 @@
 import type { Href } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { DateField, FieldRow, MoneyField, SaveFooter, Screen, SelectField, TextField } from '@/components/ui';
-import { Deferred } from '@/components/ui/Deferred';
+import {
+  DateField,
+  Deferred,
+  FieldRow,
+  MoneyField,
+  SaveFooter,
+  Screen,
+  SelectField,
+  TextField,
+} from '@/components/ui';
 import { useTable } from '@/hooks/useRecords';
 import { useBusiness, useFormat } from '@/hooks/useSession';
 import { LIMITS } from '@contracts/limits';
