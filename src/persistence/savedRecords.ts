@@ -2,7 +2,9 @@
  * The cached records, in chunks. A chunk is never rewritten: new ones are stored first, and then one write
  * of the contents moves the cursor and the chunks together. A crash or a second tab leaves a whole cache.
  */
+import { groupBy } from '@/domain/lists';
 import type { Progress, RecordsState } from '@/stores/records';
+import { remembered } from '@/utils/remembered';
 import { type Kind, KIND_NAMES, type Rows } from '@contracts/kinds';
 import type { Member } from '@contracts/members';
 import type { BaseRecord } from '@contracts/stored';
@@ -35,17 +37,14 @@ function halvedToFit(records: BaseRecord[]): BaseRecord[][] {
   return [records.slice(0, half), records.slice(half)].flatMap(halvedToFit);
 }
 
-function grouped({ tables }: RecordsState): Map<string, BaseRecord[]> {
-  const groups = new Map<string, BaseRecord[]>();
-  for (const kind of KIND_NAMES) {
-    for (const record of tables[kind].values()) {
-      const key = `${kind}.${tables[kind].size > SMALL_TABLE ? record.id[0] : 'all'}`;
-      if (!groups.has(key)) groups.set(key, []);
-      groups.get(key)!.push(record);
-    }
-  }
-  return groups;
-}
+const groupsIn = remembered((table: ReadonlyMap<string, BaseRecord>) => [
+  ...groupBy(table.values(), ({ id }) => (table.size > SMALL_TABLE ? id[0] : 'all')),
+]);
+
+const grouped = ({ tables }: RecordsState): [key: string, BaseRecord[]][] =>
+  KIND_NAMES.flatMap((kind) =>
+    groupsIn(tables[kind]).map(([first, records]): [string, BaseRecord[]] => [`${kind}.${first}`, records]),
+  );
 
 export function savedRecords(cache: KeyValueStore, member: Member, newId: () => string): SavedRecords {
   const head = shelf<Contents>(cache, 'records', member.businessId, member.id);
@@ -80,7 +79,7 @@ export function savedRecords(cache: KeyValueStore, member: Member, newId: () => 
     },
 
     async write(state) {
-      groups = new Map([...grouped(state)].map(([key, records]) => [key, groupOf(key, records)]));
+      groups = new Map(grouped(state).map(([key, records]) => [key, groupOf(key, records)]));
       const wanted = new Map([...groups.values()].flatMap((group) => group.chunks));
       const stored = await chunks.names();
       const added = [...wanted.keys()].filter((name) => !stored.includes(name));

@@ -1,6 +1,6 @@
 /** The headings of the crew's week: days along the top, people down the side. */
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Avatar, IconTile, Text, View } from '@/components/ui';
 import type { CrewRow } from '@/domain/schedule/crewRows';
@@ -13,7 +13,7 @@ import type { Day } from '@contracts/stored';
 /** The width of the first column, in days. */
 export const HEAD_SHARE = 1.3;
 
-export function DayHeads({
+export const DayHeads = memo(function DayHeads({
   days,
   roomy,
   onOpenDay,
@@ -50,7 +50,7 @@ export function DayHeads({
       ))}
     </View>
   );
-}
+});
 
 function RowHead({ lead, children }: { lead: ReactNode; children: ReactNode }): ReactNode {
   return (
@@ -63,7 +63,11 @@ function RowHead({ lead, children }: { lead: ReactNode; children: ReactNode }): 
   );
 }
 
-export function CleanerHead({ member, bookedMinutes, roomy }: CrewRow & { roomy: boolean }): ReactNode {
+export const CleanerHead = memo(function CleanerHead({
+  member,
+  bookedMinutes,
+  roomy,
+}: CrewRow & { roomy: boolean }): ReactNode {
   const format = useFormat();
   return (
     <RowHead lead={roomy && <Avatar name={member.name} />}>
@@ -84,7 +88,7 @@ export function CleanerHead({ member, bookedMinutes, roomy }: CrewRow & { roomy:
       )}
     </RowHead>
   );
-}
+});
 
 export function UnassignedHead({ count, roomy }: { count: number; roomy: boolean }): ReactNode {
   return (

@@ -18,7 +18,7 @@ import type { MoveJob } from './useMoves';
 import { type Carried, CrewCells, LiftedTile } from './CrewCells';
 import { CleanerHead, DayHeads, HEAD_SHARE, UnassignedHead } from './CrewHeads';
 
-const ROWS_AT_ONCE = 4;
+const ROWS_AT_ONCE = 3;
 
 /** A full week has hundreds of tiles, so the rows in sight are drawn first and the others just after. */
 function Lagging({ unless, children }: { unless: boolean; children: ReactNode }): ReactNode {
@@ -41,9 +41,10 @@ export function CrewWeek({ week, jobs, roomy, onMove, onOpenDay }: CrewWeekProps
   const me = useMe();
   const manages = useMay('jobs:manage');
   const members = useRecords('members', manages ? {} : { id: me.id }, { by: 'name' });
+  const dates = useMemo(() => daysIn(week), [week]);
   const days = useMemo(
-    () => daysIn(week).map((day) => ({ day, span: spanOfDay(day, timeZone) })),
-    [week, timeZone],
+    () => dates.map((day) => ({ day, span: spanOfDay(day, timeZone) })),
+    [dates, timeZone],
   );
   const rows = useMemo(
     () => crewRows(spanOf(week, timeZone), jobs, members),
@@ -99,7 +100,7 @@ export function CrewWeek({ week, jobs, roomy, onMove, onOpenDay }: CrewWeekProps
         className="shrink overflow-hidden rounded-card border border-line bg-white"
       >
         <View style={{ width }}>
-          <DayHeads days={daysIn(week)} roomy={roomy} onOpenDay={onOpenDay} />
+          <DayHeads days={dates} roomy={roomy} onOpenDay={onOpenDay} />
         </View>
         <View ref={frameRef} collapsable={false} className="z-10 shrink">
           <Animated.ScrollView

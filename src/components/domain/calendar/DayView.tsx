@@ -1,10 +1,13 @@
 import { type ReactNode, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { View } from '@/components/ui';
 import { useSize } from '@/components/ui/useSize';
 import { layOutDay } from '@/domain/schedule/dayLayout';
 import { isMovable } from '@/domain/schedule/moves';
 import { spanOfDay } from '@/domain/schedule/periods';
+import { useDesk } from '@/hooks/useDesk';
 import { useBusiness, useMay } from '@/hooks/useSession';
+import { lengths } from '@/theme/tokens';
 import type { Job } from '@contracts/jobs';
 import type { Day } from '@contracts/stored';
 import { AwayTags } from '../crew/AwayTags';
@@ -28,7 +31,9 @@ interface DayViewProps {
 export function DayView({ day, jobs, whole, assigneeId, line, onMove }: DayViewProps): ReactNode {
   const { timeZone } = useBusiness();
   const manages = useMay('jobs:manage');
-  const [{ width }, measureView] = useSize();
+  // Less the gutters and the card's edges. Knowing it saves drawing the day twice.
+  const onPhone = useWindowDimensions().width - 2 * (lengths.gutter + 1);
+  const [{ width }, measureView] = useSize(useDesk() ? 0 : onPhone);
   const [asked, setAsked] = useState<Job>();
   const scale = useMemo(() => ({ line, width }), [line, width]);
   const span = useMemo(() => spanOfDay(day, timeZone), [day, timeZone]);

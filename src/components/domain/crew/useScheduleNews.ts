@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRecords } from '@/hooks/useRecords';
 import { useWorkspace } from '@/hooks/useSession';
@@ -20,21 +20,23 @@ const byJob = (notices: ScheduleNotice[]): News =>
  */
 export function useScheduleNews(): News {
   const { memberId, connection, ask } = useWorkspace();
-  const { inFront, online, ailing } = useStore(connection);
-  const looking = useIsFocused() && inFront && online && !ailing;
+  const inFront = useStore(connection, (now) => now.inFront);
+  const reachable = useStore(connection, ({ online, ailing }) => online && !ailing);
   const unopened = useRecords('scheduleNotices', { memberId, opened: false });
   const [read, setRead] = useState<News>();
   if (read && !inFront) setRead(undefined);
 
-  useEffect(() => {
-    if (!looking || unopened.length === 0) return;
-    const glance = setTimeout(() => {
-      setRead((earlier) => ({ ...earlier, ...byJob(unopened) }));
-      const notices = unopened.slice(0, MOST_AT_ONCE).map(({ id, latest }) => ({ id, seen: latest }));
-      ask(crewEndpoints.see, { notices }).catch(() => {});
-    }, GLANCE_MS);
-    return () => clearTimeout(glance);
-  }, [looking, unopened, ask]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!inFront || !reachable || unopened.length === 0) return;
+      const glance = setTimeout(() => {
+        setRead((earlier) => ({ ...earlier, ...byJob(unopened) }));
+        const notices = unopened.slice(0, MOST_AT_ONCE).map(({ id, latest }) => ({ id, seen: latest }));
+        ask(crewEndpoints.see, { notices }).catch(() => {});
+      }, GLANCE_MS);
+      return () => clearTimeout(glance);
+    }, [inFront, reachable, unopened, ask]),
+  );
 
   return { ...read, ...byJob(unopened) };
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { LoadNotice, RoundButton, Screen, View } from '@/components/ui';
+import { Deferred, LoadNotice, RoundButton, Screen, View } from '@/components/ui';
 import { clockTimeOf, dayOf, weekOf } from '@/domain/calendar/days';
 import { dayOutlook, greetingAt } from '@/domain/dashboard/today';
 import { firstName } from '@/domain/text/words';
@@ -67,17 +67,19 @@ export function Dashboard(): ReactNode {
             <NoActivity />
           )}
           <Counts today={today} jobs={jobs.records} entries={entries.records} />
-          <View className="gap-2.5 desk:flex-row">
-            <View className="gap-2.5 desk:flex-1">
-              {active && <NeedsYou />}
-              <SettingUp />
-              {desk && <StillToday today={today} jobs={jobs.records} />}
+          <Deferred>
+            <View className="gap-2.5 desk:flex-row">
+              <View className="gap-2.5 desk:flex-1">
+                {active && <NeedsYou />}
+                <SettingUp />
+                {desk && <StillToday today={today} jobs={jobs.records} />}
+              </View>
+              <View className="gap-2.5 desk:flex-1">
+                {active && <WeekHours week={week} today={today} entries={entries.records} />}
+                <Shortcuts />
+              </View>
             </View>
-            <View className="gap-2.5 desk:flex-1">
-              {active && <WeekHours week={week} today={today} entries={entries.records} />}
-              <Shortcuts />
-            </View>
-          </View>
+          </Deferred>
         </>
       )}
     </Screen>
