@@ -25,7 +25,7 @@ CREATE TABLE "receipts" (
 	"key" text NOT NULL,
 	"business_id" uuid NOT NULL,
 	"fingerprint" text NOT NULL,
-	"outcome" json,
+	"outcome" json NOT NULL,
 	CONSTRAINT "receipts_scope_key_pk" PRIMARY KEY("scope","key")
 );
 --> statement-breakpoint
@@ -38,7 +38,9 @@ CREATE TABLE "stamps" (
 --> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"device" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"used_at" timestamp (3) with time zone NOT NULL
 );
@@ -64,6 +66,7 @@ CREATE TABLE "assistant_messages" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"member_id" uuid NOT NULL,
+	"customer_id" uuid,
 	"prompt" text NOT NULL,
 	"response" text NOT NULL,
 	CONSTRAINT "assistant_messages_pk" PRIMARY KEY("business_id","id")
@@ -110,6 +113,7 @@ CREATE TABLE "businesses" (
 	"payment_terms_days" integer NOT NULL,
 	"payment_instructions" text NOT NULL,
 	"payment_mode" text,
+	"payment_key_refused" boolean DEFAULT false NOT NULL,
 	"messaging" jsonb,
 	"payroll" jsonb,
 	"exporting" jsonb,
@@ -186,6 +190,21 @@ CREATE TABLE "documents" (
 	"shown_on_job_ids" uuid[] NOT NULL,
 	"uploaded_by" uuid NOT NULL,
 	CONSTRAINT "documents_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "activity_details" (
+	"business_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"details" jsonb NOT NULL,
+	CONSTRAINT "activity_details_business_id_subject_id_at_pk" PRIMARY KEY("business_id","subject_id","at")
+);
+--> statement-breakpoint
+CREATE TABLE "imported_rows" (
+	"business_id" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"sign_hash" text NOT NULL,
+	CONSTRAINT "imported_rows_business_id_record_id_pk" PRIMARY KEY("business_id","record_id")
 );
 --> statement-breakpoint
 CREATE TABLE "imports" (
@@ -379,6 +398,8 @@ CREATE TABLE "checkouts" (
 	"status" text NOT NULL,
 	"session_id" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"key_changed_at" timestamp (3) with time zone,
+	"former_webhook_secret" text,
 	CONSTRAINT "checkouts_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -448,7 +469,7 @@ CREATE TABLE "payslips" (
 	"to" date NOT NULL,
 	"pay_run_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
-	"lines" jsonb NOT NULL,
+	"lines" json NOT NULL,
 	CONSTRAINT "payslips_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -461,6 +482,7 @@ CREATE TABLE "places" (
 	"customer_id" uuid NOT NULL,
 	"address" text NOT NULL,
 	"crew_notes" text,
+	"merged_ids" uuid[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "places_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -483,7 +505,13 @@ CREATE TABLE "requests" (
 	"decline_reason" text,
 	"job_id" uuid,
 	"customer_id" uuid,
+	"search_text" text NOT NULL,
 	CONSTRAINT "requests_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "restores" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"copy" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "series" (
@@ -597,6 +625,8 @@ ALTER TABLE "customers" ADD CONSTRAINT "customers_business" FOREIGN KEY ("busine
 ALTER TABLE "documents" ADD CONSTRAINT "documents_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_member" FOREIGN KEY ("business_id","uploaded_by") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_details" ADD CONSTRAINT "activity_details_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_rows" ADD CONSTRAINT "imported_rows_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoiced_jobs" ADD CONSTRAINT "invoiced_jobs_invoice" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoiced_jobs" ADD CONSTRAINT "invoiced_jobs_job" FOREIGN KEY ("business_id","job_id") REFERENCES "public"."jobs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -627,6 +657,7 @@ ALTER TABLE "payslips" ADD CONSTRAINT "payslips_member" FOREIGN KEY ("business_i
 ALTER TABLE "places" ADD CONSTRAINT "places_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "restores" ADD CONSTRAINT "restores_business" FOREIGN KEY ("business_id") REFERENCES "public"."stamps"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_customer" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_service" FOREIGN KEY ("business_id","service_id") REFERENCES "public"."services"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_place" FOREIGN KEY ("business_id","place_id") REFERENCES "public"."places"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -639,18 +670,22 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_job" FOREIGN KEY ("busin
 CREATE INDEX "receipts_by_business" ON "receipts" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "assistant_messages_changes" ON "assistant_messages" USING btree ("business_id","updated_at","id");--> statement-breakpoint
-CREATE INDEX "assistant_messages_by_member" ON "assistant_messages" USING btree ("business_id","member_id","created_at");--> statement-breakpoint
+CREATE INDEX "assistant_messages_by_member" ON "assistant_messages" USING btree ("business_id","member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "cash_reports_changes" ON "cash_reports" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "cash_reports_by_status" ON "cash_reports" USING btree ("business_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "cash_reports_by_job" ON "cash_reports" USING btree ("business_id","job_id");--> statement-breakpoint
+CREATE INDEX "cash_reports_by_age" ON "cash_reports" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "businesses_changes" ON "businesses" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "absences_changes" ON "absences" USING btree ("business_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "absences_by_start" ON "absences" USING btree ("business_id","from","id");--> statement-breakpoint
 CREATE INDEX "schedule_notices_changes" ON "schedule_notices" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "schedule_notices_one_each" ON "schedule_notices" USING btree ("business_id","job_id","member_id");--> statement-breakpoint
+CREATE INDEX "schedule_notices_by_age" ON "schedule_notices" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "customers_changes" ON "customers" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","name","id");--> statement-breakpoint
 CREATE INDEX "customers_by_email" ON "customers" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "customers_by_phone" ON "customers" USING btree ("business_id","phone_key");--> statement-breakpoint
+CREATE INDEX "customers_by_search_text" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops) WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "documents_changes" ON "documents" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "documents_by_age" ON "documents" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_by_job" ON "documents" USING btree ("business_id","job_id");--> statement-breakpoint
@@ -665,6 +700,7 @@ CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("business_id","stat
 CREATE INDEX "invoices_falling_due" ON "invoices" USING btree ("due_date","business_id") WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "invoices_by_issue" ON "invoices" USING btree ("business_id","issue_date");--> statement-breakpoint
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("business_id","customer_id","created_at");--> statement-breakpoint
+CREATE INDEX "invoices_by_search_text" ON "invoices" USING gin ("business_id","search_text" gin_trgm_ops) WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "job_assignments_by_customer" ON "job_assignments" USING btree ("business_id","customer_id","member_id");--> statement-breakpoint
 CREATE INDEX "jobs_changes" ON "jobs" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_one_per_slot" ON "jobs" USING btree ("business_id","series_id","slot") WHERE series_id is not null;--> statement-breakpoint
@@ -673,8 +709,10 @@ CREATE INDEX "jobs_by_start" ON "jobs" USING btree ("business_id","start","id","
 CREATE INDEX "jobs_by_status" ON "jobs" USING btree ("business_id","status","start");--> statement-breakpoint
 CREATE INDEX "jobs_by_series" ON "jobs" USING btree ("business_id","series_id","start") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "jobs_by_customer" ON "jobs" USING btree ("business_id","customer_id","start");--> statement-breakpoint
+CREATE INDEX "jobs_on_no_invoice" ON "jobs" USING btree ("business_id","status","unbillable","start","cancellation_fee_minor") WHERE invoice_id is null;--> statement-breakpoint
 CREATE INDEX "office_notes_changes" ON "office_notes" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "office_notes_by_job" ON "office_notes" USING btree ("business_id","job_id");--> statement-breakpoint
+CREATE INDEX "office_notes_by_age" ON "office_notes" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "members_changes" ON "members" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_business_at_a_time" ON "members" USING btree ("user_id") WHERE active;--> statement-breakpoint
 CREATE INDEX "wage_rates_changes" ON "wage_rates" USING btree ("business_id","updated_at","id");--> statement-breakpoint
@@ -682,6 +720,7 @@ CREATE INDEX "wage_rates_by_member" ON "wage_rates" USING btree ("business_id","
 CREATE INDEX "messages_changes" ON "messages" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "messages_by_age" ON "messages" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "messages_by_recipient" ON "messages" USING btree ("business_id","recipient_id","kind","key");--> statement-breakpoint
+CREATE INDEX "messages_by_key" ON "messages" USING btree ("business_id","key") WHERE key is not null;--> statement-breakpoint
 CREATE INDEX "messages_by_state" ON "messages" USING btree ("business_id","state","send_at");--> statement-breakpoint
 CREATE INDEX "messages_falling_due" ON "messages" USING btree ("send_at","business_id") WHERE state in ('queued', 'sending') and deleted_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "checkouts_one_unsettled" ON "checkouts" USING btree ("business_id","invoice_id") WHERE status in ('open', 'submitted');--> statement-breakpoint
@@ -690,6 +729,7 @@ CREATE INDEX "checkouts_by_session" ON "checkouts" USING btree ("business_id","s
 CREATE INDEX "payments_changes" ON "payments" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_provider_ref_once" ON "payments" USING btree ("business_id","provider_ref");--> statement-breakpoint
 CREATE INDEX "payments_by_age" ON "payments" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_to_review" ON "payments" USING btree ("business_id") WHERE to_review is not null;--> statement-breakpoint
 CREATE INDEX "payments_by_day" ON "payments" USING btree ("business_id","received_on");--> statement-breakpoint
 CREATE INDEX "payments_by_invoice" ON "payments" USING btree ("business_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("business_id","customer_id");--> statement-breakpoint
@@ -697,22 +737,30 @@ CREATE INDEX "pay_runs_changes" ON "pay_runs" USING btree ("business_id","update
 CREATE UNIQUE INDEX "pay_runs_approved_once" ON "pay_runs" USING btree ("business_id","from") WHERE reopened_at is null;--> statement-breakpoint
 CREATE INDEX "payslips_changes" ON "payslips" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "payslips_by_end" ON "payslips" USING btree ("business_id","to");--> statement-breakpoint
+CREATE INDEX "payslips_by_age" ON "payslips" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "places_changes" ON "places" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "places_by_customer" ON "places" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE INDEX "places_by_age" ON "places" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_changes" ON "requests" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "requests_by_age" ON "requests" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_by_search_text" ON "requests" USING gin ("business_id","search_text" gin_trgm_ops) WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "requests_by_status" ON "requests" USING btree ("business_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "requests_by_customer" ON "requests" USING btree ("business_id","customer_id");--> statement-breakpoint
 CREATE INDEX "series_changes" ON "series" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "series_by_customer" ON "series" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE INDEX "series_by_age" ON "series" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "series_by_end" ON "series" USING btree ("business_id","last_date");--> statement-breakpoint
 CREATE INDEX "series_unplanned" ON "series" USING btree ("unplanned_from") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "services_changes" ON "services" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "time_claims_changes" ON "time_claims" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "time_claims_by_day" ON "time_claims" USING btree ("business_id","day");--> statement-breakpoint
+CREATE INDEX "time_claims_by_start" ON "time_claims" USING btree ("business_id","clock_in","id");--> statement-breakpoint
 CREATE INDEX "time_entries_changes" ON "time_entries" USING btree ("business_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("business_id","member_id") WHERE clock_out is null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "time_entries_by_start" ON "time_entries" USING btree ("business_id","clock_in","id");--> statement-breakpoint
 CREATE INDEX "time_entries_by_day" ON "time_entries" USING btree ("business_id","day");--> statement-breakpoint
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("business_id","member_id","clock_out");--> statement-breakpoint
+CREATE INDEX "time_entries_by_member_start" ON "time_entries" USING btree ("business_id","member_id","clock_in","id");--> statement-breakpoint
+CREATE INDEX "time_entries_flagged" ON "time_entries" USING btree ("business_id","day") WHERE flags is distinct from '{}';--> statement-breakpoint
 CREATE INDEX "time_entries_by_job" ON "time_entries" USING btree ("business_id","job_id");--> statement-breakpoint
 CREATE INDEX "time_entries_late" ON "time_entries" USING btree ("business_id","adjusted_on") WHERE adjusted_on is not null;

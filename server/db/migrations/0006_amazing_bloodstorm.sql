@@ -1,1 +1,0 @@
-CREATE INDEX "payments_to_review" ON "payments" USING btree ("business_id") WHERE to_review is not null;

@@ -1,1 +1,0 @@
-CREATE INDEX "messages_by_key" ON "messages" USING btree ("business_id","key") WHERE key is not null;

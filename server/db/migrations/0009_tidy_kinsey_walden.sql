@@ -1,1 +1,0 @@
-CREATE INDEX "requests_by_search_text" ON "requests" USING gin ("business_id","search_text" gin_trgm_ops) WITH (gin_pending_list_limit=64);
