@@ -8,6 +8,8 @@ export const admin = [
 export const staff = [
   ['/hours', 'Pay before tax'],
   ['/propose-times', /Clock.in|Start/],
+  // Last of all, since someone who is clocked in cannot delete their account.
+  ['/clock', 'Clock out', /^Clock in$/],
 ];
 
 export async function addRecords({ owner, cleaner, job }) {
