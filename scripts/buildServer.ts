@@ -1,6 +1,7 @@
-/** Builds the server and the public pages into dist/. Packages stay in node_modules. */
+/** Builds the server and the public pages into dist/. Packages, but for one, stay in node_modules. */
 import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
+import { dependencies } from '../package.json';
 import { buildWeb } from './buildWeb';
 
 async function buildServer(): Promise<void> {
@@ -11,7 +12,8 @@ async function buildServer(): Promise<void> {
     entryNames: '[name]',
     outdir: 'dist/server',
     bundle: true,
-    packages: 'external',
+    // Through its CommonJS build, Drizzle calls a getter for every piece of every query.
+    external: Object.keys(dependencies).filter((name) => name !== 'drizzle-orm'),
     platform: 'node',
     target: 'node20',
     sourcemap: true,

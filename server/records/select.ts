@@ -1,6 +1,13 @@
 /** Reads records of any kind. Every read passes through `select`, which confines it to one business. */
 import { type SQL, sql } from 'drizzle-orm';
-import { conditionsOf, type Operator, type Order, type Query, type Where } from '@/domain/records/query';
+import {
+  type Condition,
+  conditionsOf,
+  type Operator,
+  type Order,
+  type Query,
+  type Where,
+} from '@/domain/records/query';
 import { byKind, type Kind, KINDS, type RecordOf } from '@contracts/kinds';
 import { isAmong, plannedAfresh, prepared, rendered } from '../db/statements';
 import { columnOf, type Scope, STORAGE } from './storage';
@@ -17,7 +24,7 @@ const SELECTION = byKind((kind) =>
   ),
 );
 
-/** A whole record as one column, or null, for a query that joins several. The driver is slow to set up each column. */
+/** A whole record as one column, or null where a join found none. The driver is slow to set up each column. */
 export const AS_JSON = byKind((kind) => {
   const pairs = FIELDS[kind].map((field) => {
     const column = columnOf(kind, field);
@@ -62,15 +69,17 @@ export interface Selection<K extends Kind> {
   terms?: string[];
   /** One more column to read. */
   extra?: SQL;
+  /** It usually finds a row or two, which are then read as JSON. For a page, columns cost less. */
+  few?: boolean;
 }
 
-export function select<K extends Kind, Extra = unknown>(
+export async function select<K extends Kind, Extra = unknown>(
   { db, businessId }: Scope,
   kind: K,
-  { conditions, order, after, limit, terms = [], extra }: Selection<K>,
+  { conditions, order, after, limit, terms = [], extra, few }: Selection<K>,
 ): Promise<(RecordOf<K> & Extra)[]> {
   const { table } = STORAGE[kind];
-  const query = sql`select ${SELECTION[kind]}${extra && sql`, ${extra}`} from ${table}
+  const query = sql`select ${few ? sql`${AS_JSON[kind]} as record` : SELECTION[kind]}${extra && sql`, ${extra}`} from ${table}
     where ${table.businessId} = ${businessId} and ${allOf(conditions)}`;
   for (const term of terms) query.append(sql` and ${columnOf(kind, 'searchText')} like ${containing(term)}`);
   if (order) {
@@ -80,8 +89,20 @@ export function select<K extends Kind, Extra = unknown>(
     query.append(sql` order by ${column} ${direction}, ${table.id} ${direction}`);
   }
   if (limit !== undefined) query.append(sql` limit ${limit}`);
-  return (terms.length > 0 ? plannedAfresh : prepared)(db, query);
+  const rows = await (terms.length > 0 ? plannedAfresh : prepared)<RecordOf<K> & Extra & { record: object }>(
+    db,
+    query,
+  );
+  return few
+    ? rows.map(({ record, ...others }) => Object.assign(record, others) as RecordOf<K> & Extra)
+    : rows;
 }
+
+const FEW = 10;
+
+const namesFewIds = ({ field, operator, operand }: Condition): boolean =>
+  /^id$|Id$/.test(field) &&
+  (operator === 'in' ? (operand as string[]).length <= FEW : operator === 'is' && operand !== null);
 
 export async function findRecords<K extends Kind>(
   scope: Scope,
@@ -89,7 +110,11 @@ export async function findRecords<K extends Kind>(
   { where, ...rest }: Query<K>,
 ): Promise<RecordOf<K>[]> {
   if (Object.values(where).some((test) => test?.in?.length === 0)) return [];
-  return select(scope, kind, { conditions: [notDeleted(kind), ...toConditions(kind, where)], ...rest });
+  return select(scope, kind, {
+    conditions: [notDeleted(kind), ...toConditions(kind, where)],
+    few: rest.limit === 1 || conditionsOf(where).some(namesFewIds),
+    ...rest,
+  });
 }
 
 export async function getRecord<K extends Kind>(

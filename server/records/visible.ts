@@ -60,6 +60,7 @@ export async function needVisible<K extends Kind>(
 ): Promise<RecordOf<K>> {
   const [record] = await readVisible(db, viewer, kind, {
     conditions: [sql`${columnOf(kind, 'id')} = ${id}`],
+    few: true,
   });
   if (!record) throw notFound(kind);
   return record;

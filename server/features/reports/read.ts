@@ -18,12 +18,11 @@ export async function readReport(
   business: Business,
 ): Promise<Report> {
   if (report === 'wages') return wagesAgainstPrice(scope, range, business);
-  const rows = await OF_INVOICES[report](scope, range);
-  return {
-    rows,
-    total: columnSums<AnyFigures>(report, rows),
-    outsideMinor: await collectedOutside(scope, range),
-  };
+  const [rows, outsideMinor] = await Promise.all([
+    OF_INVOICES[report](scope, range),
+    collectedOutside(scope, range),
+  ]);
+  return { rows, total: columnSums<AnyFigures>(report, rows), outsideMinor };
 }
 
 export const readSpreadsheet = async (

@@ -61,7 +61,7 @@ export async function readSyncPage(db: Db, viewer: Viewer, position: Position): 
       after: kind === pass.kind ? pass.after : undefined,
       limit,
     };
-    if (since) return readChanges(db, viewer, kind, selection);
+    if (since) return readChanges(db, viewer, kind, { ...selection, few: true });
     const workingSet: Where<Kind>[] = KIND_RULES[kind].workingSet?.(days) ?? [{}];
     conditions.push(anyOf(workingSet.map((where) => allOf(toConditions(kind, where)))));
     return readVisible(db, viewer, kind, selection);
