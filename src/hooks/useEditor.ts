@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -52,6 +52,7 @@ export function useEditor<Values extends FieldValues, Result>({
 
   const [faultsToFix] = useState(() => faultsIn(fixable.refused));
   const [problem, setProblem] = useState(faultsToFix.length === 0 ? fixable.refused?.message : undefined);
+  const faulted = useRef(faultsToFix.length > 0);
   const { setError } = form;
   useEffect(
     () => faultsToFix.forEach(({ name, message }) => setError(name, { message })),
@@ -60,7 +61,8 @@ export function useEditor<Values extends FieldValues, Result>({
 
   const { run, busy } = useAction(async () => {
     const values = form.getValues();
-    form.clearErrors();
+    // Clearing draws every field again.
+    if (faulted.current) form.clearErrors();
     setProblem(undefined);
     try {
       const result = await fixable.remembering({ values, initial }, () => save(values, initial));
@@ -75,7 +77,8 @@ export function useEditor<Values extends FieldValues, Result>({
     } catch (error) {
       const faults = faultsIn(error instanceof Refusal ? error.problem : undefined);
       for (const { name, message } of faults) setError(name, { message }, { shouldFocus: true });
-      if (faults.length === 0) setProblem((error as Error).message);
+      faulted.current = faults.length > 0;
+      if (!faulted.current) setProblem((error as Error).message);
     }
   });
 

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, type FlatListProps, useWindowDimensions } from 'react-native';
 
 interface LongListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
@@ -30,13 +30,17 @@ export function LongList<Item extends { id: string }>({
 }: LongListProps<Item>): ReactNode {
   const inSight = Math.max(1, Math.ceil((useWindowDimensions().height - above) / itemHeight));
   const [scrolled, setScrolled] = useState(false);
+  const before = useDeferredValue(useMemo(() => ({ items, draw }), [items, draw]));
   // Other items, as after a search or on another week, also begin with those in sight.
-  const edition = `${items[0]?.id} ${items.length}`;
-  const partial = useDeferredValue(edition) !== edition && !scrolled;
+  const partial = !scrolled && (before.items[0]?.id !== items[0]?.id || before.items.length !== items.length);
+  const canWait = (item: Item, index: number): boolean =>
+    !scrolled && index >= inSight && before.items[index] === item;
   return (
     <FlatList
       data={partial ? items.slice(0, inSight) : items}
-      renderItem={({ item, index }) => <Drawn item={item} index={index} draw={draw} />}
+      renderItem={({ item, index }) => (
+        <Drawn item={item} index={index} draw={canWait(item, index) ? before.draw : draw} />
+      )}
       initialNumToRender={inSight}
       maxToRenderPerBatch={Math.ceil(inSight / 2)}
       windowSize={5}
