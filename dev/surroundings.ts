@@ -32,8 +32,11 @@ export async function freePort(): Promise<string> {
   return String(port);
 }
 
+/** The tests run a dozen servers at once, and PostgreSQL allows 100 connections unless told otherwise. */
+const FRUGAL = { DATABASE_CONNECTIONS: '7' };
+
 /** A database, a media folder and stand-ins, and the settings that name them. */
-export async function newSurroundings(): Promise<Surroundings> {
+export async function newSurroundings(settings: Record<string, string> = FRUGAL): Promise<Surroundings> {
   const database = await scratchDatabase();
   const [standIns, folder] = await Promise.all([startStandIns(), mkdtemp(path.join(tmpdir(), 'crewlark-'))]);
   const port = await freePort();
@@ -41,6 +44,7 @@ export async function newSurroundings(): Promise<Surroundings> {
     standIns,
     folder,
     environment: {
+      ...settings,
       ...standIns.settings,
       DATABASE_URL: database.url,
       PORT: port,

@@ -6,7 +6,7 @@ import type { Settings } from './settings';
 /** What createApp needs, as the settings describe it. */
 export const optionsFrom = (settings: Settings, buildDir: string): AppOptions => ({
   ...createAdapters(settings),
-  database: openDatabase(settings.DATABASE_URL),
+  database: openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS),
   publicUrl: settings.PUBLIC_URL,
   secret: settings.APP_SECRET,
   trustedProxies: settings.TRUST_PROXY,

@@ -18,16 +18,18 @@ const secureAddress = baseAddress.refine(
   'must begin with https://, unless it is on localhost.',
 );
 
-const wholeNumber = (most: number): z.ZodCoercedNumber => {
-  const message = `must be a whole number from 0 to ${most}.`;
-  return z.coerce.number(message).int(message).min(0, message).max(most, message);
+const wholeNumber = (least: number, most: number): z.ZodCoercedNumber => {
+  const message = `must be a whole number from ${least} to ${most}.`;
+  return z.coerce.number(message).int(message).min(least, message).max(most, message);
 };
 
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string(needs('an address like postgres://user:password@host:5432/crewlark'))
     .regex(/^postgres(ql)?:\/\//),
-  PORT: wholeNumber(65_535).default(3000),
+  // Three of them only listen: the lifeline, and one for each runner of background tasks.
+  DATABASE_CONNECTIONS: wholeNumber(6, 100).default(14),
+  PORT: wholeNumber(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: secureAddress.refine((url) => new URL(url).pathname === '/', 'must have no path.'),
   APP_SECRET: z.string(needs('32 random characters or more')).min(32),
@@ -38,7 +40,7 @@ const settingsSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
-  TRUST_PROXY: wholeNumber(10).default(0),
+  TRUST_PROXY: wholeNumber(0, 10).default(0),
   STRIPE_API_URL: secureAddress.default('https://api.stripe.com'),
   ASSISTANT_URL: baseAddress.optional(),
   ASSISTANT_MODEL: z.string().optional(),

@@ -27,11 +27,12 @@ const SESSION = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off;
 /** A write locks its business, so one whose process has frozen or been cut off must not be left standing. */
 const BEGIN_WRITE = `begin; set local idle_in_transaction_session_timeout = '15s'`;
 
-export function openDatabase(url: string): Database {
+/** One of the connections is the lifeline's. */
+export function openDatabase(url: string, connections: number): Database {
   const lifeline = openLifeline(url);
   const pool = new pg.Pool({
     connectionString: url,
-    max: 13,
+    max: connections - 1,
     pipeline: true,
     stream: lifeline.newSocket,
     // A firewall forgets a connection that stays quiet, and tells neither end.

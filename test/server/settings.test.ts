@@ -44,6 +44,7 @@ test('every missing setting is named at once', () => {
 test('a malformed setting is named, and its value is not repeated', () => {
   const malformed = [
     ['DATABASE_URL', 'mysql://root:hunter2@db'],
+    ['DATABASE_CONNECTIONS', '3'],
     ['PORT', 'eighty'],
     ['PUBLIC_URL', 'http://crewlark.example'],
     ['PUBLIC_URL', 'crewlark.example'],
@@ -65,7 +66,7 @@ test("instants are read in UTC, whatever zone the database's address asks for", 
   const { url, drop } = await scratchDatabase();
   const inTokyo = new URL(url);
   inTokyo.searchParams.set('options', '-c TimeZone=Asia/Tokyo');
-  const database = openDatabase(inTokyo.href);
+  const database = openDatabase(inTokyo.href, 2);
   t.after(() => database.close().then(drop));
   for (const at of ['2027-01-14T15:00:00.000Z', '2027-01-14T15:00:00.500Z', '1900-01-01T00:00:00.007Z']) {
     assert.deepEqual(await prepared(database.db, sql`select ${at}::timestamptz as at`), [{ at }]);

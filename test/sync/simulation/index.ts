@@ -24,7 +24,7 @@ const ROUNDS_BETWEEN_RESTARTS = 15;
 export async function openSimulation() {
   const surroundings = await newSurroundings();
   let server = await startServer(surroundings);
-  const database = openDatabase(surroundings.environment.DATABASE_URL);
+  const database = openDatabase(surroundings.environment.DATABASE_URL, 2);
   const query = async (text, values = undefined) => (await database.pool.query(text, values)).rows;
   const { lastCodeFor } = callersOf(server.url, surroundings.standIns.mailbox);
   const photo = await samplePhoto({ width: 16, height: 12 });
