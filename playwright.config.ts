@@ -41,7 +41,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromiumPath(),
-      args: ['--disable-gpu', `--disable-features=${UNWANTED_FEATURES}`],
+      args: [
+        '--disable-gpu',
+        `--disable-features=${UNWANTED_FEATURES}`,
+        // A page that lives for seconds never earns back the work that these do on other threads.
+        '--js-flags=--no-turbofan --single-threaded-gc',
+      ],
     },
   },
 });
