@@ -24,6 +24,8 @@ export interface ScreenProps {
   wide?: boolean;
   /** The content scrolls by itself, as a `DataList` does. */
   fixed?: boolean;
+  /** The content may be long and hold no control, so it takes the focus itself and a keyboard can scroll it. */
+  onlyText?: boolean;
   children: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function Screen({
   footer,
   wide,
   fixed,
+  onlyText,
   children,
 }: ScreenProps): ReactNode {
   const desk = useDesk();
@@ -71,6 +74,7 @@ export function Screen({
         <View className={clsx(column, 'flex-1 gap-2.5')}>{children}</View>
       ) : (
         <ScrollView
+          {...(onlyText && { tabIndex: 0, role: 'region', 'aria-label': title })}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName={clsx(column, 'gap-2.5 pt-0.5 pb-6')}
         >

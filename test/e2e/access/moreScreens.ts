@@ -15,6 +15,7 @@ export const moreScreens = [
   ['/jobs/[id]', 'Keep', 'More actions', 'Delete job'],
   ['/jobs/[id]', 'Photo 1 of 1', 'Photo 1'],
   ['/jobs/[id]', 'Tell the office', /^Report money/],
+  ['/jobs/[id]/history', /\$112\.00/],
   ['/calendar', /(0|No) jobs on/, 'Day', 'Next day'],
   ['/calendar', 'Move job', 'Day', 'Move Helen Marsh'],
   ['/invoices/[id]', 'Duplicate', 'More actions'],
@@ -52,6 +53,9 @@ export async function addMoreRecords(url, { owner: { token }, cleaner }) {
   const memberId = cleaner.member.id;
   const photos = [await upload(owner, samplePhoto())];
   const job = await pastVisit(owner, { customerId, assigneeIds: [memberId], attachmentKeys: photos });
+  // Its history is longer than a screen.
+  for (let priceMinor = 10_000; priceMinor <= 11_200; priceMinor += 100)
+    await owner.patch(`/jobs/${job.id}`, { priceMinor });
   await owner.post('/time-entries', {
     memberId,
     jobId: job.id,

@@ -74,7 +74,7 @@ export function HistoryScreen({
   const asked = useAsked(historyEndpoints[kind], { id, limit: PAGE_SIZE });
   const { answer } = asked;
   return (
-    <Screen title="History" subtitle={subtitle} back={back}>
+    <Screen title="History" subtitle={subtitle} back={back} onlyText>
       <AskedNotice of={asked} />
       {answer &&
         (answer.items.length > 0 || answer.next ? (
