@@ -12,7 +12,8 @@ import { addMoreRecords, moreScreens } from './access/moreScreens';
 import { walk } from './access/walk';
 import { button, expect, field, test, text } from './fixtures';
 
-test.slow();
+// One test walks a hundred screens, beside all the other suites.
+test.describe.configure({ timeout: 900_000 });
 
 async function seeded({ url, lastCodeFor }) {
   const api = httpApi(url);
